@@ -1,0 +1,25 @@
+/** The code `feature/name` has its text at the translation key `feature.errors.name`. */
+export const ERROR_CODES = [
+  'common/offline',
+  'common/unauthenticated',
+  'common/forbidden',
+  'common/not-found',
+  'common/invalid-input',
+  'common/plan-limit',
+  'common/rate-limited',
+  'common/not-configured',
+  'common/server-error',
+  'common/storage-failed',
+  'common/user-deleted',
+  'common/unknown',
+
+  'auth/invalid-credentials',
+  'auth/invalid-email',
+  'auth/email-in-use',
+  'auth/weak-password',
+
+  'sync/depends-on-failed-change',
+  'sync/unreadable-change',
+] as const;
+
+export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -1,0 +1,26 @@
+import type { z } from 'zod';
+
+import { accountSchema } from '../accounts/account';
+import { transactionSchema } from '../transactions/transaction';
+import { userSchema } from '../users/user';
+
+/**
+ * Every collection that the app stores and syncs. Each is a subcollection of `users/{userId}`,
+ * except `users`, which holds only that document.
+ */
+export const COLLECTION_SCHEMAS = {
+  users: userSchema,
+  accounts: accountSchema,
+  transactions: transactionSchema,
+};
+
+export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
+export type DocumentOf<Name extends CollectionName> = z.infer<(typeof COLLECTION_SCHEMAS)[Name]>;
+
+export const COLLECTION_NAMES = Object.keys(COLLECTION_SCHEMAS) as CollectionName[];
+
+/** A document of any collection, as the generic sync code sees it. */
+export interface StoredDocument {
+  id: string;
+  [field: string]: unknown;
+}
