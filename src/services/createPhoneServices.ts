@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { phoneAppState } from './device/appState';
+import { phoneBrowser } from './device/browser';
+import { systemClock } from './device/clock';
+import { createPhoneConnectivity } from './device/connectivity';
+import { PhoneDateTimePicker } from './device/DateTimePicker';
+import { phoneFiles } from './device/files';
+import { phoneHaptics } from './device/haptics';
+import { phoneLocale } from './device/locale';
+import { consoleLogger } from './device/logger';
+import { createPhoneNotifications } from './device/notifications';
+import { phonePrinter } from './device/printer';
+import { PhoneSheetTextInput } from './device/SheetTextInput';
+import { phoneSystemSettings } from './device/systemSettings';
+import type { DeviceServices } from './services';
+
+export function createPhoneServices(): DeviceServices {
+  return {
+    appState: phoneAppState,
+    browser: phoneBrowser,
+    clock: systemClock,
+    connectivity: createPhoneConnectivity(),
+    createId: randomUUID,
+    DateTimePicker: PhoneDateTimePicker,
+    files: phoneFiles,
+    haptics: phoneHaptics,
+    locale: phoneLocale,
+    logger: consoleLogger,
+    notifications: createPhoneNotifications(),
+    printer: phonePrinter,
+    SheetTextInput: PhoneSheetTextInput,
+    storage: AsyncStorage,
+    systemSettings: phoneSystemSettings,
+  };
+}

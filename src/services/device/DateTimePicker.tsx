@@ -1,0 +1,52 @@
+import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import { format, parse } from 'date-fns';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` in date mode, `HH:mm` in time mode. */
+  value: string;
+  onChange: (value: string) => void;
+  /** Called when the selection is complete or cancelled. The parent then unmounts the picker. */
+  onClose: () => void;
+  accessibilityLabel: string;
+  /** BCP 47 tag. Android always uses the system locale. */
+  locale?: string;
+  colorScheme?: 'light' | 'dark';
+  accentColor?: string;
+}
+
+/** Mount it to open it: iOS renders it inline, and Android shows a dialog. */
+export type DateTimePickerComponent = ComponentType<DateTimePickerProps>;
+
+const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
+// A day without a daylight saving transition, on which every local time exists.
+const REFERENCE_DATE = new Date(2001, 0, 10);
+
+export function PhoneDateTimePicker(props: DateTimePickerProps): ReactElement {
+  const { mode, value, onChange, onClose } = props;
+  const pattern = VALUE_PATTERNS[mode];
+  const date = useMemo(() => parse(value, pattern, REFERENCE_DATE), [value, pattern]);
+  const isDialog = Platform.OS === 'android';
+
+  function handleValueChange(_event: unknown, selectedDate: Date): void {
+    onChange(format(selectedDate, pattern));
+    if (isDialog) onClose();
+  }
+
+  return (
+    <NativeDateTimePicker
+      mode={mode}
+      value={date}
+      display={isDialog ? 'default' : IOS_DISPLAYS[mode]}
+      onValueChange={handleValueChange}
+      onDismiss={onClose}
+      accessibilityLabel={props.accessibilityLabel}
+      locale={props.locale}
+      themeVariant={props.colorScheme}
+      accentColor={props.accentColor}
+    />
+  );
+}

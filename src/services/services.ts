@@ -1,0 +1,41 @@
+import type { AppStateMonitor } from './device/appState';
+import type { Browser } from './device/browser';
+import type { Clock } from './device/clock';
+import type { Connectivity } from './device/connectivity';
+import type { DateTimePickerComponent } from './device/DateTimePicker';
+import type { Files } from './device/files';
+import type { GoogleSignIn } from './device/googleSignIn';
+import type { Haptics } from './device/haptics';
+import type { DeviceLocale } from './device/locale';
+import type { Logger } from './device/logger';
+import type { Notifications } from './device/notifications';
+import type { Printer } from './device/printer';
+import type { SheetTextInputComponent } from './device/SheetTextInput';
+import type { SystemSettings } from './device/systemSettings';
+import type { FirebaseServices } from './firebase/createFirebaseServices';
+import type { KeyValueStorage } from './storage/keyValueStorage';
+
+/** The capabilities of the device on which the app runs. */
+export interface DeviceServices {
+  appState: AppStateMonitor;
+  browser: Browser;
+  clock: Clock;
+  connectivity: Connectivity;
+  /** Returns a random UUID. */
+  createId: () => string;
+  DateTimePicker: DateTimePickerComponent;
+  files: Files;
+  haptics: Haptics;
+  locale: DeviceLocale;
+  logger: Logger;
+  notifications: Notifications;
+  printer: Printer;
+  SheetTextInput: SheetTextInputComponent;
+  storage: KeyValueStorage;
+  systemSettings: SystemSettings;
+}
+
+/** Everything outside the JavaScript runtime that the app uses. The entry point passes it to `App`. */
+export interface Services extends DeviceServices, FirebaseServices {
+  googleSignIn: GoogleSignIn;
+}
