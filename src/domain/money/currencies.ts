@@ -7,9 +7,6 @@ interface CurrencyDetails {
 
 const DETAILS_BY_CURRENCY = new Map<string, CurrencyDetails>(Object.entries(currencyDetails));
 
-/** The largest absolute amount, in minor units. Every integer up to it survives a double. */
-export const MAX_AMOUNT_MINOR = 1e15;
-
 /** Every ISO 4217 currency that is legal tender, in alphabetical order. */
 export const CURRENCY_CODES: readonly string[] = [...DETAILS_BY_CURRENCY.keys()];
 

@@ -1,4 +1,5 @@
-import { getCurrencyExponent, listCurrencySymbols, MAX_AMOUNT_MINOR } from './currencies';
+import { MAX_AMOUNT_MINOR } from '../validation/fields';
+import { getCurrencyExponent, listCurrencySymbols } from './currencies';
 import { getCurrencySymbol } from './formatMoney';
 import { getDecimalSeparator } from './getNumberFormat';
 

@@ -1,0 +1,66 @@
+import {
+  addDays,
+  addMonths,
+  createDay,
+  diffDays,
+  getDayOfMonth,
+  getDaysInMonth,
+  getFirstDay,
+  getLastDay,
+  getMonth,
+  getMonthNumber,
+  getWeekday,
+  getYear,
+  type Day,
+  type DayRange,
+  type Month,
+} from '../dates/day';
+
+export const PERIOD_UNITS = ['week', 'month', 'year', 'custom'] as const;
+export type PeriodUnit = (typeof PERIOD_UNITS)[number];
+
+export interface Period extends DayRange {
+  unit: PeriodUnit;
+}
+
+/** `firstDayOfWeek` is 0 for Sunday through 6 for Saturday. */
+export function createWeekPeriod(day: Day, firstDayOfWeek: number): Period {
+  const start = addDays(day, -((getWeekday(day) - firstDayOfWeek + 7) % 7));
+  return { unit: 'week', start, end: addDays(start, 6) };
+}
+
+export function createMonthPeriod(month: Month): Period {
+  return { unit: 'month', start: getFirstDay(month), end: getLastDay(month) };
+}
+
+export function createYearPeriod(year: number): Period {
+  return { unit: 'year', start: createDay(year, 1, 1), end: createDay(year, 12, 31) };
+}
+
+/** Moves `period` by `offset` times its own length; a negative `offset` moves it back. */
+export function shiftPeriod(period: Period, offset: number): Period {
+  const { unit, start, end } = period;
+  if (unit === 'month') return createMonthPeriod(addMonths(getMonth(start), offset));
+  if (unit === 'year') return createYearPeriod(getYear(start) + offset);
+  const dayOffset = (diffDays(end, start) + 1) * offset;
+  return { unit, start: addDays(start, dayOffset), end: addDays(end, dayOffset) };
+}
+
+/** Returns the day of the previous period that corresponds to `day`, clamped to a shorter month. */
+function getCorrespondingDay(period: Period, day: Day): Day {
+  if (period.unit === 'week' || period.unit === 'custom') {
+    return addDays(day, -(diffDays(period.end, period.start) + 1));
+  }
+  const month = addMonths(getMonth(day), period.unit === 'month' ? -1 : -12);
+  const dayOfMonth = Math.min(getDayOfMonth(day), getDaysInMonth(month));
+  return createDay(getYear(month), getMonthNumber(month), dayOfMonth);
+}
+
+/**
+ * Returns the like-for-like range of the previous period: all of it when `period` is over, and
+ * otherwise only the days that `period` has reached by `today`.
+ */
+export function getComparisonRange(period: Period, today: Day): DayRange {
+  const { start, end } = shiftPeriod(period, -1);
+  return { start, end: period.end < today ? end : getCorrespondingDay(period, today) };
+}

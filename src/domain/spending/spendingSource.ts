@@ -1,0 +1,52 @@
+import type { Account } from '../accounts/account';
+import {
+  getFirstDay,
+  getLastDay,
+  getMonth,
+  type Day,
+  type DayRange,
+  type Month,
+} from '../dates/day';
+import type { CurrencyConverter } from '../rates/createCurrencyConverter';
+import type { Transaction } from '../transactions/transaction';
+import { groupTransactions, type TransactionGroup } from './groupTransactions';
+import { isInScope, type MoneyScope } from './moneyScope';
+
+/** The input of every spending and income figure. Figures are in `converter.currency`. */
+export interface SpendingSource {
+  transactionsByMonth: Readonly<Record<Month, readonly Transaction[]>>;
+  accounts: Readonly<Record<string, Account>>;
+  converter: CurrencyConverter;
+  /** Transactions after this day do not count yet. */
+  today: Day;
+  /** Defaults to `personal`. */
+  scope?: MoneyScope;
+}
+
+export interface MonthGroups {
+  month: Month;
+  groups: readonly TransactionGroup[];
+}
+
+/** Keeps the `entries` that belong to the scope of `source`. */
+export function filterByScope<Entry extends TransactionGroup>(
+  { accounts, scope = 'personal' }: SpendingSource,
+  entries: readonly Entry[],
+): Entry[] {
+  return entries.filter((entry) => isInScope(scope, accounts[entry.accountId], entry));
+}
+
+/** Lists the in-scope groups of each month of `range` up to today. Whole months come from a cache. */
+export function listMonthGroups(source: SpendingSource, range: DayRange): MonthGroups[] {
+  const { start } = range;
+  const end = range.end < source.today ? range.end : source.today;
+  return Object.entries(source.transactionsByMonth)
+    .filter(([month]) => month >= getMonth(start) && month <= getMonth(end))
+    .map(([month, transactions]) => {
+      const isWholeMonth = start <= getFirstDay(month) && end >= getLastDay(month);
+      const transactionsInRange = isWholeMonth
+        ? transactions
+        : transactions.filter(({ date }) => date >= start && date <= end);
+      return { month, groups: filterByScope(source, groupTransactions(transactionsInRange)) };
+    });
+}
