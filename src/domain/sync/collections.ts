@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { accountSchema } from '../accounts/account';
+import { calendarItemSchema } from '../calendar/calendarItem';
 import { transactionSchema } from '../transactions/transaction';
 import { userSchema } from '../users/user';
 
@@ -12,6 +13,7 @@ export const COLLECTION_SCHEMAS = {
   users: userSchema,
   accounts: accountSchema,
   transactions: transactionSchema,
+  calendarItems: calendarItemSchema,
 };
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;

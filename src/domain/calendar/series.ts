@@ -1,0 +1,96 @@
+import type { Day } from '../dates/day';
+import { type CalendarItem, getSeriesId } from './calendarItem';
+import { getScheduleEnd, isScheduledDay, truncateSchedule } from './schedule';
+
+function filterEntries<Value>(
+  record: Record<Day, Value> | undefined,
+  isKept: (day: Day) => boolean,
+): Record<Day, Value> {
+  return Object.fromEntries(Object.entries(record ?? {}).filter(([day]) => isKept(day)));
+}
+
+/** Keeps the payments and exceptions of the original days that pass `isKept`. */
+export function filterOccurrenceData(
+  item: CalendarItem,
+  isKept: (day: Day) => boolean,
+): CalendarItem {
+  return {
+    ...item,
+    paidOccurrences: item.paidOccurrences.filter(isKept),
+    payments: filterEntries(item.payments, isKept),
+    exceptions: filterEntries(item.exceptions, isKept),
+  };
+}
+
+/** Returns `item` without its occurrences from `day` on, or undefined when none is left. */
+export function truncateItem(item: CalendarItem, day: Day): CalendarItem | undefined {
+  const truncated = truncateSchedule(item, day);
+  return truncated && filterOccurrenceData(truncated, (originalDay) => originalDay < day);
+}
+
+function compareSplitOrder(left: CalendarItem, right: CalendarItem): number {
+  const leftDate = left.splitDate ?? '';
+  const rightDate = right.splitDate ?? '';
+  if (leftDate !== rightDate) return leftDate < rightDate ? -1 : 1;
+  return left.createdAtMs - right.createdAtMs || (left.id < right.id ? -1 : 1);
+}
+
+/** Lists the original days that `item` has data for but that lie after its last occurrence. */
+function listOrphanedDays(item: CalendarItem): Day[] {
+  const endDay = getScheduleEnd(item);
+  if (endDay === undefined) return [];
+  const days = [...item.paidOccurrences, ...Object.keys(item.exceptions ?? {})];
+  return days.filter((day) => day > endDay);
+}
+
+function addOccurrenceData(target: CalendarItem, source: CalendarItem): CalendarItem {
+  return {
+    ...target,
+    paidOccurrences: [...new Set([...target.paidOccurrences, ...source.paidOccurrences])],
+    payments: { ...source.payments, ...target.payments },
+    exceptions: { ...source.exceptions, ...target.exceptions },
+  };
+}
+
+/**
+ * Orders the items of one series and reconciles concurrent edits. When two devices split the
+ * series, each item ends where the next begins. When one device splits it while another pays or
+ * edits a later occurrence, that data moves to the item that now has the occurrence.
+ */
+export function resolveSeries(storedItems: readonly CalendarItem[]): CalendarItem[] {
+  if (storedItems.length < 2) return [...storedItems];
+
+  const sortedItems = [...storedItems].sort(compareSplitOrder);
+  const resolvedItems: CalendarItem[] = [];
+  const orphanedData: CalendarItem[] = [];
+  sortedItems.forEach((storedItem, index) => {
+    const nextSplitDate = sortedItems[index + 1]?.splitDate;
+    let item = nextSplitDate ? truncateSchedule(storedItem, nextSplitDate) : storedItem;
+    if (item === undefined) {
+      orphanedData.push(storedItem);
+      return;
+    }
+    const schedule = item;
+    for (const data of orphanedData) {
+      const adoptedData = filterOccurrenceData(data, (day) => isScheduledDay(schedule, day));
+      item = addOccurrenceData(item, adoptedData);
+    }
+    const orphanedDays = listOrphanedDays(item);
+    if (orphanedDays.length > 0) {
+      orphanedData.push(filterOccurrenceData(item, (day) => orphanedDays.includes(day)));
+      item = filterOccurrenceData(item, (day) => !orphanedDays.includes(day));
+    }
+    resolvedItems.push(item);
+  });
+  return resolvedItems;
+}
+
+/** Groups stored items by series; each group is resolved and in chronological order. */
+export function listSeries(storedItems: readonly CalendarItem[]): CalendarItem[][] {
+  const itemsBySeriesId = new Map<string, CalendarItem[]>();
+  for (const item of storedItems) {
+    const seriesId = getSeriesId(item);
+    itemsBySeriesId.set(seriesId, [...(itemsBySeriesId.get(seriesId) ?? []), item]);
+  }
+  return [...itemsBySeriesId.values()].map(resolveSeries);
+}
