@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { accountSchema } from '../accounts/account';
 import { calendarItemSchema } from '../calendar/calendarItem';
+import { categoryRuleSchema } from '../categories/categoryRule';
 import { transactionSchema } from '../transactions/transaction';
 import { userSchema } from '../users/user';
 
@@ -13,6 +14,7 @@ export const COLLECTION_SCHEMAS = {
   users: userSchema,
   accounts: accountSchema,
   transactions: transactionSchema,
+  categoryRules: categoryRuleSchema,
   calendarItems: calendarItemSchema,
 };
 
