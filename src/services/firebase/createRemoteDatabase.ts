@@ -16,6 +16,7 @@ import {
   startAfter,
   startAt,
   Timestamp,
+  where,
   writeBatch,
   type CollectionReference,
   type DocumentReference,
@@ -25,10 +26,14 @@ import {
   type WriteBatch as FirestoreBatch,
 } from 'firebase/firestore/lite';
 
+import { FX_RATES_COLLECTION } from '../../domain/rates/fxRate';
 import type { CollectionName } from '../../domain/sync/collections';
 import type { Write } from '../../domain/sync/writes';
 import { runFirestoreRequest } from './firestoreErrors';
 import type { Cursor, RemoteDatabase, RemoteDocument } from './remoteDatabase';
+
+/** Firestore's limit on the values of an `in` filter. */
+const MAX_IN_FILTER_VALUES = 30;
 
 function toRemoteDocument(snapshot: QueryDocumentSnapshot): RemoteDocument {
   const { id } = snapshot;
@@ -131,6 +136,14 @@ export function createRemoteDatabase(firestore: Firestore): RemoteDatabase {
         getCount(getCollection(userId, 'transactions')),
       );
       return snapshot.data().count;
+    },
+
+    async listRates(codes) {
+      const isFiltered = codes !== undefined && codes.length <= MAX_IN_FILTER_VALUES;
+      const filters = isFiltered ? [where(documentId(), 'in', codes)] : [];
+      const ratesQuery = query(collection(firestore, FX_RATES_COLLECTION), ...filters);
+      const snapshot = await runFirestoreRequest(() => getDocs(ratesQuery));
+      return snapshot.docs.map((rateSnapshot) => rateSnapshot.data());
     },
   };
 }

@@ -38,4 +38,6 @@ export interface RemoteDatabase {
   ): Promise<RemoteDocument[]>;
   listLatestTransactions(userId: string, maxCount: number): Promise<RemoteDocument[]>;
   countTransactions(userId: string): Promise<number>;
+  /** Returns the unvalidated `fxRates` documents of at least `codes`; all of them by default. */
+  listRates(codes?: readonly string[]): Promise<unknown[]>;
 }
