@@ -1,0 +1,32 @@
+import {
+  createMonthPeriod,
+  createWeekPeriod,
+  createYearPeriod,
+  getComparisonRange,
+  shiftPeriod,
+} from './period';
+
+test.each([
+  [0, '2027-01-10', '2027-01-16'],
+  [1, '2027-01-04', '2027-01-10'],
+])('a week starts on weekday %d', (firstDayOfWeek, start, end) => {
+  expect(createWeekPeriod('2027-01-10', firstDayOfWeek)).toEqual({ unit: 'week', start, end });
+});
+
+test('a custom period shifts by its own length', () => {
+  expect(shiftPeriod({ unit: 'custom', start: '2027-01-11', end: '2027-01-20' }, -1)).toEqual({
+    unit: 'custom',
+    start: '2027-01-01',
+    end: '2027-01-10',
+  });
+});
+
+test.each([
+  ['the current month', createMonthPeriod('2027-01'), '2027-01-11', '2026-12-01', '2026-12-11'],
+  ['30 March', createMonthPeriod('2027-03'), '2027-03-30', '2027-02-01', '2027-02-28'],
+  ['a closed February', createMonthPeriod('2027-02'), '2027-03-05', '2027-01-01', '2027-01-31'],
+  ['the current week', createWeekPeriod('2027-01-13', 1), '2027-01-13', '2027-01-04', '2027-01-06'],
+  ['a leap day', createYearPeriod(2028), '2028-02-29', '2027-01-01', '2027-02-28'],
+])('compares %s with the equal range before it', (_description, period, today, start, end) => {
+  expect(getComparisonRange(period, today)).toEqual({ start, end });
+});
