@@ -1,5 +1,6 @@
 import type { DayRange } from '../dates/day';
-import { listMonthGroups, type SpendingSource } from './spendingSource';
+import type { CurrencyConverter } from '../rates/createCurrencyConverter';
+import { listMonthGroups, type MonthGroups, type SpendingSource } from './spendingSource';
 
 export interface CashFlow {
   incomeMinor: number;
@@ -11,15 +12,23 @@ export interface CashFlow {
   missingCurrencies: string[];
 }
 
-/**
- * Returns the income and spending of `range`. Transfers are neither. Each month's subtotal in each
- * currency is converted once, at that month's rate, so months add up to their year.
- */
+/** Returns the in-scope income and spending of `range`, up to today. */
 export function getCashFlow(source: SpendingSource, range: DayRange): CashFlow {
+  return sumCashFlow(source.converter, listMonthGroups(source, range));
+}
+
+/**
+ * Sums the income and spending of `monthGroups`. Transfers are neither. Each month's subtotal in
+ * each currency is converted once, at that month's rate, so months add up to their year.
+ */
+export function sumCashFlow(
+  converter: CurrencyConverter,
+  monthGroups: readonly MonthGroups[],
+): CashFlow {
   let incomeMinor = 0;
   let spentMinor = 0;
   const missingCurrencies = new Set<string>();
-  for (const { month, groups } of listMonthGroups(source, range)) {
+  for (const { month, groups } of monthGroups) {
     const incomeByCurrency: Record<string, number> = {};
     const spentByCurrency: Record<string, number> = {};
     for (const { category, currency, amountMinor } of groups) {
@@ -29,8 +38,8 @@ export function getCashFlow(source: SpendingSource, range: DayRange): CashFlow {
         spentByCurrency[currency] = (spentByCurrency[currency] ?? 0) - amountMinor;
       }
     }
-    const income = source.converter.convertTotal(incomeByCurrency, { month });
-    const spent = source.converter.convertTotal(spentByCurrency, { month });
+    const income = converter.convertTotal(incomeByCurrency, { month });
+    const spent = converter.convertTotal(spentByCurrency, { month });
     incomeMinor += income.totalMinor;
     spentMinor += spent.totalMinor;
     for (const currency of [...income.missingCurrencies, ...spent.missingCurrencies]) {
