@@ -12,7 +12,6 @@ import { phoneLocale } from './device/locale';
 import { consoleLogger } from './device/logger';
 import { createPhoneNotifications } from './device/notifications';
 import { phonePrinter } from './device/printer';
-import { PhoneSheetTextInput } from './device/SheetTextInput';
 import { phoneSystemSettings } from './device/systemSettings';
 import type { DeviceServices } from './services';
 
@@ -30,7 +29,6 @@ export function createPhoneServices(): DeviceServices {
     logger: consoleLogger,
     notifications: createPhoneNotifications(),
     printer: phonePrinter,
-    SheetTextInput: PhoneSheetTextInput,
     storage: AsyncStorage,
     systemSettings: phoneSystemSettings,
   };

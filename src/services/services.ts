@@ -10,7 +10,6 @@ import type { DeviceLocale } from './device/locale';
 import type { Logger } from './device/logger';
 import type { Notifications } from './device/notifications';
 import type { Printer } from './device/printer';
-import type { SheetTextInputComponent } from './device/SheetTextInput';
 import type { SystemSettings } from './device/systemSettings';
 import type { FirebaseServices } from './firebase/createFirebaseServices';
 import type { KeyValueStorage } from './storage/keyValueStorage';
@@ -30,7 +29,6 @@ export interface DeviceServices {
   logger: Logger;
   notifications: Notifications;
   printer: Printer;
-  SheetTextInput: SheetTextInputComponent;
   storage: KeyValueStorage;
   systemSettings: SystemSettings;
 }

@@ -1,6 +1,6 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { format, parse } from 'date-fns';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ComponentType, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 export interface DateTimePickerProps {
@@ -26,23 +26,31 @@ const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
 const REFERENCE_DATE = new Date(2001, 0, 10);
 
 export function PhoneDateTimePicker(props: DateTimePickerProps): ReactElement {
-  const { mode, value, onChange, onClose } = props;
+  const { mode, value } = props;
   const pattern = VALUE_PATTERNS[mode];
-  const date = useMemo(() => parse(value, pattern, REFERENCE_DATE), [value, pattern]);
   const isDialog = Platform.OS === 'android';
 
-  function handleValueChange(_event: unknown, selectedDate: Date): void {
-    onChange(format(selectedDate, pattern));
-    if (isDialog) onClose();
-  }
+  // Android resets its open dialog whenever a handler's identity changes, so both stay stable.
+  const latestProps = useRef(props);
+  useEffect(() => {
+    latestProps.current = props;
+  });
+  const handleDismiss = useCallback(() => latestProps.current.onClose(), []);
+  const handleValueChange = useCallback(
+    (_event: unknown, selectedDate: Date) => {
+      latestProps.current.onChange(format(selectedDate, pattern));
+      if (isDialog) latestProps.current.onClose();
+    },
+    [pattern, isDialog],
+  );
 
   return (
     <NativeDateTimePicker
       mode={mode}
-      value={date}
+      value={parse(value, pattern, REFERENCE_DATE)}
       display={isDialog ? 'default' : IOS_DISPLAYS[mode]}
       onValueChange={handleValueChange}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       accessibilityLabel={props.accessibilityLabel}
       locale={props.locale}
       themeVariant={props.colorScheme}

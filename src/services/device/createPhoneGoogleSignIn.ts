@@ -2,9 +2,9 @@ import { GoogleSignin } from '@react-native-google-signin/google-signin';
 
 import type { GoogleSignIn } from './googleSignIn';
 
-interface GoogleClientIds {
+export interface GoogleClientIds {
   webClientId: string;
-  iosClientId?: string;
+  iosClientId: string;
 }
 
 /** Importing this module requires the native Google SDK, so only the production entry does. */

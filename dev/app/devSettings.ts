@@ -1,0 +1,34 @@
+import type {
+  LocalNotification,
+  NotificationPermission,
+  ScheduledNotification,
+} from '../../src/services/device/notifications';
+
+export interface FiredNotification extends LocalNotification {
+  firedAtMs: number;
+}
+
+/** The state of the simulated device. The dev panel and the browser tests change it. */
+export interface DevSettings {
+  clockOffsetMs: number;
+  isAirplaneMode: boolean;
+  /** The account that the Google sign-in stand-in returns. */
+  googleEmail: string;
+  notificationPermission: NotificationPermission;
+  scheduledNotifications: ScheduledNotification[];
+  firedNotifications: FiredNotification[];
+  /** Whether the panel's handle and the notification banners are rendered. */
+  isOverlayVisible: boolean;
+}
+
+export const DEV_SETTINGS_STORAGE_KEY = 'kalends-dev-settings';
+
+export const DEFAULT_DEV_SETTINGS: DevSettings = {
+  clockOffsetMs: 0,
+  isAirplaneMode: false,
+  googleEmail: 'google@example.com',
+  notificationPermission: 'undetermined',
+  scheduledNotifications: [],
+  firedNotifications: [],
+  isOverlayVisible: true,
+};

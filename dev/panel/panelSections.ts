@@ -1,0 +1,13 @@
+import type { ComponentType } from 'react';
+
+import { ClockSection } from './ClockSection';
+import { LoginSection } from './LoginSection';
+import { NetworkSection } from './NetworkSection';
+import { NotificationSection } from './NotificationSection';
+
+export const PANEL_SECTIONS: { title: string; Section: ComponentType }[] = [
+  { title: 'Test logins', Section: LoginSection },
+  { title: 'Clock', Section: ClockSection },
+  { title: 'Network', Section: NetworkSection },
+  { title: 'Notifications', Section: NotificationSection },
+];

@@ -1,0 +1,3 @@
+import type { FeatureSeed } from './seedTypes';
+
+export const FEATURE_SEEDS: FeatureSeed[] = [];

@@ -1,0 +1,18 @@
+/** A stand-in for an outside service, which runs beside the emulators. */
+export interface LocalServer {
+  name: string;
+  port: number;
+  /** Resolves once the server listens on `host`. It stops when the process exits. */
+  start(host: string): Promise<unknown>;
+}
+
+/** Stands in for a scheduled function, which the emulator never triggers. It also runs at startup. */
+export interface PeriodicJob {
+  name: string;
+  intervalMs: number;
+  run(): Promise<unknown>;
+}
+
+export const LOCAL_SERVERS: LocalServer[] = [];
+
+export const PERIODIC_JOBS: PeriodicJob[] = [];
