@@ -1,3 +1,5 @@
+import { refreshFixedRates } from './refreshFixedRates';
+
 /** A stand-in for an outside service, which runs beside the emulators. */
 export interface LocalServer {
   name: string;
@@ -15,4 +17,6 @@ export interface PeriodicJob {
 
 export const LOCAL_SERVERS: LocalServer[] = [];
 
-export const PERIODIC_JOBS: PeriodicJob[] = [];
+export const PERIODIC_JOBS: PeriodicJob[] = [
+  { name: 'fxRefresh', intervalMs: 15 * 60_000, run: refreshFixedRates },
+];
