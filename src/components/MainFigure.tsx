@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatMoneySegments } from '../domain/money/formatMoney';
+import { useFormat } from '../hooks/useFormat';
+import type { MoneyOptions } from '../i18n/createFormat';
+import type { ColorName } from '../theme/colors';
+import { Text } from './Text';
+import { useCountUp } from './useCountUp';
+
+interface MainFigureProps extends MoneyOptions {
+  amountMinor: number;
+  currency: string;
+  /** The largest font size. The figure shrinks to fit the width of its column. */
+  size?: number;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  hasCountUp?: boolean;
+}
+
+const FRACTION_SCALE = 0.6;
+/** An upper bound of the mean glyph advance in an amount, relative to the font size. */
+const GLYPH_WIDTH_RATIO = 0.6;
+
+export function MainFigure({
+  amountMinor,
+  currency,
+  sign,
+  precision,
+  size = 38,
+  color,
+  align,
+  hasCountUp = false,
+}: MainFigureProps): ReactElement {
+  const { locale } = useFormat();
+  const [availableWidth, setAvailableWidth] = useState(0);
+  const displayedMinor = useCountUp(amountMinor, hasCountUp);
+
+  const options = { currency, locale, sign, precision };
+  const displayed = formatMoneySegments({ ...options, amountMinor: displayedMinor });
+  const { leadingText, fractionText, trailingText } = formatMoneySegments({
+    ...options,
+    amountMinor,
+  });
+  const glyphCount =
+    leadingText.length + fractionText.length * FRACTION_SCALE + trailingText.length;
+  const fontSize = Math.min(
+    size,
+    Math.floor(availableWidth / (glyphCount * GLYPH_WIDTH_RATIO)) || size,
+  );
+  const fontStyle = {
+    fontSize,
+    lineHeight: Math.round(size * 1.2),
+    letterSpacing: fontSize * -0.03,
+  };
+
+  return (
+    <View
+      accessible
+      accessibilityLabel={leadingText + fractionText + trailingText}
+      onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
+      style={styles.container}
+    >
+      <Text
+        variant="figure"
+        color={color}
+        align={align}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={fontStyle}
+      >
+        {displayed.leadingText}
+        <Text
+          variant="figure"
+          color="textSecondary"
+          style={[fontStyle, { fontSize: fontSize * FRACTION_SCALE }]}
+        >
+          {displayed.fractionText}
+        </Text>
+        {displayed.trailingText}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { width: '100%', flexShrink: 1 } });

@@ -1,0 +1,48 @@
+import { Portal } from '@gorhom/portal';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useOverlay } from './overlayStore';
+import { SHEET_ANIMATION_MS, type SheetContentProps, SheetPanel } from './SheetPanel';
+
+export interface SheetVisibilityProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/**
+ * A sheet that local state opens above the current screen or editor. It renders through a portal,
+ * so `children` do not receive contexts that the screen provides.
+ */
+export function Sheet({
+  isOpen,
+  ...panelProps
+}: SheetContentProps & SheetVisibilityProps): ReactElement | null {
+  const isTopOverlay = useOverlay(isOpen);
+  // `openCount` remounts the panel when it reopens during its closing animation.
+  const [state, setState] = useState({ isOpen, isMounted: isOpen, openCount: 0 });
+  if (state.isOpen !== isOpen) {
+    setState({ isOpen, isMounted: true, openCount: state.openCount + Number(isOpen) });
+  }
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  const isClosing = state.isMounted && !isOpen;
+  useEffect(() => {
+    if (!isClosing) return;
+    const timer = setTimeout(
+      () => setState((current) => ({ ...current, isMounted: false })),
+      SHEET_ANIMATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  if (!state.isMounted) return null;
+  return (
+    <Portal key={state.openCount}>
+      <SheetPanel {...panelProps} isOpen={isOpen} isActive={isTopOverlay} />
+    </Portal>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Day } from '../domain/dates/day';
+import { formatAmountInput, formatMoney, type MoneyFormat } from '../domain/money/formatMoney';
+import { getNumberFormat } from '../domain/money/getNumberFormat';
+import { parseAmountInput } from '../domain/money/parseAmountInput';
+import type { Language } from '../domain/users/user';
+import { createDateFormat, type DateFormat } from './createDateFormat';
+import { formatCompactMoney } from './formatCompactMoney';
+import { getFirstDayOfWeek } from './getFirstDayOfWeek';
+import { getLocale } from './languages';
+import { getCountryName, getCurrencyName } from './regionNames';
+
+export type MoneyOptions = Pick<MoneyFormat, 'sign' | 'precision'>;
+
+export interface FormatOptions {
+  language: Language;
+  country: string | undefined;
+  today: Day;
+  timeZone: string;
+  /** Overrides the convention of `country`. */
+  firstDayOfWeek?: number;
+}
+
+export interface Format extends DateFormat {
+  language: Language;
+  locale: string;
+  /** 0 is Sunday. */
+  firstDayOfWeek: number;
+  formatMoney(amountMinor: number, currency: string, options?: MoneyOptions): string;
+  formatCompactMoney(amountMinor: number, currency: string): string;
+  /** Returns the initial text of an amount field. */
+  formatAmountInput(amountMinor: number, currency: string): string;
+  /** Returns signed minor units, or null when `text` is not an amount in `currency`. */
+  parseAmount(text: string, currency: string): number | null;
+  formatNumber(value: number, maximumFractionDigits?: number): string;
+  /** `ratio` 0.08 gives 8%. */
+  formatPercent(ratio: number, maximumFractionDigits?: number): string;
+  getCurrencyName(code: string): string;
+  getCountryName(code: string): string;
+}
+
+export function createFormat({
+  language,
+  country,
+  today,
+  timeZone,
+  firstDayOfWeek,
+}: FormatOptions): Format {
+  const locale = getLocale(language, country);
+
+  return {
+    ...createDateFormat({ language, locale, today, timeZone }),
+    language,
+    locale,
+    firstDayOfWeek: firstDayOfWeek ?? getFirstDayOfWeek(country),
+    formatMoney: (amountMinor, currency, options) =>
+      formatMoney({ amountMinor, currency, locale, ...options }),
+    formatCompactMoney: (amountMinor, currency) =>
+      formatCompactMoney({ amountMinor, currency, locale }, language),
+    formatAmountInput: (amountMinor, currency) =>
+      formatAmountInput({ amountMinor, currency, locale }),
+    parseAmount: (text, currency) => parseAmountInput({ text, currency, locale }),
+    formatNumber: (value, maximumFractionDigits = 0) =>
+      getNumberFormat(locale, { maximumFractionDigits }).format(value),
+    formatPercent: (ratio, maximumFractionDigits = 0) =>
+      getNumberFormat(locale, { style: 'percent', maximumFractionDigits }).format(ratio),
+    getCurrencyName: (code) => getCurrencyName(code, language),
+    getCountryName: (code) => getCountryName(code, language),
+  };
+}
