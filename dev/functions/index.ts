@@ -1,0 +1,6 @@
+import { createFunctions } from '../../functions/src/createFunctions';
+import { createCoreServices } from '../../functions/src/shared/serverServices';
+
+module.exports = createFunctions({
+  ...createCoreServices(),
+});
