@@ -4,6 +4,7 @@ import { accountSchema } from '../accounts/account';
 import { calendarItemSchema } from '../calendar/calendarItem';
 import { categoryRuleSchema } from '../categories/categoryRule';
 import { transactionSchema } from '../transactions/transaction';
+import { usageCounterSchema } from '../usage/usageCounter';
 import { userSchema } from '../users/user';
 
 /**
@@ -14,6 +15,7 @@ export const COLLECTION_SCHEMAS = {
   users: userSchema,
   accounts: accountSchema,
   transactions: transactionSchema,
+  usageCounters: usageCounterSchema,
   categoryRules: categoryRuleSchema,
   calendarItems: calendarItemSchema,
 };

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+
 import type { CollectionName, DocumentOf, StoredDocument } from './collections';
 
 export interface DocumentKey {
@@ -76,7 +78,7 @@ export function diffFields<Document extends object>(
 ): Patch<Document> {
   const patch: Patch<Document> = {};
   for (const field of Object.keys({ ...before, ...after }) as (keyof Document)[]) {
-    if (JSON.stringify(before[field]) !== JSON.stringify(after[field])) {
+    if (!dequal(before[field], after[field])) {
       patch[field] = after[field] ?? null;
     }
   }

@@ -30,7 +30,7 @@ import { FX_RATES_COLLECTION } from '../../domain/rates/fxRate';
 import type { CollectionName } from '../../domain/sync/collections';
 import type { Write } from '../../domain/sync/writes';
 import { runFirestoreRequest } from './firestoreErrors';
-import type { Cursor, RemoteDatabase, RemoteDocument } from './remoteDatabase';
+import type { Cursor, DeviceState, RemoteDatabase, RemoteDocument } from './remoteDatabase';
 
 /** Firestore's limit on the values of an `in` filter. */
 const MAX_IN_FILTER_VALUES = 30;
@@ -97,11 +97,12 @@ export function createRemoteDatabase(firestore: Firestore): RemoteDatabase {
   }
 
   return {
-    commitBatch: (userId, { deviceId, sequence, writes }) =>
+    commitBatch: (userId, { deviceId, sequence, operationId, writes }) =>
       runFirestoreRequest(() => {
         const batch = writeBatch(firestore);
         batch.set(doc(getCollection(userId, 'devices'), deviceId), {
           sequence,
+          operationId,
           updatedAt: serverTimestamp(),
         });
         for (const write of writes) {
@@ -110,10 +111,10 @@ export function createRemoteDatabase(firestore: Firestore): RemoteDatabase {
         return batch.commit();
       }),
 
-    async getDeviceSequence(userId, deviceId) {
+    async getDeviceState(userId, deviceId) {
       const reference = doc(getCollection(userId, 'devices'), deviceId);
       const snapshot = await runFirestoreRequest(() => getDoc(reference));
-      return snapshot.get('sequence') ?? 0;
+      return snapshot.data() as DeviceState | undefined;
     },
 
     async getDocument(userId, key) {

@@ -16,18 +16,23 @@ export interface RemoteDocument {
   cursor: Cursor;
 }
 
-export interface WriteBatch {
-  deviceId: string;
+/** The last batch that the server accepted from a device. */
+export interface DeviceState {
   /** The server refuses a batch whose `sequence` does not exceed the device's last one. */
   sequence: number;
+  operationId: string;
+}
+
+export interface WriteBatch extends DeviceState {
+  deviceId: string;
   writes: readonly Write[];
 }
 
 /** Every method rejects with an `AppError`; `common/offline` stands for any network failure. */
 export interface RemoteDatabase {
   commitBatch(userId: string, batch: WriteBatch): Promise<void>;
-  /** Returns 0 for a device that has committed nothing. */
-  getDeviceSequence(userId: string, deviceId: string): Promise<number>;
+  /** Returns `undefined` for a device that has committed nothing. */
+  getDeviceState(userId: string, deviceId: string): Promise<DeviceState | undefined>;
   /** Returns `undefined` for a document that never existed. */
   getDocument(userId: string, key: DocumentKey): Promise<RemoteDocument | undefined>;
   listChanges(
