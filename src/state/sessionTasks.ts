@@ -1,0 +1,7 @@
+import { startPullSchedule } from './pullSchedule';
+import { startTimeZoneSync } from './timeZoneSync';
+
+/** Starts background work for a user whose data is open, and returns the function that stops it. */
+export type SessionTask = (userId: string) => () => void;
+
+export const SESSION_TASKS: SessionTask[] = [startPullSchedule, startTimeZoneSync];
