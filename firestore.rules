@@ -1,0 +1,195 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. Cloud Functions bypass these rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // Field types. The limits are those of src/domain/validation/fields.ts.
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+    function isTitle(value) {
+      return isText(value, 200) && value.size() > 0;
+    }
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9_-]{1,200}');
+    }
+    function isDay(value) {
+      return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+    }
+    function isAmount(value) {
+      return value is int && math.abs(value) <= 1000000000000000;
+    }
+    function isEpochMs(value) {
+      return value is int && value >= 0;
+    }
+    function isCurrency(value) {
+      return value is string && value.matches('[A-Z]{3}');
+    }
+    function isCountry(value) {
+      return value is string && value.matches('[A-Z]{2}');
+    }
+    function isCardLast4(value) {
+      return value is string && value.matches('[0-9]{4}');
+    }
+    function isTimeZone(value) {
+      return isText(value, 64) && value.matches('[A-Za-z][A-Za-z0-9_+/-]*');
+    }
+    function isCategory(value) {
+      return value in ['food', 'groceries', 'transport', 'housing', 'utilities', 'shopping', 'health',
+        'entertainment', 'subscriptions', 'travel', 'education', 'insurance', 'taxes', 'fees', 'cash',
+        'gifts', 'income', 'transfer', 'other'];
+    }
+    function isReminderOffsets(value) {
+      return value is list && value.size() <= 10;
+    }
+
+    // The write being checked.
+
+    function getNewData() {
+      return request.resource.data;
+    }
+    function hasFields(required, optional) {
+      return getNewData().keys().hasAll(required)
+        && getNewData().keys().hasOnly(required.concat(optional).concat(['updatedAt']));
+    }
+    function changesOnly(fields) {
+      return getNewData().diff(resource.data).affectedKeys().hasOnly(fields.concat(['updatedAt']));
+    }
+    // A deletion replaces the document with a tombstone, so that other devices can pull it.
+    function isTombstone() {
+      return hasFields(['isDeleted'], []) && getNewData().isDeleted == true;
+    }
+    // True when there is no live document to update.
+    function isNewDocument() {
+      return resource == null || 'isDeleted' in resource.data;
+    }
+
+    match /users/{userId} {
+      function isOwner() {
+        return request.auth != null && request.auth.uid == userId;
+      }
+      function getUser() {
+        return get(/databases/$(database)/documents/users/$(userId)).data;
+      }
+      // An ID token outlives its deleted user, so every write needs the user document too.
+      function canWrite() {
+        return isOwner()
+          && getUser().get('isDeleting', false) == false
+          && getNewData().updatedAt == request.time;
+      }
+      function hasBusinessPlan() {
+        return getUser().plan == 'business';
+      }
+      // Setting isBusiness to true needs the Business plan; keeping or clearing it does not.
+      function isBusinessFlagAllowed() {
+        let isBusiness = getNewData().get('isBusiness', false);
+        return isBusiness == false || (isBusiness == true
+          && ((resource != null && resource.data.get('isBusiness', false) == true) || hasBusinessPlan()));
+      }
+
+      function isValidPreferences(user) {
+        return user.language in ['en', 'pt', 'es', 'fr', 'de', 'it', 'ja', 'zh']
+          && isCountry(user.homeCountry)
+          && isCurrency(user.displayCurrency)
+          && isTimeZone(user.timeZone)
+          && user.get('isTimeZoneFixed', false) is bool
+          && user.get('firstDayOfWeek', 0) in [0, 1, 2, 3, 4, 5, 6]
+          && isReminderOffsets(user.get('billReminderOffsets', []))
+          && user.get('areAmountsHidden', false) is bool;
+      }
+
+      allow get: if isOwner();
+      allow update: if canWrite()
+        && changesOnly(['language', 'homeCountry', 'displayCurrency', 'timeZone', 'isTimeZoneFixed',
+          'firstDayOfWeek', 'billReminderOffsets', 'areAmountsHidden'])
+        && isValidPreferences(getNewData());
+
+      // Every batch raises its device's sequence, so a replayed batch is refused as a whole.
+      match /devices/{deviceId} {
+        allow get: if isOwner();
+        allow create, update: if canWrite()
+          && hasFields(['sequence', 'operationId'], [])
+          && isId(getNewData().operationId)
+          && getNewData().sequence is int
+          && (resource == null || getNewData().sequence > resource.data.sequence);
+      }
+
+      // Only functions create, restore and delete accounts, because rules cannot count them.
+      match /accounts/{accountId} {
+        function isValidBalance(balance) {
+          return balance.keys().hasOnly(['amountMinor', 'date', 'recordedAtMs'])
+            && isAmount(balance.amountMinor)
+            && isDay(balance.date)
+            && isEpochMs(balance.recordedAtMs);
+        }
+        function isValidAccount(account) {
+          return isTitle(account.name)
+            && isText(account.institution, 200)
+            && isCountry(account.country)
+            && account.type in ['checking', 'savings', 'card', 'cash', 'investment', 'loan']
+            && account.isBusiness is bool
+            && (account.isArchived == true || account.isArchived == resource.data.isArchived)
+            && (!('balance' in account) || isValidBalance(account.balance))
+            && isCardLast4(account.get('cardLast4', '0000'));
+        }
+
+        allow read: if isOwner();
+        allow update: if canWrite()
+          && !isNewDocument()
+          && changesOnly(['name', 'institution', 'country', 'type', 'isBusiness', 'isArchived', 'cardLast4']
+            .concat(resource.data.source == 'live' ? [] : ['balance']))
+          && isValidAccount(getNewData())
+          && isBusinessFlagAllowed();
+      }
+
+      match /transactions/{transactionId} {
+        function isValidOriginal(original) {
+          return original.keys().hasOnly(['amountMinor', 'currency'])
+            && isAmount(original.amountMinor)
+            && isCurrency(original.currency);
+        }
+        function hasValidAnnotations(transaction) {
+          return isCategory(transaction.category)
+            && isText(transaction.get('note', ''), 2000)
+            && isId(transaction.get('transferPeerId', 'none'))
+            && isBusinessFlagAllowed();
+        }
+        function isValidEntry(transaction) {
+          return hasFields(
+              ['accountId', 'date', 'amountMinor', 'currency', 'description', 'category', 'source', 'createdAtMs'],
+              ['cardLast4', 'note', 'isBusiness', 'transferPeerId', 'original', 'importId'])
+            && transaction.source in ['manual', 'voice']
+            && isId(transaction.accountId)
+            && isDay(transaction.date)
+            && isAmount(transaction.amountMinor)
+            && isText(transaction.description, 200)
+            && isEpochMs(transaction.createdAtMs)
+            && isCardLast4(transaction.get('cardLast4', '0000'))
+            && (!('original' in transaction) || isValidOriginal(transaction.original))
+            && transaction.currency
+              == get(/databases/$(database)/documents/users/$(userId)/accounts/$(transaction.accountId)).data.currency
+            && hasValidAnnotations(transaction);
+        }
+        function isValidWrite(transaction) {
+          return isNewDocument()
+            ? !('importId' in transaction) && isValidEntry(transaction)
+            : changesOnly(['category', 'note', 'isBusiness', 'transferPeerId'])
+              ? hasValidAnnotations(transaction)
+              : resource.data.source in ['manual', 'voice']
+                && transaction.get('importId', '') == resource.data.get('importId', '')
+                && isValidEntry(transaction);
+        }
+
+        allow read: if isOwner();
+        allow create: if canWrite() && isValidWrite(getNewData());
+        allow update: if canWrite() && (isTombstone() || isValidWrite(getNewData()));
+      }
+
+      match /usageCounters/{month} {
+        allow read: if isOwner();
+      }
+    }
+  }
+}

@@ -1,0 +1,11 @@
+import type { ServerServices } from './shared/serverServices';
+import { createUsageFunctions } from './usage/createUsageFunctions';
+import { createUserFunctions } from './users/createUserFunctions';
+
+/** Returns every Cloud Function, keyed by its deployed endpoint id. */
+export function createFunctions(services: ServerServices): Record<string, unknown> {
+  return {
+    ...createUserFunctions(services),
+    ...createUsageFunctions(services),
+  };
+}

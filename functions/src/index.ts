@@ -1,0 +1,6 @@
+import { createFunctions } from './createFunctions';
+import { createCoreServices } from './shared/serverServices';
+
+module.exports = createFunctions({
+  ...createCoreServices(),
+});

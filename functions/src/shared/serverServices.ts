@@ -1,0 +1,20 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+
+/** What every function needs. */
+export interface CoreServices {
+  firestore: Firestore;
+  auth: Auth;
+  getNowMs(): number;
+}
+
+/** What an entry point hands to `createFunctions`. */
+export type ServerServices = CoreServices;
+
+export function createCoreServices(): CoreServices {
+  if (getApps().length === 0) {
+    getFirestore(initializeApp()).settings({ ignoreUndefinedProperties: true });
+  }
+  return { firestore: getFirestore(), auth: getAuth(), getNowMs: () => Date.now() };
+}

@@ -1,0 +1,13 @@
+import { checkUsageCallable } from '../../../src/domain/usage/usageCounter';
+import { createCallable, type Callable } from '../shared/createCallable';
+import type { CoreServices } from '../shared/serverServices';
+import { checkUsage } from './meterUsage';
+
+export function createUsageFunctions(services: CoreServices): { usage: Callable } {
+  return {
+    usage: createCallable(checkUsageCallable, services, async ({ input, user }) => {
+      await checkUsage(services, user, input.feature);
+      return null;
+    }),
+  };
+}
