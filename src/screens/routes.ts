@@ -1,0 +1,23 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+
+/** The parameters of every tab root, pushed screen and sheet. Any of them can open any other. */
+export type RouteParams = {
+  Home: undefined;
+  Menu: undefined;
+  NotSaved: undefined;
+
+  AddAccount: undefined;
+  ItemEditor: undefined;
+};
+
+export type RouteName = keyof RouteParams;
+
+export type ScreenProps<Name extends RouteName> = StackScreenProps<RouteParams, Name>;
+
+declare global {
+  // React Navigation reads the type of `useNavigation()` from this interface.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RouteParams {}
+  }
+}
