@@ -1,3 +1,4 @@
+import { createRateFunctions } from './rates/createRateFunctions';
 import type { ServerServices } from './shared/serverServices';
 import { createUsageFunctions } from './usage/createUsageFunctions';
 import { createUserFunctions } from './users/createUserFunctions';
@@ -7,5 +8,6 @@ export function createFunctions(services: ServerServices): Record<string, unknow
   return {
     ...createUserFunctions(services),
     ...createUsageFunctions(services),
+    ...createRateFunctions(services),
   };
 }

@@ -1,6 +1,10 @@
 import { createFunctions } from './createFunctions';
+import { createHttpRateSource } from './rates/createHttpRateSource';
 import { createCoreServices } from './shared/serverServices';
 
 module.exports = createFunctions({
   ...createCoreServices(),
+  rateSource: process.env.RATE_FEED_URL
+    ? createHttpRateSource(process.env.RATE_FEED_URL)
+    : undefined,
 });

@@ -1,7 +1,12 @@
 import { startPullSchedule } from './pullSchedule';
+import { startRateSchedule } from './rates/rateSchedule';
 import { startTimeZoneSync } from './timeZoneSync';
 
 /** Starts background work for a user whose data is open, and returns the function that stops it. */
 export type SessionTask = (userId: string) => () => void;
 
-export const SESSION_TASKS: SessionTask[] = [startPullSchedule, startTimeZoneSync];
+export const SESSION_TASKS: SessionTask[] = [
+  startPullSchedule,
+  startTimeZoneSync,
+  startRateSchedule,
+];

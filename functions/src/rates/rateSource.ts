@@ -11,3 +11,8 @@ export interface RateSource {
   /** Rejects when the source is unreachable or its response is malformed. */
   fetchQuotes(): Promise<RateQuote[]>;
 }
+
+export interface RateServices {
+  /** Undefined when the operator has configured no feed. */
+  rateSource: RateSource | undefined;
+}

@@ -2,6 +2,8 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
+import type { RateServices } from '../rates/rateSource';
+
 /** What every function needs. */
 export interface CoreServices {
   firestore: Firestore;
@@ -10,7 +12,7 @@ export interface CoreServices {
 }
 
 /** What an entry point hands to `createFunctions`. */
-export type ServerServices = CoreServices;
+export type ServerServices = CoreServices & RateServices;
 
 export function createCoreServices(): CoreServices {
   if (getApps().length === 0) {

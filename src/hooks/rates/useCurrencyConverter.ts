@@ -7,7 +7,7 @@ import {
 } from '../../domain/rates/createCurrencyConverter';
 import { useDataStore } from '../../state/dataStore';
 import { useDeviceStore } from '../../state/deviceStore';
-import { selectDisplayCurrency } from '../../state/rates/getCurrencyConverter';
+import { selectDisplayCurrency } from '../../state/rates/currencySelectors';
 import { useRatesStore } from '../../state/rates/ratesStore';
 
 /** Returns a converter into `currency`, or the display currency. It changes when the rates do. */

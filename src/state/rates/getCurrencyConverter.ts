@@ -5,6 +5,7 @@ import {
 } from '../../domain/rates/createCurrencyConverter';
 import { useDataStore } from '../dataStore';
 import { useDeviceStore } from '../deviceStore';
+import { selectDisplayCurrency } from './currencySelectors';
 import { useRatesStore } from './ratesStore';
 
 /** Returns a converter into `currency`, or the display currency, for code outside React. */
@@ -14,9 +15,4 @@ export function getCurrencyConverter(currency?: string): CurrencyConverter {
     currency: currency ?? selectDisplayCurrency(useDataStore.getState()),
     currentMonth: getMonth(useDeviceStore.getState().today),
   });
-}
-
-/** Selects the user's display currency; USD while no user is loaded. */
-export function selectDisplayCurrency({ user }: ReturnType<typeof useDataStore.getState>): string {
-  return user?.displayCurrency ?? 'USD';
 }
