@@ -187,6 +187,19 @@ service cloud.firestore {
         allow update: if canWrite() && (isTombstone() || isValidWrite(getNewData()));
       }
 
+      match /categoryRules/{ruleId} {
+        function isValidRule(rule) {
+          return hasFields(['merchantKey', 'category', 'createdAtMs'], [])
+            && isText(rule.merchantKey, 100)
+            && rule.merchantKey.size() > 0
+            && isCategory(rule.category)
+            && isEpochMs(rule.createdAtMs);
+        }
+
+        allow read: if isOwner();
+        allow create, update: if canWrite() && (isTombstone() || isValidRule(getNewData()));
+      }
+
       match /usageCounters/{month} {
         allow read: if isOwner();
       }
