@@ -11,17 +11,17 @@ export type NewAccount = z.infer<typeof newAccountSchema>;
 
 const accountIdInputSchema = z.object({ accountId: idSchema });
 
-export const createFinancialAccountCallable = defineCallable<null>()({
+export const createFinancialAccountCallable = defineCallable<void>()({
   name: 'createFinancialAccount',
   inputSchema: newAccountSchema,
 });
 
-export const restoreFinancialAccountCallable = defineCallable<null>()({
+export const restoreFinancialAccountCallable = defineCallable<void>()({
   name: 'restoreFinancialAccount',
   inputSchema: accountIdInputSchema,
 });
 
-export const deleteFinancialAccountCallable = defineCallable<null>()({
+export const deleteFinancialAccountCallable = defineCallable<void>()({
   name: 'deleteFinancialAccount',
   inputSchema: accountIdInputSchema,
   timeoutMs: 300_000,

@@ -53,6 +53,14 @@ export function countActiveFilters(filter: TransactionFilter): number {
   return listPredicates(filter, {}).length;
 }
 
+export function listMonthsNewestFirst(
+  transactionsByMonth: TransactionSource['transactionsByMonth'],
+): MonthTransactions[] {
+  return Object.entries(transactionsByMonth)
+    .map(([month, transactions]) => ({ month, transactions }))
+    .sort((left, right) => (left.month < right.month ? 1 : -1));
+}
+
 /** Returns the matching transactions of each month that has any, newest first. */
 export function filterTransactions(
   { transactionsByMonth, accounts }: TransactionSource,
@@ -63,10 +71,11 @@ export function filterTransactions(
   const predicates = listPredicates(filter, accounts);
   const search = query && createTransactionSearch(query);
 
-  return Object.entries(transactionsByMonth)
-    .filter(([month]) => !range || (month >= getMonth(range.start) && month <= getMonth(range.end)))
-    .sort(([left], [right]) => (left < right ? 1 : -1))
-    .map(([month, monthTransactions]) => {
+  return listMonthsNewestFirst(transactionsByMonth)
+    .filter(
+      ({ month }) => !range || (month >= getMonth(range.start) && month <= getMonth(range.end)),
+    )
+    .map(({ month, transactions: monthTransactions }) => {
       let transactions = search?.(monthTransactions) ?? monthTransactions;
       for (const predicate of predicates) transactions = transactions.filter(predicate);
       return { month, transactions };
@@ -78,16 +87,18 @@ export function countTransactions(months: readonly MonthTransactions[]): number 
   return months.reduce((count, { transactions }) => count + transactions.length, 0);
 }
 
-/** Returns the newest `maxCount` transactions of `months`. */
+/** Returns the newest `maxCount` transactions of `months` that satisfy `predicate`. */
 export function listFirstTransactions(
   months: readonly MonthTransactions[],
   maxCount: number,
+  predicate?: Predicate,
 ): Transaction[] {
   let firstTransactions: Transaction[] = [];
   for (const { transactions } of months) {
     if (firstTransactions.length >= maxCount) break;
     const remainingCount = maxCount - firstTransactions.length;
-    firstTransactions = firstTransactions.concat(transactions.slice(0, remainingCount));
+    const candidates = predicate ? transactions.filter(predicate) : transactions;
+    firstTransactions = firstTransactions.concat(candidates.slice(0, remainingCount));
   }
   return firstTransactions;
 }

@@ -62,11 +62,11 @@ export function buildDraftWrites(draft: TransactionDraft, context: DraftContext)
   const { stored, createId, nowMs } = context;
   const id = stored?.transaction.id ?? createId();
 
-  function buildSideWrites(
+  function buildSideWrite(
     side: DraftSide,
     keys: Pick<Transaction, 'id' | 'transferPeerId' | 'isBusiness'>,
     before: Transaction | undefined,
-  ): Write[] {
+  ): Write {
     const isSameAccount = before?.accountId === side.account.id;
     const isSameAmount = isSameAccount && before.amountMinor === side.amountMinor;
     const after: Transaction = {
@@ -84,16 +84,16 @@ export function buildDraftWrites(draft: TransactionDraft, context: DraftContext)
       cardLast4: isSameAccount ? before.cardLast4 : undefined,
       original: isSameAmount ? before.original : undefined,
     };
-    if (!before) return [createDocument('transactions', omitUndefined(after))];
-    const patch = diffFields(before, after);
-    return Object.keys(patch).length > 0 ? [patchDocument('transactions', after.id, patch)] : [];
+    return before
+      ? patchDocument('transactions', after.id, diffFields(before, after))
+      : createDocument('transactions', after);
   }
 
   if (draft.target) {
     const targetId = stored?.target?.id ?? createId();
     return [
-      ...buildSideWrites(draft, { id, transferPeerId: targetId }, stored?.transaction),
-      ...buildSideWrites(draft.target, { id: targetId, transferPeerId: id }, stored?.target),
+      buildSideWrite(draft, { id, transferPeerId: targetId }, stored?.transaction),
+      buildSideWrite(draft.target, { id: targetId, transferPeerId: id }, stored?.target),
     ];
   }
   // A link to an imported row holds for as long as the category stays `transfer`.
@@ -101,14 +101,9 @@ export function buildDraftWrites(draft: TransactionDraft, context: DraftContext)
   const transferPeerId = keepsLink ? stored?.transaction.transferPeerId : undefined;
   const { isBusiness } = draft;
   return [
-    ...buildSideWrites(draft, { id, transferPeerId, isBusiness }, stored?.transaction),
+    buildSideWrite(draft, { id, transferPeerId, isBusiness }, stored?.transaction),
     ...(stored?.target ? [deleteDocument('transactions', stored.target.id)] : []),
   ];
-}
-
-function omitUndefined(transaction: Transaction): Transaction {
-  const entries = Object.entries(transaction).filter(([, value]) => value !== undefined);
-  return Object.fromEntries(entries) as Transaction;
 }
 
 /** Deletes both sides of a transfer entered by hand. */

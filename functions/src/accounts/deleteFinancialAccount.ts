@@ -1,0 +1,36 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { createTombstone, getUserCollection, lockActiveUser } from '../shared/userDocuments';
+
+const PAGE_SIZE = 400;
+
+/**
+ * Replaces the account and its transactions with tombstones. The account goes first, so that no
+ * new transaction can be added to it. A repeated request continues where the last one stopped.
+ */
+export async function deleteFinancialAccount(
+  firestore: Firestore,
+  userId: string,
+  accountId: string,
+): Promise<void> {
+  const reference = getUserCollection(firestore, userId, 'accounts').doc(accountId);
+  await firestore.runTransaction(async (transaction) => {
+    await lockActiveUser(transaction, firestore, userId);
+    if ((await transaction.get(reference)).exists) transaction.set(reference, createTombstone());
+  });
+
+  // A tombstone has no `accountId`, so each page leaves the query's results.
+  const pageQuery = getUserCollection(firestore, userId, 'transactions')
+    .where('accountId', '==', accountId)
+    .select()
+    .limit(PAGE_SIZE);
+  let deletedCount: number;
+  do {
+    const page = await pageQuery.get();
+    await firestore.runTransaction(async (transaction) => {
+      await lockActiveUser(transaction, firestore, userId);
+      for (const document of page.docs) transaction.set(document.ref, createTombstone());
+    });
+    deletedCount = page.size;
+  } while (deletedCount === PAGE_SIZE);
+}
