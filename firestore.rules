@@ -200,6 +200,58 @@ service cloud.firestore {
         allow create, update: if canWrite() && (isTombstone() || isValidRule(getNewData()));
       }
 
+      // Rules cannot iterate, so the entries of the per-occurrence fields are validated on the device.
+      match /calendarItems/{itemId} {
+        function isDayOrTime(value, allDay) {
+          return allDay ? isDay(value)
+            : value is string && isDay(value[0:10]) && value.matches('.{10}T([01][0-9]|2[0-3]):[0-5][0-9]');
+        }
+        function hasValidSchedule(item) {
+          return item.allDay is bool
+            && (item.allDay || item.kind in ['appointment', 'reminder'])
+            && isDayOrTime(item.start, item.allDay)
+            && (!('end' in item) || (isDayOrTime(item.end, item.allDay) && item.end >= item.start))
+            && (item.allDay ? !('timeZone' in item) : isTimeZone(item.timeZone))
+            && (!('rrule' in item) || item.rrule.matches('FREQ=(DAILY|WEEKLY|MONTHLY|YEARLY)(;[A-Z0-9=,;-]{1,180})?'))
+            && isReminderOffsets(item.reminderOffsets);
+        }
+        function hasValidAmount(item) {
+          return !('amountMinor' in item)
+            ? isCurrency(item.get('currency', 'USD'))
+            : isAmount(item.amountMinor) && item.amountMinor > 0 && isCurrency(item.currency);
+        }
+        function isOccurrenceMap(value) {
+          return value is map && value.size() <= 5000;
+        }
+        function isValidItem(item) {
+          return hasFields(
+              ['kind', 'title', 'start', 'allDay', 'reminderOffsets', 'paidOccurrences', 'createdAtMs', 'createdDate'],
+              ['end', 'timeZone', 'rrule', 'amountMinor', 'currency', 'accountId', 'category', 'note', 'isBusiness',
+                'merchantKey', 'payments', 'paymentRevisions', 'exceptions', 'seriesId', 'splitDate'])
+            && item.kind in ['bill', 'subscription', 'payday', 'appointment', 'reminder']
+            && isTitle(item.title)
+            && hasValidSchedule(item)
+            && hasValidAmount(item)
+            && isId(item.get('accountId', 'none'))
+            && isCategory(item.get('category', 'other'))
+            && isText(item.get('note', ''), 2000)
+            && isText(item.get('merchantKey', ''), 200)
+            && isEpochMs(item.createdAtMs)
+            && isDay(item.createdDate)
+            && item.paidOccurrences is list && item.paidOccurrences.size() <= 5000
+            && isOccurrenceMap(item.get('payments', {}))
+            && isOccurrenceMap(item.get('paymentRevisions', {}))
+            && isOccurrenceMap(item.get('exceptions', {}))
+            && isId(item.get('seriesId', 'none'))
+            && isDay(item.get('splitDate', item.createdDate))
+            && isBusinessFlagAllowed();
+        }
+
+        allow read: if isOwner();
+        allow create: if canWrite() && isValidItem(getNewData());
+        allow update: if canWrite() && (isTombstone() || isValidItem(getNewData()));
+      }
+
       match /usageCounters/{month} {
         allow read: if isOwner();
       }

@@ -1,3 +1,4 @@
+import { createCalendarSeed } from './calendar';
 import type { FeatureSeed } from './seedTypes';
 
-export const FEATURE_SEEDS: FeatureSeed[] = [];
+export const FEATURE_SEEDS: FeatureSeed[] = [createCalendarSeed];

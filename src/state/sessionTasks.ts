@@ -1,5 +1,6 @@
 import { startPullSchedule } from './pullSchedule';
 import { startRateSchedule } from './rates/rateSchedule';
+import { startNotificationScheduler } from './reminders/notificationScheduler';
 import { startTimeZoneSync } from './timeZoneSync';
 
 /** Starts background work for a user whose data is open, and returns the function that stops it. */
@@ -9,4 +10,5 @@ export const SESSION_TASKS: SessionTask[] = [
   startPullSchedule,
   startTimeZoneSync,
   startRateSchedule,
+  startNotificationScheduler,
 ];

@@ -67,7 +67,7 @@ export function getPaymentCategory({ category, kind }: ItemContent): CategoryId 
 
 /**
  * Two devices that record the same occurrence write the same document, so it counts once. The
- * revision gives a new id after the payment was cleared, because a deleted id cannot be reused.
+ * revision gives a new id after the payment was cleared, since its transaction may have been kept.
  */
 function getRecordedTransactionId({ earlierItems, item }: SeriesContext, originalDay: Day): string {
   // A series that was moved backward can have one day twice.

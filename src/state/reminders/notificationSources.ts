@@ -1,0 +1,4 @@
+import { calendarReminderSource } from './calendarReminderSource';
+import type { NotificationSource } from './notificationSource';
+
+export const NOTIFICATION_SOURCES: NotificationSource[] = [calendarReminderSource];
