@@ -14,7 +14,7 @@ export function getFormat(): Format {
   const { user } = useDataStore.getState();
   const { today, timeZone } = useDeviceStore.getState();
   const options: FormatOptions = {
-    language: user?.language ?? matchLanguage([i18n.language]),
+    language: matchLanguage([i18n.language]),
     country: user?.homeCountry,
     firstDayOfWeek: user?.firstDayOfWeek,
     today,

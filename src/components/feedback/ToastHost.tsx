@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
+import { UNDO_WINDOW_MS } from '../../state/dataActions';
 import { FLOATING_SHADOW } from '../../theme/colors';
 import { InvertedTheme } from '../../theme/InvertedTheme';
 import { RADII, SIZES, SPACING } from '../../theme/metrics';
@@ -13,7 +14,8 @@ import { Text } from '../Text';
 import { hideToast, useToastStore } from './toast';
 
 const SHORT_DURATION_MS = 3_000;
-const LONG_DURATION_MS = 6_000;
+// Ends before the undo window does, which starts slightly earlier than its toast.
+const LONG_DURATION_MS = UNDO_WINDOW_MS - 500;
 
 const TONE_ICONS = {
   success: { name: 'checkmark-circle', color: 'positive' },

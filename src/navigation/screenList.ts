@@ -1,0 +1,5 @@
+import type { ComponentType } from 'react';
+
+import type { RouteName, ScreenProps } from '../screens/routes';
+
+export type ScreenList = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { SPACING } from '../../theme/metrics';
+
+export function HomeOverview({ hasAccounts }: { hasAccounts: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <>
+      {hasAccounts ? (
+        <>
+          <View style={styles.figureCards}></View>
+        </>
+      ) : (
+        <ListGroup>
+          <ListRow
+            icon="wallet-outline"
+            title={t('home.empty.addAccount')}
+            subtitle={t('home.addAccountHint')}
+            hasChevron
+            onPress={() => navigation.navigate('AddAccount')}
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ figureCards: { flexDirection: 'row', gap: SPACING.md } });

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { useFormat } from '../../hooks/useFormat';
+import { pullChanges } from '../../state/dataActions';
+import { useDataStore } from '../../state/dataStore';
+import { useDeviceStore } from '../../state/deviceStore';
+import { SyncNotice } from '../sync/SyncNotice';
+import { getDayPeriod } from './getDayPeriod';
+import { HomeEmptyState } from './HomeEmptyState';
+import { HomeOverview } from './HomeOverview';
+import { HomeSkeleton } from './HomeSkeleton';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useDeviceStore((state) => state.today);
+  const dayPeriod = useDeviceStore((state) => getDayPeriod(state.nowMs, state.timeZone));
+  const hasAccounts = useDataStore((state) => Object.keys(state.accounts).length > 0);
+  const hasItems = useDataStore((state) => Object.keys(state.calendarItems).length > 0);
+  const isDownloadComplete = useDataStore((state) => state.isDownloadComplete);
+  const hasData = hasAccounts || hasItems;
+  const isEmpty = !hasData && isDownloadComplete;
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          overline={format.capitalize(format.formatDay(today, 'long'))}
+          title={isEmpty ? t('home.welcome') : t(`home.greeting.${dayPeriod}`)}
+        />
+      }
+      onRefresh={pullChanges}
+    >
+      <SyncNotice />
+      {hasData && <HomeOverview hasAccounts={hasAccounts} />}
+      {isEmpty && <HomeEmptyState />}
+      {!hasData && !isEmpty && <HomeSkeleton />}
+    </Screen>
+  );
+}
