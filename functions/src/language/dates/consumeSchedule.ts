@@ -1,0 +1,48 @@
+import { MINUTES_PER_HOUR } from '../../../../src/domain/calendar/dayOrTime';
+import type { Repeat } from '../../../../src/domain/calendar/repeat';
+import { consumeMatches } from '../matchPatterns';
+import type { Duration } from '../readSlots';
+import type { Utterance } from '../utterance';
+import {
+  consumeCalendarDate,
+  consumeDateOffsets,
+  consumeDayOfMonth,
+  consumeWeekday,
+  type DateExpression,
+} from './consumeDate';
+import { consumeDuration } from './consumeDuration';
+import { consumeRepeat } from './consumeRepeat';
+import { consumeTime, findDayPart, type SpokenTime } from './consumeTime';
+
+/** Everything that a sentence says about when something happens. */
+export interface SpokenSchedule {
+  date: DateExpression;
+  time: SpokenTime | null;
+  /** Set by "in 20 minutes". */
+  minutesFromNow?: number;
+  repeat: Repeat | null;
+}
+
+function applyDuration(schedule: SpokenSchedule, { count, unit }: Duration): SpokenSchedule {
+  if (unit === 'minute') return { ...schedule, minutesFromNow: count };
+  if (unit === 'hour') return { ...schedule, minutesFromNow: count * MINUTES_PER_HOUR };
+  return { ...schedule, date: { ...schedule.date, [`${unit}Offset`]: count } };
+}
+
+/** Each step takes numbers that a later one would misread, so the order matters. */
+export function consumeSchedule(utterance: Utterance): SpokenSchedule {
+  const dayPart = findDayPart(utterance);
+  const repeat = consumeRepeat(utterance);
+  const calendarDate = consumeCalendarDate(utterance);
+  const duration = consumeDuration(utterance);
+  const time = consumeTime(utterance, dayPart);
+  const dayOfMonth = calendarDate.dayOfMonth ?? consumeDayOfMonth(utterance);
+  const offsets = consumeDateOffsets(utterance);
+  const weekday = consumeWeekday(utterance);
+  for (const patterns of Object.values(utterance.vocabulary.times.dayParts)) {
+    consumeMatches(utterance, patterns);
+  }
+
+  const schedule = { date: { ...calendarDate, ...offsets, ...weekday, dayOfMonth }, time, repeat };
+  return duration ? applyDuration(schedule, duration) : schedule;
+}

@@ -1,0 +1,85 @@
+import { LAST_DAY_OF_MONTH } from '../../../../src/domain/calendar/repeat';
+import {
+  addDays,
+  addMonths,
+  createDay,
+  getDayOfMonth,
+  getDaysInMonth,
+  getMonth,
+  getMonthNumber,
+  getWeekday,
+  getYear,
+  type Day,
+  type Month,
+} from '../../../../src/domain/dates/day';
+import type { DateExpression, Direction } from './consumeDate';
+
+/** A day that the month lacks falls on its last day. */
+function getDayInMonth(month: Month, dayOfMonth: number): Day {
+  const dayCount = getDaysInMonth(month);
+  const clampedDay = dayOfMonth === LAST_DAY_OF_MONTH ? dayCount : Math.min(dayOfMonth, dayCount);
+  return createDay(getYear(month), getMonthNumber(month), clampedDay);
+}
+
+/** Returns the day in `month`, or `stepMonthCount` months on when that is on the wrong side of today. */
+function findNearestDay(
+  month: Month,
+  dayOfMonth: number,
+  {
+    today,
+    direction,
+    stepMonthCount,
+  }: { today: Day; direction: Direction; stepMonthCount: number },
+): Day {
+  const day = getDayInMonth(month, dayOfMonth);
+  const isOnWrongSide = direction === 'past' ? day > today : day < today;
+  const step = direction === 'past' ? -stepMonthCount : stepMonthCount;
+  return isOnWrongSide ? getDayInMonth(addMonths(month, step), dayOfMonth) : day;
+}
+
+function resolveDayOfMonth(
+  { year, monthNumber, monthOffset, yearOffset }: DateExpression,
+  dayOfMonth: number,
+  { today, direction }: { today: Day; direction: Direction },
+): Day {
+  if (monthNumber === undefined) {
+    return monthOffset === undefined
+      ? findNearestDay(getMonth(today), dayOfMonth, { today, direction, stepMonthCount: 1 })
+      : getDayInMonth(addMonths(getMonth(today), monthOffset), dayOfMonth);
+  }
+  const month = getMonth(createDay(year ?? getYear(today) + (yearOffset ?? 0), monthNumber, 1));
+  return year === undefined && yearOffset === undefined
+    ? findNearestDay(month, dayOfMonth, { today, direction, stepMonthCount: 12 })
+    : getDayInMonth(month, dayOfMonth);
+}
+
+/** Spoken weeks run from Monday to Sunday. A bare weekday is never today: people say "today". */
+function resolveWeekday(
+  { weekOffset, weekdayDirection }: DateExpression,
+  weekday: number,
+  { today, direction }: { today: Day; direction: Direction },
+): Day {
+  const difference = ((weekday + 6) % 7) - ((getWeekday(today) + 6) % 7);
+  if (weekOffset !== undefined) return addDays(today, weekOffset * 7 + difference);
+  if ((weekdayDirection ?? direction) === 'past') {
+    return addDays(today, difference < 0 ? difference : difference - 7);
+  }
+  return addDays(today, difference > 0 ? difference : difference + 7);
+}
+
+/** Returns the day that `expression` names, or null when it is empty. `direction` breaks ties. */
+export function resolveDate(
+  expression: DateExpression,
+  today: Day,
+  direction: Direction,
+): Day | null {
+  const { dayOfMonth, dayOffset, weekday, weekOffset, monthOffset, yearOffset } = expression;
+  const context = { today, direction };
+  if (dayOfMonth !== undefined) return resolveDayOfMonth(expression, dayOfMonth, context);
+  if (dayOffset !== undefined) return addDays(today, dayOffset);
+  if (weekday !== undefined) return resolveWeekday(expression, weekday, context);
+  if (weekOffset !== undefined) return addDays(today, weekOffset * 7);
+  if (monthOffset === undefined && yearOffset === undefined) return null;
+  const monthCount = (monthOffset ?? 0) + (yearOffset ?? 0) * 12;
+  return getDayInMonth(addMonths(getMonth(today), monthCount), getDayOfMonth(today));
+}

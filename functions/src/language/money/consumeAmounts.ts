@@ -1,0 +1,73 @@
+import { getCurrencyExponent } from '../../../../src/domain/money/currencies';
+import { parseAmountInput } from '../../../../src/domain/money/parseAmountInput';
+import { consumeMatches, type PatternMatch, type Slots } from '../matchPatterns';
+import type { Span, Utterance } from '../utterance';
+import { resolveCurrency } from './resolveCurrency';
+
+export interface SpokenAmount extends Span {
+  /** Positive. */
+  amountMinor: number;
+  currency: string;
+  /** It was said with decimals or cents, so it is not a quantity. */
+  hasFraction: boolean;
+}
+
+const SHARED_AMOUNTS = `(?<![0-9])(?<![0-9] (?=[€£])){symbol} (?=[0-9]){amount},
+  {amount} {currency} {two_digits}(?! ({month}|h|uhr|{meridiem})(?!@))(?![぀-鿿]|. @),
+  {amount} {currency}`;
+
+/** A number that is no part of a name such as "PS5", a ratio, an ordinal or a percentage. */
+const BARE_NUMBER = '(?<!@|[#/])(?=[0-9]){amount}(?!@|[°%:/])';
+
+/** Nobody says an amount with three decimals, so "1,299" and "1.299" are both thousands. */
+const AMBIGUOUS_SEPARATOR = /(?<=^[1-9][0-9]{0,2})[.,](?=[0-9]{3}$)/;
+
+function toAmountText({ amount = '0', cents, fraction }: Slots, currency: string): string {
+  const digits = /^[0-9]/.test(amount) ? amount : '1';
+  const isWhole = !/[.,][0-9]{1,2}$/.test(digits);
+  const decimals = (fraction ?? '') + (cents?.padStart(fraction ? 1 : 2, '0') ?? '');
+  if (decimals !== '' && isWhole)
+    return `${digits.replace(/[.,]/g, '')}.${decimals.padEnd(2, '0')}`;
+  return getCurrencyExponent(currency) < 3 ? digits.replace(AMBIGUOUS_SEPARATOR, '') : digits;
+}
+
+function toSpokenAmounts(
+  matches: PatternMatch[],
+  { vocabulary }: Utterance,
+  defaultCurrency: string,
+): SpokenAmount[] {
+  return matches.flatMap(({ start, end, slots }) => {
+    const currency = slots.currency
+      ? resolveCurrency(slots.currency, vocabulary, defaultCurrency)
+      : defaultCurrency;
+    const text = toAmountText(slots, currency);
+    const amountMinor = parseAmountInput({ text, currency, locale: vocabulary.locale });
+    const hasFraction = /[.,][0-9]{2}$/.test(text);
+    return amountMinor ? [{ start, end, amountMinor, currency, hasFraction }] : [];
+  });
+}
+
+/** Consumes the amounts that name a currency. Call it first: "à 20 €" is not a time. */
+export function consumeAmounts(utterance: Utterance, defaultCurrency: string): SpokenAmount[] {
+  const matches = [
+    ...consumeMatches(utterance, utterance.vocabulary.money.amounts),
+    ...consumeMatches(utterance, SHARED_AMOUNTS),
+  ].sort((left, right) => left.start - right.start);
+  return toSpokenAmounts(matches, utterance, defaultCurrency);
+}
+
+/**
+ * Lists the remaining numbers as amounts of `defaultCurrency`, without consuming them, because any
+ * of them may be a quantity. Call it after the dates and times are consumed.
+ */
+export function findBareAmounts(utterance: Utterance, defaultCurrency: string): SpokenAmount[] {
+  const copy = { ...utterance };
+  const twoPartMatches =
+    getCurrencyExponent(defaultCurrency) === 0
+      ? []
+      : consumeMatches(copy, utterance.vocabulary.money.bareAmounts);
+  const matches = [...twoPartMatches, ...consumeMatches(copy, BARE_NUMBER)].sort(
+    (left, right) => left.start - right.start,
+  );
+  return toSpokenAmounts(matches, utterance, defaultCurrency);
+}

@@ -1,0 +1,37 @@
+import type { IntentVocabulary } from './intentVocabulary';
+
+export const SPANISH_INTENTS: IntentVocabulary = {
+  defaultCountry: 'ES',
+  cues: {
+    reminder: `recuérdame(lo)?, recordame, recordarme, recordar, acuérdame, avísame, ((pon(me)?|crea|añade|agrega) )?(una? )?(recordatorio|alarma),
+      que no se me (olvide|pase), no (me dejes )?olvid(ar|es)(me)?, haceme acordar`,
+    command: `agenda(r|me)?, agende, programa(r|me)?, programe, reserv(a|e|ar|ame), organiza(r|me)?, (?<!@ )(apunta(me)?|pon(me)?|agrega|añade),
+      (a|en) (mi|el|la) (calendario|agenda)`,
+    appointment: `citas?, reuni(ón|ones), junta, turno, entrevista, evento, llamada, (comida|cena|almuerzo|café|desayuno) con, quedado, quedo,
+      fiesta, cumple(años)?, aniversario, boda, dentista, médic[oa], doctora?, consulta, revisión, clases?, examen, entrenamiento,
+      gimnasio, yoga, peluquería, corte de pelo, veterinario, vuelo, visita, fisio*`,
+    task: '(tengo|hay) que, necesito, debo, (?<!@ )(llamar|comprar|tomar|recoger|sacar|llevar|mandar|enviar|renovar|cancelar)',
+    spent: `(me )?gasté, gastamos, pagué, pagamos, (me )?compré, compramos, (me |nos )?(costó|costaron|salió|salieron), me dejé,
+      (me )?(he|hemos) (gastado|pagado|comprado|dejado|echado|puesto), (me )?han? (costado|salido|sido), (me|nos) (cobr(ó|aron)|han? cobrado|clavaron),
+      fue, fueron, eché, puse, pedí, tomé, cargué, le (di|mandé|hice), transferí, gasto de, comí, cené, almorcé, desayuné, saqué, retiré, doné`,
+    received: `(he )?(cobré|cobrado), (he )?(recibí|recibido), (he )?(gané|ganado), (he )?(vendí|vendido), me (llegó|llegaron|entró|entraron|cayó|tocaron),
+      me (pag|ingres|deposit|mand|envi|regal|pas)(ó|aron), me (dio|dieron|transfiri(ó|eron)|hizo un bizum),
+      me han? (pagado|ingresado|depositado|dado|mandado|enviado|llegado|transferido|regalado|hecho un bizum)`,
+    refund: '(me )?(reembols*|devolvi(ó|eron)|han? devuelto|regresaron), devolución',
+    due: `vencen?, vencimiento, (tengo que|hay que|debo|voy a|toca|a|por) pagar, (?<!@ )pagar, (?<!(un|el|de) )pago, se (paga|renueva|cobra|carga),
+      me (cobran|cargan|pasan), fecha límite`,
+    payday:
+      '(?<!(un|el) )cobro, cobraré, voy a cobrar, gano, recibo(?! del?), me (pagan|ingresan|depositan|llega|entra), día de (pago|cobro|paga)',
+    bill: 'facturas?, (el )?recibo del?, cuotas?, letra, mensualidad, tarjeta de crédito',
+    subscription: 'suscri*, subscri*, membresía',
+    smallTalk:
+      'qué (tal|hora|tiempo|día|es), cuál, cuánto, cómo, quién, dónde, hola, gracias, buen[oa]s (días|tardes|noches), probando, olvídalo',
+    correction: 'no, digo, perdón, mejor dicho, en realidad',
+  },
+  fillers:
+    'pues, bueno, ehm?, o sea, oye, vale, a ver, por favor, porfa, acabo de, anota, registra, en total',
+  leadingWords:
+    'yo, me, se, tengo, hay, el, l[ao]s?, una?, un[oa]s, mis?, en, del?, al?, con, por, para, y, que, es, son, hacer',
+  trailingWords: `me, el, l[ao]s?, una?, un[oa]s, en, del?, al?, con, por, para, y, que, es, son, como, solo, hasta, antes, sobre, cuesta,
+    siempre, mi`,
+};

@@ -1,0 +1,42 @@
+import type { Patterns } from '../../language/vocabulary';
+
+/** Words that show what a sentence is for. Where two overlap, the longer one counts. */
+export interface Cues {
+  /** "Remind me". */
+  reminder: Patterns;
+  /** "Schedule", "to my calendar". */
+  command: Patterns;
+  /** "Meeting", "dentist". */
+  appointment: Patterns;
+  /** "Need to", "pick up". */
+  task: Patterns;
+  /** Money that has gone out: "paid", "cost". */
+  spent: Patterns;
+  /** Money that has come in: "got paid", "sent me". */
+  received: Patterns;
+  refund: Patterns;
+  /** Money that will go out: "is due", "have to pay". */
+  due: Patterns;
+  /** Money that will come in: "payday", "I get paid". */
+  payday: Patterns;
+  bill: Patterns;
+  subscription: Patterns;
+  /** Marks a question or a greeting, which is no entry. */
+  smallTalk: Patterns;
+  /** "No wait": the amount after it replaces the one before. */
+  correction: Patterns;
+}
+
+export type Cue = keyof Cues;
+
+export interface IntentVocabulary {
+  /** Chooses the merchant names that apply when the user's country is not given. */
+  defaultCountry: string;
+  cues: Cues;
+  /** Removed from anywhere in a title. */
+  fillers: Patterns;
+  /** Removed from the start of a title. */
+  leadingWords: Patterns;
+  /** Removed from the end of a title, and before each gap in it. */
+  trailingWords: Patterns;
+}

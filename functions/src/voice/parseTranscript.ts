@@ -1,0 +1,111 @@
+import { isMoneyKind, type ItemKind } from '../../../src/domain/calendar/calendarItem';
+import { getDayPart } from '../../../src/domain/calendar/dayOrTime';
+import { isSpendingCategory, type CategoryId } from '../../../src/domain/categories/categoryIds';
+import { suggestCategory } from '../../../src/domain/categories/suggestCategory';
+import type { Day } from '../../../src/domain/dates/day';
+import type { LocalDateTime } from '../../../src/domain/dates/timeZone';
+import type { Language } from '../../../src/domain/users/user';
+import type {
+  VoiceEventDraft,
+  VoiceParseResult,
+  VoiceTransactionDraft,
+} from '../../../src/domain/voice/voiceDraft';
+import { resolveDate } from '../language/dates/resolveDate';
+import type { SpokenAmount } from '../language/money/consumeAmounts';
+import type { Span } from '../language/utterance';
+import { buildTitle } from './buildTitle';
+import { classifySentence } from './classifySentence';
+import type { Cue } from './intents/intentVocabulary';
+import { hasCue, readSentence, type Sentence } from './readSentence';
+import { resolveEventStart } from './resolveEventStart';
+
+export interface TranscriptInput {
+  transcript: string;
+  language: Language;
+  defaultCurrency: string;
+  /** The user's local time. */
+  now: LocalDateTime;
+  /** The user's home country, which decides the merchant names that apply. */
+  country?: string;
+}
+
+const MONEY_VERB_CUES: Cue[] = ['spent', 'received', 'due', 'payday', 'command', 'correction'];
+
+function listCueSpans({ cues }: Sentence, keys: Cue[]): Span[] {
+  return cues.filter(({ key }) => keys.includes(key));
+}
+
+function buildMoneyTitle(sentence: Sentence): string {
+  const amountSpans = sentence.amount ? [sentence.amount] : [];
+  return buildTitle(sentence, [...amountSpans, ...listCueSpans(sentence, MONEY_VERB_CUES)]);
+}
+
+/** Everyday words decide first, and merchant names when there are none. */
+function findCategory(sentence: Sentence, country: string): CategoryId {
+  const isIncome = sentence.categories.includes('income') && !hasCue(sentence, 'spent');
+  if (isIncome) return 'income';
+  const spokenCategory = sentence.categories.find((category) => category !== 'income');
+  const description = buildMoneyTitle(sentence);
+  return spokenCategory ?? suggestCategory({ description, amountMinor: -1, country });
+}
+
+function createTransactionDraft(
+  sentence: Sentence,
+  { amountMinor, currency }: SpokenAmount,
+  { category, today }: { category: CategoryId; today: Day },
+): VoiceTransactionDraft {
+  const isRefund = hasCue(sentence, 'refund');
+  const isMoneyIn = isRefund || category === 'income' || hasCue(sentence, 'received', 'payday');
+  const reducesCategory =
+    isRefund && isSpendingCategory(category) && !['other', 'taxes'].includes(category);
+  return {
+    type: 'transaction',
+    amountMinor: isMoneyIn ? amountMinor : -amountMinor,
+    currency,
+    category: isMoneyIn && !reducesCategory ? 'income' : category,
+    date: resolveDate(sentence.schedule.date, today, 'past') ?? today,
+    description: buildMoneyTitle(sentence),
+    ...(sentence.hasSeveralAmounts && { warning: 'several-amounts' }),
+  };
+}
+
+function createEventDraft(
+  sentence: Sentence,
+  kind: ItemKind,
+  { category, now }: { category: CategoryId; now: LocalDateTime },
+): VoiceEventDraft {
+  const { amount, schedule } = sentence;
+  const isMoney = isMoneyKind(kind);
+  const hasAmount = amount !== undefined && (isMoney || !sentence.isAmountBare);
+  const durationMinutes = schedule.time?.durationMinutes;
+  return {
+    type: 'event',
+    kind,
+    title: isMoney
+      ? buildMoneyTitle(sentence)
+      : buildTitle(sentence, listCueSpans(sentence, ['reminder', 'command'])),
+    ...(hasAmount && { amountMinor: amount.amountMinor, currency: amount.currency }),
+    ...(isMoney &&
+      isSpendingCategory(category) &&
+      category !== 'other' &&
+      kind !== 'payday' && { category }),
+    ...(durationMinutes ? { durationMinutes } : {}),
+    ...(sentence.hasSeveralAmounts && { warning: 'several-amounts' }),
+    ...resolveEventStart(schedule, now),
+  };
+}
+
+/** Turns one spoken or typed sentence into a draft for the user to confirm. */
+export function parseTranscript(input: TranscriptInput): VoiceParseResult {
+  const { transcript, language, defaultCurrency, now } = input;
+  const today = getDayPart(now);
+  const sentence = readSentence(transcript, language, defaultCurrency);
+  const category = findCategory(sentence, input.country ?? sentence.intents.defaultCountry);
+  const kind = classifySentence(sentence, category, today);
+
+  if (kind !== 'transaction' && kind !== 'unrecognized') {
+    return createEventDraft(sentence, kind, { category, now });
+  }
+  if (kind === 'unrecognized' || !sentence.amount) return { type: 'unrecognized' };
+  return createTransactionDraft(sentence, sentence.amount, { category, today });
+}
