@@ -4,9 +4,8 @@ import type { AddressInfo } from 'node:net';
 
 import type Provider from 'oidc-provider';
 import type { Configuration, KoaContextWithOIDC } from 'oidc-provider';
-import type { z } from 'zod';
 
-import type { bankConfigurationSchema } from '../../functions/src/banks/bankConfiguration';
+import type { BankConfigurationInput } from '../../functions/src/banks/bankConfiguration';
 import { LOOPBACK_HOST } from '../stack/addresses';
 import type { RsaKey } from './bankKeys';
 import type { GetCustomer } from './localCustomer';
@@ -21,7 +20,8 @@ export type Answer = [status: number, body: object];
 
 export interface LocalBank {
   /** The entry that an operator would put in the bank configuration. */
-  institution: z.input<typeof bankConfigurationSchema>['institutions'][number];
+  institution: BankConfigurationInput['institutions'][number];
+  brazilKeys?: BankConfigurationInput['brazilKeys'];
   provider: Provider;
   getCustomer: GetCustomer;
 }

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { z } from 'zod';
 
 import { daySchema } from '../../src/domain/dates/day';
@@ -58,8 +60,12 @@ export type GetCustomer = (username: string) => LocalCustomer;
 export function createCustomerRegistry(createAccounts: () => LocalAccount[]): GetCustomer {
   const customers = new Map<string, LocalCustomer>();
   return (username) => {
+    const idSuffix = createHash('sha256').update(username).digest('hex').slice(0, 8);
     const customer = customers.get(username) ?? {
-      accounts: createAccounts(),
+      accounts: createAccounts().map((account) => ({
+        ...account,
+        id: `${account.id}-${idSuffix}`,
+      })),
       isDown: false,
       maxPageSize: 1000,
       maxRangeDays: 730,

@@ -25,6 +25,7 @@ export async function startLocalBanks(controlPort: number): Promise<string> {
   const configuration = {
     redirectUri,
     encryptionKeys: [randomBytes(32).toString('base64')],
+    brazilKeys: banks[1].brazilKeys,
     institutions: banks.map((bank) => bank.institution),
   };
 

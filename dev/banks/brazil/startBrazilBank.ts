@@ -169,6 +169,8 @@ export async function startBrazilBank(
       issuer,
       apiBaseUrl,
       clientId: CLIENT_ID,
+    },
+    brazilKeys: {
       signingKey: { keyId: signingKey.keyId, privateKey: signingKey.privateKey },
       encryptionKey: { keyId: encryptionKey.keyId, privateKey: encryptionKey.privateKey },
       transport: { ...clientIdentity, certificateAuthority: serverIdentity.certificate },
