@@ -4,8 +4,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 // Without this, Metro ignores edits in ../src.
-config.watchFolders = ['src', 'assets', 'node_modules'].map((directory) =>
-  path.resolve(__dirname, '..', directory),
-);
+config.watchFolders = [path.resolve(__dirname, '..')];
 
 module.exports = config;
