@@ -52,19 +52,21 @@ function listPurchaseEntries(day: Day): Entry[] {
 
 function listTransferEntries(day: Day, accountIds: string[]): Entry[] {
   return TRANSFER_PATTERNS.flatMap(({ dayOfMonth, description, from, to }, index) => {
-    if (dayOfMonth !== getDayOfMonth(day) || !accountIds.includes(to.accountId)) return [];
+    if (dayOfMonth !== getDayOfMonth(day)) return [];
 
     const outgoingId = `transfer-${index}-${day}-out`;
     const incomingId = `transfer-${index}-${day}-in`;
     const fields = { category: 'transfer', description } as const;
+    const outgoing = {
+      ...fields,
+      id: outgoingId,
+      accountId: from.accountId,
+      amountMinor: -from.amountMinor,
+    };
+    // The money also leaves when the plan lacks the receiving account, so past balances stay plausible.
+    if (!accountIds.includes(to.accountId)) return [outgoing];
     return [
-      {
-        ...fields,
-        ...from,
-        id: outgoingId,
-        transferPeerId: incomingId,
-        amountMinor: -from.amountMinor,
-      },
+      { ...outgoing, transferPeerId: incomingId },
       { ...fields, ...to, id: incomingId, transferPeerId: outgoingId },
     ];
   });
