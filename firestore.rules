@@ -252,6 +252,15 @@ service cloud.firestore {
         allow update: if canWrite() && (isTombstone() || isValidItem(getNewData()));
       }
 
+      // Tokens are in bankCredentials and bankAuthorizations, to which no rule gives access.
+      match /bankConnections/{connectionId} {
+        allow read: if isOwner();
+      }
+
+      match /alerts/{alertId} {
+        allow read: if isOwner();
+      }
+
       match /usageCounters/{month} {
         allow read: if isOwner();
       }

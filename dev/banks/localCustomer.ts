@@ -45,6 +45,7 @@ export const customerSettingsSchema = z
 
 export type LocalTransaction = z.infer<typeof localTransactionSchema>;
 export type LocalAccount = z.infer<typeof localAccountSchema>;
+export type SampleAccount = Omit<LocalAccount, 'last4'>;
 export type CustomerSettings = z.infer<typeof customerSettingsSchema>;
 
 export interface LocalCustomer extends Required<CustomerSettings> {
@@ -56,16 +57,18 @@ export interface LocalCustomer extends Required<CustomerSettings> {
 
 export type GetCustomer = (username: string) => LocalCustomer;
 
+/** Each username has its own account ids and numbers, as two real customers would. */
+function personalizeAccount(account: SampleAccount, username: string): LocalAccount {
+  const number = createHash('sha256').update(`${username}/${account.id}`).digest().readUInt32BE();
+  return { ...account, id: `${account.id}-${number}`, last4: String(1000 + (number % 9000)) };
+}
+
 /** A customer is created at the first use of a username, so tests do not share state. */
-export function createCustomerRegistry(createAccounts: () => LocalAccount[]): GetCustomer {
+export function createCustomerRegistry(createAccounts: () => SampleAccount[]): GetCustomer {
   const customers = new Map<string, LocalCustomer>();
   return (username) => {
-    const idSuffix = createHash('sha256').update(username).digest('hex').slice(0, 8);
     const customer = customers.get(username) ?? {
-      accounts: createAccounts().map((account) => ({
-        ...account,
-        id: `${account.id}-${idSuffix}`,
-      })),
+      accounts: createAccounts().map((account) => personalizeAccount(account, username)),
       isDown: false,
       maxPageSize: 1000,
       maxRangeDays: 730,

@@ -5,3 +5,6 @@ import { startLocalBanks } from './startLocalBanks';
 startLocalBanks(Number(process.argv[2])).then((controlUrl) => {
   console.log(`Local banks: ${controlUrl}`);
 });
+
+// Standard input closes when the parent process ends, however it ends.
+process.stdin.on('end', () => process.exit()).resume();

@@ -1,7 +1,7 @@
 import { BANK_TIME_ZONES, type BankCountry } from '../../src/domain/banks/bankCountries';
 import { addDays, addMonths, getMonth, type Day } from '../../src/domain/dates/day';
 import { getLocalDay } from '../../src/domain/dates/timeZone';
-import type { LocalAccount, LocalTransaction } from './localCustomer';
+import type { LocalTransaction, SampleAccount } from './localCustomer';
 
 const SAMPLE_DAYS = 90;
 
@@ -38,14 +38,13 @@ function expandSeries(today: Day, seriesList: Series[]): LocalTransaction[] {
   );
 }
 
-export function createUsAccounts(): LocalAccount[] {
+export function createUsAccounts(): SampleAccount[] {
   const today = getBankDay('US');
   return [
     {
       id: 'checking-1',
       name: 'Everyday Checking',
       type: 'checking',
-      last4: '4821',
       balanceMinor: 342_518,
       transactions: expandSeries(today, [
         ['NORTHWIND LABS PAYROLL', 248_000, 14, 3],
@@ -60,7 +59,6 @@ export function createUsAccounts(): LocalAccount[] {
       id: 'savings-1',
       name: 'High-Yield Savings',
       type: 'savings',
-      last4: '9035',
       balanceMinor: 1_284_077,
       transactions: expandSeries(today, [
         ['ONLINE TRANSFER FROM CHECKING', 50_000, 30, 2],
@@ -71,7 +69,6 @@ export function createUsAccounts(): LocalAccount[] {
       id: 'card-1',
       name: 'Rewards Visa',
       type: 'card',
-      last4: '7714',
       balanceMinor: -61_243,
       transactions: expandSeries(today, [
         ["TRADER JOE'S #558", -7_386, 7, 1, { merchantCategoryCode: 5411 }],
@@ -98,14 +95,13 @@ function createInstalments(purchaseDay: Day, count: number): LocalTransaction[] 
   }));
 }
 
-export function createBrazilAccounts(): LocalAccount[] {
+export function createBrazilAccounts(): SampleAccount[] {
   const today = getBankDay('BR');
   return [
     {
       id: 'conta-1',
       name: 'Conta corrente',
       type: 'checking',
-      last4: '3310',
       balanceMinor: 518_240,
       transactions: expandSeries(today, [
         ['SALARIO ATLANTICO TECNOLOGIA', 780_000, 30, 5],
@@ -120,7 +116,6 @@ export function createBrazilAccounts(): LocalAccount[] {
       id: 'poupanca-1',
       name: 'Poupança',
       type: 'savings',
-      last4: '8842',
       balanceMinor: 2_150_963,
       transactions: expandSeries(today, [['RENDIMENTO POUPANCA', 12_408, 30, 10]]),
     },
@@ -128,7 +123,6 @@ export function createBrazilAccounts(): LocalAccount[] {
       id: 'cartao-1',
       name: 'Cartão Ipê Platinum',
       type: 'card',
-      last4: '5127',
       balanceMinor: -238_715,
       transactions: [
         ...expandSeries(today, [

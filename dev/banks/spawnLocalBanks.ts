@@ -9,11 +9,12 @@ export interface LocalBanksProcess {
 
 /** Starts the local banks in a child process and resolves when they listen. */
 export async function spawnLocalBanks(controlPort: number): Promise<LocalBanksProcess> {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', join(__dirname, 'main.ts'), String(controlPort)],
-    { stdio: ['ignore', 'pipe', 'pipe'] },
-  );
+  const child = spawn(process.execPath, [
+    '--import',
+    'tsx',
+    join(__dirname, 'main.ts'),
+    String(controlPort),
+  ]);
   let errorOutput = '';
   child.stderr.on('data', (chunk) => (errorOutput += chunk));
   for await (const line of createInterface(child.stdout)) {

@@ -10,9 +10,13 @@ export const PORTS = {
   auth: firebaseConfig.emulators.auth.port,
   firestore: firebaseConfig.emulators.firestore.port,
   functions: firebaseConfig.emulators.functions.port,
+  /** The local banks' control API. The banks themselves use the next three ports. */
+  banks: 9410,
 };
 
 export const APP_URL = `http://localhost:${PORTS.app}`;
+
+export const BANK_CONTROL_URL = `http://${LOOPBACK_HOST}:${PORTS.banks}`;
 
 /** The variables that point the Admin SDK and the rules test library at the emulators. */
 export const EMULATOR_ENVIRONMENT = {

@@ -1,3 +1,5 @@
+import { spawnLocalBanks } from '../banks/spawnLocalBanks';
+import { PORTS } from './addresses';
 import { refreshFixedRates } from './refreshFixedRates';
 
 /** A stand-in for an outside service, which runs beside the emulators. */
@@ -15,7 +17,9 @@ export interface PeriodicJob {
   run(): Promise<unknown>;
 }
 
-export const LOCAL_SERVERS: LocalServer[] = [];
+export const LOCAL_SERVERS: LocalServer[] = [
+  { name: 'local banks', port: PORTS.banks, start: () => spawnLocalBanks(PORTS.banks) },
+];
 
 export const PERIODIC_JOBS: PeriodicJob[] = [
   { name: 'fxRefresh', intervalMs: 15 * 60_000, run: refreshFixedRates },

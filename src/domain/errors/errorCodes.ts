@@ -20,6 +20,17 @@ export const ERROR_CODES = [
 
   'sync/depends-on-failed-change',
   'sync/unreadable-change',
+
+  'banks/invalid-cpf',
+  'banks/unknown-institution',
+  'banks/unavailable',
+  'banks/consent-denied',
+  'banks/authorization-expired',
+  'banks/no-accounts',
+  'banks/needs-reauth',
+  'banks/sync-in-progress',
+  'banks/sync-limit',
+  'banks/cannot-attach',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

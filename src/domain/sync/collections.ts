@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 
 import { accountSchema } from '../accounts/account';
+import { alertSchema } from '../alerts/alert';
+import { bankConnectionSchema } from '../banks/bankConnection';
 import { calendarItemSchema } from '../calendar/calendarItem';
 import { categoryRuleSchema } from '../categories/categoryRule';
 import { transactionSchema } from '../transactions/transaction';
@@ -18,6 +20,8 @@ export const COLLECTION_SCHEMAS = {
   usageCounters: usageCounterSchema,
   categoryRules: categoryRuleSchema,
   calendarItems: calendarItemSchema,
+  bankConnections: bankConnectionSchema,
+  alerts: alertSchema,
 };
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
