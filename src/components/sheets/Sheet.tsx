@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useId, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useOverlay } from './overlayStore';
@@ -18,6 +18,7 @@ export function Sheet({
   isOpen,
   ...panelProps
 }: SheetContentProps & SheetVisibilityProps): ReactElement | null {
+  const sheetId = useId();
   const isTopOverlay = useOverlay(isOpen);
   // `openCount` remounts the panel when it reopens during its closing animation.
   const [state, setState] = useState({ isOpen, isMounted: isOpen, openCount: 0 });
@@ -41,8 +42,14 @@ export function Sheet({
 
   if (!state.isMounted) return null;
   return (
-    <Portal key={state.openCount}>
-      <SheetPanel {...panelProps} isOpen={isOpen} isActive={isTopOverlay} />
+    <Portal>
+      {/* The portal host renders all sheets as one array, so each needs its own key. */}
+      <SheetPanel
+        key={`${sheetId}-${state.openCount}`}
+        {...panelProps}
+        isOpen={isOpen}
+        isActive={isTopOverlay}
+      />
     </Portal>
   );
 }
