@@ -66,6 +66,11 @@ service cloud.firestore {
       return resource == null || 'isDeleted' in resource.data;
     }
 
+    // Only the function fxRefresh writes exchange rates.
+    match /fxRates/{code} {
+      allow read: if request.auth != null;
+    }
+
     match /users/{userId} {
       function isOwner() {
         return request.auth != null && request.auth.uid == userId;
