@@ -6,6 +6,11 @@ export type RouteParams = {
   Menu: undefined;
   NotSaved: undefined;
 
+  Finance: undefined;
+  Spending: undefined;
+  NetWorth: undefined;
+  Converter: undefined;
+
   AddAccount: undefined;
   ItemEditor: undefined;
 };

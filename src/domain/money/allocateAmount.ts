@@ -28,3 +28,11 @@ export function allocateAmount(total: number, weights: readonly number[]): numbe
   if (totalWeight === 0) return weights.map(() => 0);
   return scaleParts(weights, { numerator: BigInt(total), denominator: BigInt(totalWeight) });
 }
+
+/** Returns whole percentages of the positive `amountsMinor` that add up to 100. Others get 0. */
+export function allocatePercentages(amountsMinor: readonly number[]): number[] {
+  return allocateAmount(
+    100,
+    amountsMinor.map((amountMinor) => Math.max(0, amountMinor)),
+  );
+}

@@ -60,6 +60,13 @@ export function formatMoneySegments(format: MoneyFormat): MoneySegments {
   return { leadingText, fractionText, trailingText };
 }
 
+/** Formats an amount with its currency code, such as `500.00 BRL`, where a symbol is ambiguous. */
+export function formatMoneyWithCode({ amountMinor, currency, locale }: LocalizedAmount): string {
+  const exponent = getCurrencyExponent(currency);
+  const numberFormat = getNumberFormat(locale, { minimumFractionDigits: exponent });
+  return `${numberFormat.format(amountMinor / 10 ** exponent)} ${currency}`;
+}
+
 /** Returns the text of an amount field: no symbol and no grouping, such as `1234,50`. */
 export function formatAmountInput({ amountMinor, currency, locale }: LocalizedAmount): string {
   const exponent = getCurrencyExponent(currency);

@@ -1,8 +1,11 @@
 import {
+  changePeriodUnit,
+  createCustomPeriod,
   createMonthPeriod,
   createWeekPeriod,
   createYearPeriod,
   getComparisonRange,
+  listTrendPeriods,
   shiftPeriod,
 } from './period';
 
@@ -29,4 +32,27 @@ test.each([
   ['a leap day', createYearPeriod(2028), '2028-02-29', '2027-01-01', '2027-02-28'],
 ])('compares %s with the equal range before it', (_description, period, today, start, end) => {
   expect(getComparisonRange(period, today)).toEqual({ start, end });
+});
+
+test.each([
+  ['2027-01', ['2026-11-01', '2026-12-01', '2027-01-01']],
+  ['2026-11', ['2026-11-01', '2026-12-01', '2027-01-01']],
+  ['2026-10', ['2026-08-01', '2026-09-01', '2026-10-01']],
+])('the trend around %s is a page counted back from the current month', (month, expectedStarts) => {
+  const periods = listTrendPeriods(createMonthPeriod(month), '2027-01-11', 3);
+
+  expect(periods.map((period) => period.start)).toEqual(expectedStarts);
+});
+
+test('changing the current year to months selects the current month', () => {
+  expect(changePeriodUnit(createYearPeriod(2027), 'month', '2027-03-15', 1).start).toBe(
+    '2027-03-01',
+  );
+});
+
+test('a custom period orders its days', () => {
+  expect(createCustomPeriod('2027-01-20', '2027-01-05')).toMatchObject({
+    start: '2027-01-05',
+    end: '2027-01-20',
+  });
 });

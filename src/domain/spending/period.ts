@@ -3,6 +3,7 @@ import {
   addMonths,
   createDay,
   diffDays,
+  diffMonths,
   getDayOfMonth,
   getDaysInMonth,
   getFirstDay,
@@ -63,4 +64,49 @@ function getCorrespondingDay(period: Period, day: Day): Day {
 export function getComparisonRange(period: Period, today: Day): DayRange {
   const { start, end } = shiftPeriod(period, -1);
   return { start, end: period.end < today ? end : getCorrespondingDay(period, today) };
+}
+
+/** Returns how many times `period` can move forward without starting after `today`. */
+export function countLaterPeriods({ unit, start, end }: Period, today: Day): number {
+  if (start > today) return 0;
+  if (unit === 'month') return diffMonths(getMonth(today), getMonth(start));
+  if (unit === 'year') return getYear(today) - getYear(start);
+  return Math.floor(diffDays(today, start) / (diffDays(end, start) + 1));
+}
+
+/**
+ * Lists `periodCount` consecutive periods that include `period`, oldest first. The list is a page
+ * counted back from the current period, so choosing another of its periods gives the same list.
+ */
+export function listTrendPeriods(period: Period, today: Day, periodCount: number): Period[] {
+  const firstOffset = (countLaterPeriods(period, today) % periodCount) - periodCount + 1;
+  return Array.from({ length: periodCount }, (_, index) =>
+    shiftPeriod(period, firstOffset + index),
+  );
+}
+
+/** Returns the period of `unit` around the last elapsed day of `period`; `custom` keeps its days. */
+export function changePeriodUnit(
+  period: Period,
+  unit: PeriodUnit,
+  today: Day,
+  firstDayOfWeek: number,
+): Period {
+  const day = getElapsedRange(period, today).end;
+  if (unit === 'week') return createWeekPeriod(day, firstDayOfWeek);
+  if (unit === 'month') return createMonthPeriod(getMonth(day));
+  if (unit === 'year') return createYearPeriod(getYear(day));
+  return createCustomPeriod(period.start, day);
+}
+
+/** The two days may be in either order. */
+export function createCustomPeriod(day: Day, otherDay: Day): Period {
+  return day <= otherDay
+    ? { unit: 'custom', start: day, end: otherDay }
+    : { unit: 'custom', start: otherDay, end: day };
+}
+
+/** Returns the part of `range` that has elapsed by `today`. */
+export function getElapsedRange({ start, end }: DayRange, today: Day): DayRange {
+  return { start, end: end < today ? end : today };
 }

@@ -11,6 +11,7 @@ import type { CurrencyConverter } from '../rates/createCurrencyConverter';
 import type { Transaction } from '../transactions/transaction';
 import { groupTransactions, type TransactionGroup } from './groupTransactions';
 import { isInScope, type MoneyScope } from './moneyScope';
+import { getElapsedRange } from './period';
 
 /** The input of every spending and income figure. Figures are in `converter.currency`. */
 export interface SpendingSource {
@@ -38,8 +39,7 @@ export function filterByScope<Entry extends TransactionGroup>(
 
 /** Lists the in-scope groups of each month of `range` up to today. Whole months come from a cache. */
 export function listMonthGroups(source: SpendingSource, range: DayRange): MonthGroups[] {
-  const { start } = range;
-  const end = range.end < source.today ? range.end : source.today;
+  const { start, end } = getElapsedRange(range, source.today);
   return Object.entries(source.transactionsByMonth)
     .filter(([month]) => month >= getMonth(start) && month <= getMonth(end))
     .map(([month, transactions]) => {

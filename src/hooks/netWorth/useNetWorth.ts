@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { getNetWorth, type NetWorth, type NetWorthSource } from '../../domain/netWorth/getNetWorth';
 import { useDataStore } from '../../state/dataStore';
 import { useDeviceStore } from '../../state/deviceStore';
+import { useLedger } from '../accounts/useLedger';
 import { useCurrencyConverter } from '../rates/useCurrencyConverter';
 
 /**
@@ -11,8 +12,7 @@ import { useCurrencyConverter } from '../rates/useCurrencyConverter';
  */
 export function useNetWorth(onlyCurrency?: string): NetWorth & { source: NetWorthSource } {
   const accountsById = useDataStore((state) => state.accounts);
-  const transactionsByMonth = useDataStore((state) => state.transactionsByMonth);
-  const accountTotalsByMonth = useDataStore((state) => state.accountTotalsByMonth);
+  const ledger = useLedger();
   const plan = useDataStore((state) => state.user?.plan ?? 'free');
   const today = useDeviceStore((state) => state.today);
   const converter = useCurrencyConverter(onlyCurrency);
@@ -23,18 +23,10 @@ export function useNetWorth(onlyCurrency?: string): NetWorth & { source: NetWort
     );
     const source = {
       accounts,
-      ledger: { transactionsByMonth, accountTotalsByMonth },
+      ledger,
       converter,
       today,
     };
     return { ...getNetWorth(source, plan), source };
-  }, [
-    accountsById,
-    transactionsByMonth,
-    accountTotalsByMonth,
-    converter,
-    today,
-    plan,
-    onlyCurrency,
-  ]);
+  }, [accountsById, ledger, converter, today, plan, onlyCurrency]);
 }

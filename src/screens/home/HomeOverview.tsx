@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { SPACING } from '../../theme/metrics';
+import { MonthSpendingCard } from './MonthSpendingCard';
+import { NetWorthCard } from './NetWorthCard';
 
 export function HomeOverview({ hasAccounts }: { hasAccounts: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +17,10 @@ export function HomeOverview({ hasAccounts }: { hasAccounts: boolean }): ReactEl
     <>
       {hasAccounts ? (
         <>
-          <View style={styles.figureCards}></View>
+          <NetWorthCard />
+          <View style={styles.figureCards}>
+            <MonthSpendingCard />
+          </View>
         </>
       ) : (
         <ListGroup>

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useActiveAccounts } from '../../hooks/accounts/useActiveAccounts';
+import { useNetWorth } from '../../hooks/netWorth/useNetWorth';
+import { useConverterPair } from '../../hooks/rates/useConverterPair';
+import { useMonthSpending } from '../../hooks/spending/useMonthSpending';
+import { useAreFiguresReady } from '../../hooks/useAreFiguresReady';
+import { useFormat } from '../../hooks/useFormat';
+import { FinanceTile } from './FinanceTile';
+
+export function FinanceTiles(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const areFiguresReady = useAreFiguresReady();
+  const accountCount = useActiveAccounts().length;
+  const { spentMinor, currency } = useMonthSpending();
+  const { total, subtotals } = useNetWorth();
+  const { sourceCurrency, targetCurrency } = useConverterPair();
+
+  function getNetWorthDetail(): string {
+    if (subtotals.length === 0) return t('money.netWorth.emptyTitle');
+    if (total?.missingCurrencies.length === 0)
+      return format.formatCompactMoney(total.totalMinor, currency);
+    return t('money.netWorth.currencyCount', { count: subtotals.length });
+  }
+
+  return (
+    <View style={styles.grid}>
+      <FinanceTile
+        icon="wallet-outline"
+        label={t('finance.accounts')}
+        detail={format.formatNumber(accountCount)}
+        onPress={() => navigation.navigate('Accounts')}
+      />
+      <FinanceTile
+        icon="pie-chart-outline"
+        label={t('spending.title')}
+        detail={
+          areFiguresReady
+            ? format.formatMoney(spentMinor, currency, { precision: 'whole' })
+            : undefined
+        }
+        onPress={() => navigation.navigate('Spending')}
+      />
+      <FinanceTile
+        icon="globe-outline"
+        label={t('finance.netWorthTile')}
+        detail={areFiguresReady ? getNetWorthDetail() : undefined}
+        onPress={() => navigation.navigate('NetWorth')}
+      />
+      <FinanceTile
+        icon="swap-horizontal-outline"
+        label={t('money.converter.title')}
+        detail={`${sourceCurrency} → ${targetCurrency}`}
+        onPress={() => navigation.navigate('Converter')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 } });
