@@ -1,0 +1,49 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { lockActiveUser } from '../shared/userDocuments';
+
+const BATCH_SIZE = 400;
+const PARALLEL_TASK_COUNT = 4;
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  const chunkCount = Math.ceil(items.length / chunkSize);
+  return Array.from({ length: chunkCount }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
+/** Runs one transaction for each item, a few at a time. None commits once the user is being deleted. */
+export async function runUserTransactions<Item>(
+  firestore: Firestore,
+  userId: string,
+  items: readonly Item[],
+  runTransaction: (transaction: Transaction, item: Item) => Promise<void> | void,
+): Promise<void> {
+  for (const group of splitIntoChunks(items, PARALLEL_TASK_COUNT)) {
+    await Promise.all(
+      group.map((item) =>
+        firestore.runTransaction(async (transaction) => {
+          await lockActiveUser(transaction, firestore, userId);
+          await runTransaction(transaction, item);
+        }),
+      ),
+    );
+  }
+}
+
+/** Writes many documents. Each batch is atomic and the whole is not, so writes must be idempotent. */
+export function writeInBatches<Item>(
+  firestore: Firestore,
+  userId: string,
+  items: readonly Item[],
+  addWrite: (batch: Transaction, item: Item) => void,
+): Promise<void> {
+  return runUserTransactions(
+    firestore,
+    userId,
+    splitIntoChunks(items, BATCH_SIZE),
+    (batch, chunk) => {
+      for (const item of chunk) addWrite(batch, item);
+    },
+  );
+}
