@@ -1,3 +1,4 @@
+import { createAccountFunctions } from './accounts/createAccountFunctions';
 import { createRateFunctions } from './rates/createRateFunctions';
 import type { ServerServices } from './shared/serverServices';
 import { createUsageFunctions } from './usage/createUsageFunctions';
@@ -8,6 +9,7 @@ export function createFunctions(services: ServerServices): Record<string, unknow
   return {
     ...createUserFunctions(services),
     ...createUsageFunctions(services),
+    ...createAccountFunctions(services),
     ...createRateFunctions(services),
   };
 }

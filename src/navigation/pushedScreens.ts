@@ -1,12 +1,20 @@
+import { AccountDetailScreen } from '../screens/accounts/AccountDetailScreen';
+import { AccountsScreen } from '../screens/accounts/AccountsScreen';
+import { RememberedMerchantsScreen } from '../screens/categories/RememberedMerchantsScreen';
 import { ConverterScreen } from '../screens/converter/ConverterScreen';
 import { NetWorthScreen } from '../screens/netWorth/NetWorthScreen';
 import { SpendingScreen } from '../screens/spending/SpendingScreen';
 import { NotSavedScreen } from '../screens/sync/NotSavedScreen';
+import { TransactionsScreen } from '../screens/transactions/TransactionsScreen';
 import type { ScreenList } from './screenList';
 
 /** Registered in every tab's stack, and in the root stack so that a sheet can open them too. */
 export const PUSHED_SCREENS: ScreenList = {
   NotSaved: NotSavedScreen,
+  Accounts: AccountsScreen,
+  AccountDetail: AccountDetailScreen,
+  Transactions: TransactionsScreen,
+  RememberedMerchants: RememberedMerchantsScreen,
   Spending: SpendingScreen,
   NetWorth: NetWorthScreen,
   Converter: ConverterScreen,

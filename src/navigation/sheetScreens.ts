@@ -1,4 +1,11 @@
+import { AccountEditorScreen } from '../screens/accounts/AccountEditorScreen';
+import { AddAccountScreen } from '../screens/accounts/AddAccountScreen';
+import { TransactionEditorScreen } from '../screens/transactions/editor/TransactionEditorScreen';
 import type { ScreenList } from './screenList';
 
 /** Presented above the tabs. Each component renders a `RouteSheet`. */
-export const SHEET_SCREENS: ScreenList = {};
+export const SHEET_SCREENS: ScreenList = {
+  AddAccount: AddAccountScreen,
+  AccountEditor: AccountEditorScreen,
+  TransactionEditor: TransactionEditorScreen,
+};

@@ -1,5 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { TransactionFilter } from '../domain/transactions/filterTransactions';
+
 /** The parameters of every tab root, pushed screen and sheet. Any of them can open any other. */
 export type RouteParams = {
   Home: undefined;
@@ -11,7 +13,14 @@ export type RouteParams = {
   NetWorth: undefined;
   Converter: undefined;
 
+  Accounts: undefined;
+  AccountDetail: { accountId: string };
+  AccountEditor: { accountId?: string; country?: string } | undefined;
   AddAccount: undefined;
+  Transactions: (TransactionFilter & { isSearchFocused?: boolean }) | undefined;
+  TransactionEditor: { transactionId?: string; accountId?: string } | undefined;
+  RememberedMerchants: undefined;
+
   ItemEditor: undefined;
 };
 

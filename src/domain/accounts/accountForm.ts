@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { getCountryCurrency } from '../money/countries';
 import { parseAmountInput } from '../money/parseAmountInput';
-import { accountSchema, type AccountType } from './account';
+import { cardLast4Schema } from '../validation/fields';
+import { accountSchema, type Account, type AccountType } from './account';
 
 /** A card or loan is entered as the amount owed and stored as a negative balance. */
 export function isDebtAccount(type: AccountType): boolean {
@@ -37,7 +39,7 @@ const accountFormFields = accountSchema
   .extend({
     name: z.string().trim().pipe(accountSchema.shape.name),
     institution: z.string().trim().pipe(accountSchema.shape.institution),
-    cardLast4: z.string().regex(/^(\d{4})?$/),
+    cardLast4: z.string(),
     balanceText: z.string(),
     isBalanceReversed: z.boolean(),
   });
@@ -65,6 +67,28 @@ export function createAccountFormSchema(
       return z.NEVER;
     }
     const hasCard = canHaveCard(fields.type) && cardLast4 !== '';
+    if (hasCard && !cardLast4Schema.safeParse(cardLast4).success) {
+      context.issues.push({ code: 'custom', path: ['cardLast4'], input: cardLast4 });
+      return z.NEVER;
+    }
     return { ...fields, ...(hasCard && { cardLast4 }), balanceMinor };
   });
+}
+
+/** Returns the values of `account`, or those of a new account in `newAccountCountry`. */
+export function getAccountFormValues(
+  account: Account | undefined,
+  newAccountCountry: string,
+): AccountFormValues {
+  return {
+    name: account?.name ?? '',
+    institution: account?.institution ?? '',
+    type: account?.type ?? 'checking',
+    country: account?.country ?? newAccountCountry,
+    currency: account?.currency ?? getCountryCurrency(newAccountCountry),
+    isBusiness: account?.isBusiness ?? false,
+    cardLast4: account?.cardLast4 ?? '',
+    balanceText: '',
+    isBalanceReversed: false,
+  };
 }

@@ -51,3 +51,8 @@ export function getMerchantKey(description: string): string {
   }
   return merchantWords.join(' ').slice(0, MAX_MERCHANT_KEY_LENGTH);
 }
+
+/** Returns a merchant key as the user reads it: `blue bottle` gives `Blue Bottle`. */
+export function getMerchantName(merchantKey: string): string {
+  return merchantKey.replace(/(?:^| )\S/g, (initial) => initial.toUpperCase());
+}

@@ -37,3 +37,22 @@ export function selectDefaultAccount(
     activeAccounts[0]
   );
 }
+
+/** Lists the categories that all of `transactions` can take: money out is never income. */
+export function listAssignableCategories(
+  transactions: readonly Transaction[],
+): readonly CategoryId[] {
+  const hasMoneyOut = transactions.some((transaction) => transaction.amountMinor < 0);
+  return hasMoneyOut ? CATEGORIES_BY_KIND.expense : CATEGORY_IDS;
+}
+
+/** Returns the category after a change of kind. Only an expense and a refund share theirs. */
+export function fitCategoryToKind(
+  category: CategoryId,
+  oldKind: TransactionKind,
+  newKind: TransactionKind,
+): CategoryId {
+  if (newKind === oldKind) return category;
+  if (newKind === 'income' || newKind === 'transfer') return newKind;
+  return isSpendingCategory(category) ? category : 'other';
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { SkeletonList } from '../../components/feedback/Skeleton';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { pullChanges } from '../../state/dataActions';
+import { useDataStore } from '../../state/dataStore';
+import type { ScreenProps } from '../routes';
+import { AccountGroups } from './AccountGroups';
+import { AccountUsage } from './AccountUsage';
+
+export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactElement {
+  const { t } = useTranslation();
+  const isDownloadComplete = useDataStore((state) => state.isDownloadComplete);
+  const hasAccounts = useDataStore((state) => Object.keys(state.accounts).length > 0);
+  const addAction = { label: t('accounts.add'), onPress: () => navigation.navigate('AddAccount') };
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t('accounts.title')}
+          actions={hasAccounts && <IconButton icon="add" {...addAction} />}
+        />
+      }
+      onRefresh={pullChanges}
+    >
+      {!isDownloadComplete && <SkeletonList rowCount={4} />}
+      {isDownloadComplete && !hasAccounts && (
+        <EmptyState
+          icon="wallet-outline"
+          title={t('accounts.empty.title')}
+          message={t('accounts.empty.message')}
+          action={addAction}
+        />
+      )}
+      {isDownloadComplete && hasAccounts && (
+        <>
+          <AccountGroups />
+          <AccountUsage />
+        </>
+      )}
+    </Screen>
+  );
+}
