@@ -1,0 +1,129 @@
+import type { SignConvention } from '../../../../../src/domain/statements/parseResult';
+import type { TableSection } from '../statementTable';
+import { type Direction, guessDirection } from '../vocabulary/directionTerms';
+import type { AmountPlan } from './amountPlans';
+import type { Entry } from './readEntries';
+
+/** What an entry's printed amount is multiplied by. Undefined leaves it to the file's sign convention. */
+export type SignFactor = Direction | 'unknown' | undefined;
+
+const SAMPLE_ENTRY_COUNT = 500;
+const MIN_MAJORITY_SHARE = 2 / 3;
+const MAX_SHORT_FILE_ROWS = 3;
+
+function isNegative({ amountMinor }: Entry): boolean {
+  return amountMinor < 0;
+}
+
+/** True when the amounts carry the signs themselves, so that the direction column only repeats them. */
+function areAmountsSigned(entries: Entry[]): boolean {
+  return [1, -1, undefined].some((direction) => {
+    const group = entries.filter(
+      ({ statedDirection }) =>
+        (statedDirection === 'unknown' ? undefined : statedDirection) === direction,
+    );
+    return group.filter(isNegative).length >= Math.max(1, group.length / 2);
+  });
+}
+
+function getSectionDirection({ kind }: TableSection, isLiability: boolean): Direction | undefined {
+  if (kind === 'inflow' || (kind === 'payments' && isLiability)) return 1;
+  return kind === 'outflow' || kind === 'payments' ? -1 : undefined;
+}
+
+/** The factors that markers such as CR, a direction column or a lone plus sign state. */
+export function listMarkedFactors(
+  entries: Entry[],
+  plan: AmountPlan,
+  isLiability: boolean,
+): SignFactor[] {
+  if (plan.isDirected) return entries.map(() => 1);
+  const isSigned = areAmountsSigned(entries);
+  const hasNegatives = entries.some(isNegative);
+  const isPlusMarker = !hasNegatives && !entries.every(({ hasPlusSign }) => hasPlusSign);
+  const factors = entries.map((entry): SignFactor => {
+    if (entry.marker) return isNegative(entry) === (entry.marker === -1) ? 1 : -1;
+    if (isPlusMarker && entry.hasPlusSign) return 1;
+    if (isSigned) return undefined;
+    return entry.statedDirection === 'unknown' && isLiability ? -1 : entry.statedDirection;
+  });
+  // Where only one direction is marked, the unmarked rows have the other.
+  if (hasNegatives || factors.includes(1) === factors.includes(-1)) return factors;
+  const unmarkedFactor = factors.includes(1) ? -1 : 1;
+  return factors.map((factor) => factor ?? unmarkedFactor);
+}
+
+/** Fills in the direction of each section that lists unsigned amounts under a heading such as "Withdrawals". */
+export function applySectionFactors(
+  entries: Entry[],
+  factors: SignFactor[],
+  isLiability: boolean,
+): SignFactor[] {
+  const signedSections = new Set(entries.filter(isNegative).map(({ row }) => row.section));
+  return entries.map(({ row: { section }, marker }, index) => {
+    const direction =
+      signedSections.has(section) || marker ? undefined : getSectionDirection(section, isLiability);
+    return factors[index] ?? direction;
+  });
+}
+
+/** How many entries' words say that a positive amount is money in, and how many say the opposite. */
+function countWordEvidence(
+  entries: Entry[],
+  isLiability: boolean,
+): { forCount: number; againstCount: number } {
+  const votes = entries
+    .slice(0, SAMPLE_ENTRY_COUNT)
+    .map(({ statedDirection, description, amountMinor, row }) => {
+      const direction =
+        typeof statedDirection === 'number'
+          ? statedDirection
+          : (getSectionDirection(row.section, isLiability) ??
+            guessDirection(description, isLiability));
+      return (direction ?? 0) * Math.sign(amountMinor);
+    });
+  return {
+    forCount: votes.filter((vote) => vote > 0).length,
+    againstCount: votes.filter((vote) => vote < 0).length,
+  };
+}
+
+export interface SignGuess {
+  convention: SignConvention;
+  isDoubtful: boolean;
+}
+
+/** For cards, and for two unnamed columns, either convention is common; most rows are spending. */
+function guessFromMajority(entries: Entry[], wordLead: number): SignGuess {
+  const negativeShare = entries.filter(isNegative).length / entries.length;
+  const majorityLead =
+    Math.max(negativeShare, 1 - negativeShare) >= MIN_MAJORITY_SHARE ? negativeShare - 0.5 : 0;
+  const isContradicted =
+    Math.abs(wordLead) === 1 && wordLead * majorityLead < 0 && entries.length > MAX_SHORT_FILE_ROWS;
+  const lead = isContradicted ? majorityLead : wordLead || majorityLead;
+  return {
+    convention: lead > 0 ? 'positive-is-inflow' : 'positive-is-outflow',
+    isDoubtful: lead === 0 || isContradicted,
+  };
+}
+
+/** Guesses the convention of the `entries` whose direction nothing states. */
+export function guessSignConvention(
+  entries: Entry[],
+  plan: AmountPlan,
+  isLiability: boolean,
+): SignGuess {
+  if (entries.length === 0) return { convention: 'positive-is-inflow', isDoubtful: false };
+  const { forCount, againstCount } = countWordEvidence(entries, isLiability);
+  if (isLiability || plan.terms.length > 1)
+    return guessFromMajority(entries, forCount - againstCount);
+
+  const isDoubtful = entries.some(isNegative)
+    ? againstCount >= 2 && againstCount > 3 * forCount
+    : againstCount > 0 || (entries.length > MAX_SHORT_FILE_ROWS && forCount < entries.length / 2);
+  return {
+    convention:
+      isDoubtful && againstCount > forCount ? 'positive-is-outflow' : 'positive-is-inflow',
+    isDoubtful,
+  };
+}

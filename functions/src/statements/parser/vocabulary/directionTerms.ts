@@ -1,0 +1,69 @@
+import { compileTerms, foldLabel } from './terms';
+
+/** The sign of an amount: 1 for money in, -1 for money out. */
+export type Direction = 1 | -1;
+
+const OUTFLOW_INDICATOR = compileTerms(`
+  =d, =dr, =db, =dbit, =deb, =s, =af, =out, =ut, debit, debito, debet, withdrawal, purchase, sale, charge, fee, expense, outgoing, outflow, spend, sent, money out, paid out,
+  soll, belastung, lastschrift, ausgang, ausgabe, cargo, debe, gasto, egreso, retiro, saida, despesa, compra, addebito, uscita, dare, retrait, achat, uttag, obciazenie, terheles, borc,
+  расход, списание, 借, 支出, =支, 出金, 支払, 출금`);
+
+const INFLOW_INDICATOR = compileTerms(`
+  =c, =cr, =crdt, =cred, =h, =k, =bij, =in, =inn, credit, credito, kredit, deposit, refund, return, income, incoming, inflow, received, money in, paid in, haben, gutschrift, eingang,
+  einnahme, abono, haber, ingreso, deposito, entrada, receita, accredito, entrata, avere, depot, insattning, uznanie, jovairas, alacak, приход, пополнение, 贷, 貸, 收入, =收, 入金, 受入, 입금`);
+
+/** Money out of a bank account, and money into a card or loan. */
+const PAYMENT_INDICATOR = compileTerms(
+  'payment, payments, pago, pagos, pagamento, pagamentos, paiement, paiements, zahlung, zahlungen',
+);
+const CARD_PURCHASE_INDICATOR = compileTerms('card payment, credit card');
+
+const INFLOW_DESCRIPTION = compileTerms(`
+  salary, payroll, wages, refund*, reversal, cashback, rebate, deposit, dividend, interest paid, interest earned, received, transfer from, payment from, gehalt, lohn, gutschrift*, *erstattung,
+  salaire, remboursement, recu, nomina, devolucion, recibid*, abono, salario, recebid*, estorno, reembolso, rendimento*, stipendio, rimborso, accredito, salaris, 給与, 返金, 利息, 工资, 退款`);
+
+const REPAYMENT_DESCRIPTION = compileTerms(`
+  thank you, thankyou, payment thank, autopay, auto pay, automatic payment, online payment, internet payment, mobile payment, direct debit payment, =payment, repayment, merci, gracias, su pago,
+  pagamento de fatura, pagamento efetuado, pagamento fatura, inclusao de pagamento, ihre zahlung, ausgleich, votre paiement, inbetalning, innbetaling, 还款, 還款, 繳款`);
+
+const OUTFLOW_DESCRIPTION = compileTerms(`
+  purchase, withdrawal, atm, pos, fee, rent, grocer*, supermarket, market, restaurant*, cafe, coffee, pharmacy, store, shop, payment to, transfer to, card payment, lastschrift, kartenzahlung, miete, prlv,
+  prelevement, retrait, achat, compra, recibo, supermerca*, farmacia, saque, enviad*, tarifa, addebito, prelievo, 消费, 引落`);
+
+const PENDING_CELL = compileTerms(`
+  =pending, =processing, =vorgemerkt, =umsatz vorgemerkt, =offen, =en attente, =pendiente, =pendente, =in sospeso, =non contabilizzato, =reserverat, =reservert, =reserveret,
+  =in behandeling, =未確定, =未入账`);
+
+const UNBOOKED_STATUS = compileTerms(`
+  pending, processing, authorised, authorized, authorisation, authorization, hold, scheduled, declined, denied, rejected, failed, reverted, reversed, cancel*, void*, expired, vorgemerkt,
+  ausstehend, abgelehnt, storniert, attente, refuse*, annul*, pendiente, rechazad*, anulad*, pendente, recusad*, agendad*, sospeso, rifiutat*, non contabilizzato, reserv*, 未確定, 失败, 关闭, 失敗, 취소`);
+
+function selectDirection(isInflow: boolean, isOutflow: boolean): Direction | undefined {
+  if (isInflow === isOutflow) return undefined;
+  return isInflow ? 1 : -1;
+}
+
+/** The direction that a cell of a sign or type column states. */
+export function parseDirectionCell(cell: string, isLiability: boolean): Direction | undefined {
+  if (cell === '+' || cell === '-') return cell === '+' ? 1 : -1;
+  const label = foldLabel(cell);
+  if (CARD_PURCHASE_INDICATOR.test(label)) return isLiability ? undefined : -1;
+  const direction = selectDirection(INFLOW_INDICATOR.test(label), OUTFLOW_INDICATOR.test(label));
+  if (direction !== undefined || !PAYMENT_INDICATOR.test(label)) return direction;
+  return isLiability ? 1 : -1;
+}
+
+/** The direction that a description suggests. It is evidence about a file, not proof about a row. */
+export function guessDirection(description: string, isLiability: boolean): Direction | undefined {
+  const label = foldLabel(description);
+  if (isLiability && REPAYMENT_DESCRIPTION.test(label)) return 1;
+  return selectDirection(INFLOW_DESCRIPTION.test(label), OUTFLOW_DESCRIPTION.test(label));
+}
+
+export function isPendingCell(cell: string): boolean {
+  return PENDING_CELL.test(foldLabel(cell));
+}
+
+export function isUnbookedStatus(cell: string): boolean {
+  return UNBOOKED_STATUS.test(foldLabel(cell));
+}
