@@ -1,5 +1,7 @@
 import { AccountEditorScreen } from '../screens/accounts/AccountEditorScreen';
 import { AddAccountScreen } from '../screens/accounts/AddAccountScreen';
+import { ItemEditorScreen } from '../screens/calendar/editor/ItemEditorScreen';
+import { MarkPaidScreen } from '../screens/calendar/MarkPaidScreen';
 import { TransactionEditorScreen } from '../screens/transactions/editor/TransactionEditorScreen';
 import type { ScreenList } from './screenList';
 
@@ -7,5 +9,7 @@ import type { ScreenList } from './screenList';
 export const SHEET_SCREENS: ScreenList = {
   AddAccount: AddAccountScreen,
   AccountEditor: AccountEditorScreen,
+  ItemEditor: ItemEditorScreen,
+  MarkPaid: MarkPaidScreen,
   TransactionEditor: TransactionEditorScreen,
 };

@@ -1,4 +1,5 @@
 import type { IconName } from '../components/Icon';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { FinanceScreen } from '../screens/finance/FinanceScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MenuScreen } from '../screens/menu/MenuScreen';
@@ -17,6 +18,7 @@ export const TAB_ICONS: Record<TabName, { icon: IconName; activeIcon: IconName }
 /** The root screen of each tab, in the order of the tab bar. */
 export const TAB_SCREENS: ScreenList = {
   Home: HomeScreen,
+  Calendar: CalendarScreen,
   Finance: FinanceScreen,
   Menu: MenuScreen,
 };

@@ -1,5 +1,8 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { ItemContent } from '../domain/calendar/calendarItem';
+import type { OccurrenceRef } from '../domain/calendar/occurrences';
+import type { Day } from '../domain/dates/day';
 import type { TransactionFilter } from '../domain/transactions/filterTransactions';
 
 /** The parameters of every tab root, pushed screen and sheet. Any of them can open any other. */
@@ -21,7 +24,10 @@ export type RouteParams = {
   TransactionEditor: { transactionId?: string; accountId?: string } | undefined;
   RememberedMerchants: undefined;
 
-  ItemEditor: undefined;
+  Calendar: { day?: Day } | undefined;
+  /** Edits the referenced occurrence, or else creates an item from `draft`. */
+  ItemEditor: (Partial<OccurrenceRef> & { draft?: Partial<ItemContent> }) | undefined;
+  MarkPaid: OccurrenceRef;
 };
 
 export type RouteName = keyof RouteParams;

@@ -30,14 +30,8 @@ export function getVisibleRange(view: CalendarView, day: Day, firstDayOfWeek: nu
   };
 }
 
-/** Splits a range of whole weeks into rows of seven days. */
-export function listWeeks({ start, end }: DayRange): Day[][] {
-  const weekCount = (diffDays(end, start) + 1) / DAYS_PER_WEEK;
-  return Array.from({ length: weekCount }, (_week, weekIndex) =>
-    Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) =>
-      addDays(start, weekIndex * DAYS_PER_WEEK + dayIndex),
-    ),
-  );
+export function listDays({ start, end }: DayRange): Day[] {
+  return Array.from({ length: diffDays(end, start) + 1 }, (_, index) => addDays(start, index));
 }
 
 /** Returns the day to select `periodCount` periods from `day`: in a month, today or the 1st. */

@@ -32,7 +32,8 @@ export function getEditableContent(
   return { ...content, rrule: buildRrule({ ...repeat, endDay }, scheduledStart) };
 }
 
-function getPattern({ rrule, start }: Schedule): string | undefined {
+/** Returns a canonical form of the rule without its end, for comparison. */
+export function getPattern({ rrule, start }: Schedule): string | undefined {
   return rrule && buildRrule({ ...readRrule(rrule, start), endDay: undefined }, start);
 }
 

@@ -1,7 +1,7 @@
 import { parseAmountInput } from '../money/parseAmountInput';
 import { getContentChanges, getEditableContent, hasChanges } from './contentChanges';
-import { createItemFormSchema, moveFormStart, toItemContent } from './itemForm';
-import { createFormValues } from './itemFormDefaults';
+import { createItemFormSchema, moveFormStart, setFormRrule, toItemContent } from './itemForm';
+import { changeNewItemKind, createFormValues } from './itemFormDefaults';
 import { createAppointment, createBill } from './testing/calendarFixtures';
 
 const context = {
@@ -51,6 +51,24 @@ test('moving the start keeps the duration across midnight', () => {
   );
 
   expect(toItemContent(values, parseAmount).end).toBe('2027-01-21T00:30');
+});
+
+test('choosing the last day of the month moves the start to it', () => {
+  const values = createFormValues(createBill(), context);
+
+  expect(setFormRrule(values, 'FREQ=MONTHLY;BYMONTHDAY=-1').day).toBe('2027-01-31');
+});
+
+test('a new bill that becomes an appointment stops repeating', () => {
+  const values = changeNewItemKind(createFormValues({}, context), 'appointment', [4320]);
+
+  expect(values).toMatchObject({ recurrence: null, reminderOffsets: [30] });
+});
+
+test('a rule that the user chose survives a change of kind', () => {
+  const values = setFormRrule(createFormValues({}, context), 'FREQ=DAILY');
+
+  expect(changeNewItemKind(values, 'reminder', [4320]).recurrence.rrule).toBe('FREQ=DAILY');
 });
 
 test.each([

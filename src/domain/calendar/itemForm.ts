@@ -4,6 +4,7 @@ import { categoryIdSchema } from '../categories/categoryIds';
 import { addDays, type Day, diffDays } from '../dates/day';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, reminderOffsetsSchema } from '../validation/fields';
 import { isMoneyKind, ITEM_KINDS, type ItemContent } from './calendarItem';
+import { getPattern } from './contentChanges';
 import { addMinutes, type DayOrTime, diffMinutes, getDayPart, getTimePart } from './dayOrTime';
 import { LAST_SUPPORTED_DAY } from './expandRecurrence';
 import { omitUndefined } from './itemDetails';
@@ -76,6 +77,17 @@ export function moveFormStart(values: ItemFormValues, day: Day, time: string): I
   const shiftMinutes = diffMinutes(`${day}T${time}`, `${values.day}T${values.time}`);
   const end = addMinutes(`${values.endDay}T${values.endTime}`, shiftMinutes);
   return { ...values, day, time, endDay: getDayPart(end), endTime: getTimePart(end) };
+}
+
+/** Sets the rule. A new pattern, such as Mondays, moves the start to its first occurrence. */
+export function setFormRrule(values: ItemFormValues, rrule: string | undefined): ItemFormValues {
+  if (rrule === undefined) return { ...values, recurrence: null };
+  const start = getFormStart(values);
+  const isNewPattern =
+    getPattern({ start, rrule }) !== getPattern({ start, rrule: getFormRrule(values) });
+  const firstDay = isNewPattern ? findFirstScheduledDay({ start, rrule }) : undefined;
+  const movedValues = moveFormStart(values, firstDay ?? values.day, values.time);
+  return { ...movedValues, recurrence: { rrule, start: getFormStart(movedValues) } };
 }
 
 function isAmountValid(values: ItemFormValues, parseAmount: AmountParser): boolean {

@@ -1,7 +1,7 @@
 import type { LocalDateTime } from '../dates/timeZone';
 import { isMoneyKind, type ItemContent, type ItemKind } from './calendarItem';
 import { addMinutes, getDayPart, getTimePart, MINUTES_PER_HOUR } from './dayOrTime';
-import type { ItemFormValues } from './itemForm';
+import { getFormRrule, type ItemFormValues } from './itemForm';
 import { ALL_DAY_REMINDER_TIME } from './planReminders';
 import { getDefaultReminderOffsets } from './reminderOffsets';
 import { buildRrule } from './repeat';
@@ -62,14 +62,22 @@ export function createFormValues(
   };
 }
 
-/** Returns the fields whose default depends on the kind of a new item. */
-export function getKindDefaults(
+/** Changes the kind of a new item; its rule and reminders follow unless the user changed them. */
+export function changeNewItemKind(
+  values: ItemFormValues,
   kind: ItemKind,
-  day: string,
   billReminderOffsets: number[] | undefined,
-): Pick<ItemFormValues, 'recurrence' | 'reminderOffsets'> {
+): ItemFormValues {
+  const oldOffsets = getDefaultReminderOffsets(values.kind, billReminderOffsets);
+  const oldRecurrence = getDefaultRecurrence(values.kind, values.day);
+  const hasDefaultOffsets = values.reminderOffsets.join() === oldOffsets.join();
+  const hasDefaultRule = getFormRrule(values) === oldRecurrence?.rrule;
   return {
-    recurrence: getDefaultRecurrence(kind, day),
-    reminderOffsets: getDefaultReminderOffsets(kind, billReminderOffsets),
+    ...values,
+    kind,
+    recurrence: hasDefaultRule ? getDefaultRecurrence(kind, values.day) : values.recurrence,
+    reminderOffsets: hasDefaultOffsets
+      ? getDefaultReminderOffsets(kind, billReminderOffsets)
+      : values.reminderOffsets,
   };
 }

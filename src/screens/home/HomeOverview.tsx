@@ -8,6 +8,8 @@ import { ListRow } from '../../components/lists/ListRow';
 import { SPACING } from '../../theme/metrics';
 import { MonthSpendingCard } from './MonthSpendingCard';
 import { NetWorthCard } from './NetWorthCard';
+import { NextBillsSection } from './NextBillsSection';
+import { TodaySection } from './TodaySection';
 
 export function HomeOverview({ hasAccounts }: { hasAccounts: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +35,8 @@ export function HomeOverview({ hasAccounts }: { hasAccounts: boolean }): ReactEl
           />
         </ListGroup>
       )}
+      <TodaySection />
+      <NextBillsSection />
     </>
   );
 }

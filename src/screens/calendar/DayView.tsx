@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/metrics';
+import { DayAgenda } from './DayAgenda';
+import { DayGrid, type DaySelectionProps } from './DayGrid';
+import { TimeGrid } from './TimeGrid';
+
+/** A strip of the week, the day's all-day items, and its time grid. */
+export function DayView(props: DaySelectionProps): ReactElement {
+  const calendarDay = props.days.find(({ day }) => day === props.selectedDay);
+  const allDayOccurrences = calendarDay?.occurrences.filter(({ content }) => content.allDay) ?? [];
+
+  return (
+    <>
+      <View style={styles.gutter}>
+        <DayGrid {...props} />
+      </View>
+      {calendarDay && allDayOccurrences.length > 0 && (
+        <ScrollView style={styles.allDay} contentContainerStyle={styles.gutter}>
+          <DayAgenda {...calendarDay} occurrences={allDayOccurrences} />
+        </ScrollView>
+      )}
+      {calendarDay && <TimeGrid key={calendarDay.day} {...calendarDay} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: SPACING.gutter },
+  // Two and a half rows, so that a longer list visibly scrolls.
+  allDay: { flexGrow: 0, flexShrink: 0, maxHeight: 160, marginVertical: SPACING.xs },
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewStyle } from 'react-native';
+
+import { KIND_APPEARANCE } from '../../components/calendar/kindAppearance';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { TimeBlock } from '../../domain/calendar/layOutDay';
+import { useFormat } from '../../hooks/useFormat';
+import { describeTime } from '../../i18n/calendarText';
+import { getTint } from '../../theme/colors';
+import { SPACING } from '../../theme/metrics';
+import { createStyles, useTheme } from '../../theme/theme';
+import { getMinuteOffset, HOUR_HEIGHT } from './timeGridMetrics';
+
+export function TimeBlockCard({ block }: { block: TimeBlock }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { occurrence, startMinute, endMinute, columnIndex, columnCount } = block;
+  const { itemId, originalDay, content } = occurrence;
+
+  const color = colors[KIND_APPEARANCE[content.kind].color];
+  const timeText = describeTime(occurrence, t, format);
+  const height = getMinuteOffset(endMinute - startMinute);
+  const position: ViewStyle = {
+    top: getMinuteOffset(startMinute),
+    height,
+    left: `${(columnIndex / columnCount) * 100}%`,
+    width: `${100 / columnCount}%`,
+  };
+
+  return (
+    <Touchable
+      aria-label={[content.title, t(`calendar.kinds.${content.kind}`), timeText].join(', ')}
+      onPress={() => navigation.navigate('ItemEditor', { itemId, originalDay })}
+      style={[styles.block, position]}
+    >
+      <View style={styles.backing}>
+        <View style={[styles.card, { backgroundColor: getTint(color, 0.14), borderColor: color }]}>
+          <Text
+            variant="secondaryStrong"
+            numberOfLines={height >= HOUR_HEIGHT ? 2 : 1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {content.title}
+          </Text>
+          <Text
+            variant="caption"
+            color="text"
+            weight={400}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {timeText}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  block: { position: 'absolute', padding: 1 },
+  // The tint is translucent, so an opaque backing hides the hour lines behind it.
+  backing: { flex: 1, borderRadius: 8, overflow: 'hidden', backgroundColor: colors.background },
+  card: {
+    flex: 1,
+    borderLeftWidth: 3,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+}));
