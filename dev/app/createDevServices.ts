@@ -1,6 +1,7 @@
 import { createPhoneServices } from '../../src/services/createPhoneServices';
 import type { GoogleSignIn } from '../../src/services/device/googleSignIn';
 import type { Services } from '../../src/services/services';
+import { addSpeechScript } from '../speech/addSpeechScript';
 import { addAirplaneMode, blockFetchInAirplaneMode } from './airplaneMode';
 import { createBrowserStandIns } from './browser/createBrowserStandIns';
 import { connectToEmulators } from './connectToEmulators';
@@ -25,5 +26,6 @@ export function createDevServices(): Services {
     clock: devClock,
     connectivity: addAirplaneMode(deviceServices.connectivity),
     googleSignIn: emulatedGoogleSignIn,
+    microphone: addSpeechScript(deviceServices.microphone),
   };
 }

@@ -1,8 +1,10 @@
+import type { MicrophonePermission } from '../../src/services/device/microphone';
 import type {
   LocalNotification,
   NotificationPermission,
   ScheduledNotification,
 } from '../../src/services/device/notifications';
+import type { SpeechScript } from '../speech/speechScript';
 
 export interface FiredNotification extends LocalNotification {
   firedAtMs: number;
@@ -14,6 +16,8 @@ export interface DevSettings {
   isAirplaneMode: boolean;
   /** The account that the Google sign-in stand-in returns. */
   googleEmail: string;
+  microphonePermission: MicrophonePermission;
+  speechScript: SpeechScript;
   notificationPermission: NotificationPermission;
   scheduledNotifications: ScheduledNotification[];
   firedNotifications: FiredNotification[];
@@ -27,6 +31,8 @@ export const DEFAULT_DEV_SETTINGS: DevSettings = {
   clockOffsetMs: 0,
   isAirplaneMode: false,
   googleEmail: 'google@example.com',
+  microphonePermission: 'undetermined',
+  speechScript: { outcome: 'transcript', transcript: 'Spent 12 euros on lunch' },
   notificationPermission: 'undetermined',
   scheduledNotifications: [],
   firedNotifications: [],

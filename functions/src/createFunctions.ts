@@ -3,6 +3,7 @@ import { createRateFunctions } from './rates/createRateFunctions';
 import type { ServerServices } from './shared/serverServices';
 import { createUsageFunctions } from './usage/createUsageFunctions';
 import { createUserFunctions } from './users/createUserFunctions';
+import { createVoiceFunctions } from './voice/createVoiceFunctions';
 
 /** Returns every Cloud Function, keyed by its deployed endpoint id. */
 export function createFunctions(services: ServerServices): Record<string, unknown> {
@@ -11,5 +12,6 @@ export function createFunctions(services: ServerServices): Record<string, unknow
     ...createUsageFunctions(services),
     ...createAccountFunctions(services),
     ...createRateFunctions(services),
+    ...createVoiceFunctions(services),
   };
 }

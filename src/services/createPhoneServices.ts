@@ -10,6 +10,7 @@ import { phoneFiles } from './device/files';
 import { phoneHaptics } from './device/haptics';
 import { phoneLocale } from './device/locale';
 import { consoleLogger } from './device/logger';
+import { phoneMicrophone } from './device/microphone';
 import { createPhoneNotifications } from './device/notifications';
 import { phonePrinter } from './device/printer';
 import { phoneSystemSettings } from './device/systemSettings';
@@ -27,6 +28,7 @@ export function createPhoneServices(): DeviceServices {
     haptics: phoneHaptics,
     locale: phoneLocale,
     logger: consoleLogger,
+    microphone: phoneMicrophone,
     notifications: createPhoneNotifications(),
     printer: phonePrinter,
     storage: AsyncStorage,

@@ -8,6 +8,7 @@ import type { GoogleSignIn } from './device/googleSignIn';
 import type { Haptics } from './device/haptics';
 import type { DeviceLocale } from './device/locale';
 import type { Logger } from './device/logger';
+import type { Microphone } from './device/microphone';
 import type { Notifications } from './device/notifications';
 import type { Printer } from './device/printer';
 import type { SystemSettings } from './device/systemSettings';
@@ -27,6 +28,7 @@ export interface DeviceServices {
   haptics: Haptics;
   locale: DeviceLocale;
   logger: Logger;
+  microphone: Microphone;
   notifications: Notifications;
   printer: Printer;
   storage: KeyValueStorage;

@@ -3,6 +3,7 @@ import { openDevPanel } from '../../panel/panelStore';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
+import { browserMicrophone } from './browserMicrophone';
 import { createBrowserNotifications } from './browserNotifications';
 import { browserPrinter } from './browserPrinter';
 import { popupBrowser } from './popupBrowser';
@@ -15,6 +16,7 @@ export function createBrowserStandIns(): Partial<DeviceServices> {
     DateTimePicker: BrowserDateTimePicker,
     files: browserFiles,
     haptics: { play: () => undefined },
+    microphone: browserMicrophone,
     notifications: createBrowserNotifications(),
     printer: browserPrinter,
     // The dev panel holds the simulated device's permissions.

@@ -3,6 +3,7 @@ import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
 import type { RateServices } from '../rates/rateSource';
+import type { VoiceServices } from '../voice/speechRecognizer';
 
 /** What every function needs. */
 export interface CoreServices {
@@ -12,7 +13,7 @@ export interface CoreServices {
 }
 
 /** What an entry point hands to `createFunctions`. */
-export type ServerServices = CoreServices & RateServices;
+export type ServerServices = CoreServices & RateServices & VoiceServices;
 
 export function createCoreServices(): CoreServices {
   if (getApps().length === 0) {

@@ -31,6 +31,17 @@ export const ERROR_CODES = [
   'banks/sync-in-progress',
   'banks/sync-limit',
   'banks/cannot-attach',
+
+  'voice/permission-denied',
+  'voice/recording-failed',
+  'voice/interrupted',
+  'voice/silence',
+  'voice/transcription-failed',
+  'voice/not-configured',
+  'voice/recording-too-large',
+  'voice/daily-limit',
+  'voice/unrecognized',
+  'voice/missing-rate',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];
