@@ -1,11 +1,19 @@
+import { createAlertPushSender } from '../../functions/src/alerts/createAlertPushSender';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createCoreServices } from '../../functions/src/shared/serverServices';
 import { loadSpeechRecognizer } from '../../functions/src/voice/createHttpSpeechRecognizer';
+import { createLocalBankGateway } from '../banks/createLocalBankGateway';
 import { createScriptedRecognizer } from '../speech/createScriptedRecognizer';
+import { BANK_CONTROL_URL } from '../stack/addresses';
+import { createRecordingPushSender } from './createRecordingPushSender';
 import { fixedRateSource } from './fixedRateSource';
 
+const coreServices = createCoreServices();
+
 module.exports = createFunctions({
-  ...createCoreServices(),
+  ...coreServices,
+  pushSender: createRecordingPushSender(createAlertPushSender(coreServices)),
+  banks: createLocalBankGateway(BANK_CONTROL_URL),
   rateSource: fixedRateSource,
   speechRecognizer: createScriptedRecognizer(loadSpeechRecognizer(process.env)),
 });

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { BankSection } from './BankSection';
 import { ClockSection } from './ClockSection';
 import { LoginSection } from './LoginSection';
 import { NetworkSection } from './NetworkSection';
@@ -12,4 +13,5 @@ export const PANEL_SECTIONS: { title: string; Section: ComponentType }[] = [
   { title: 'Network', Section: NetworkSection },
   { title: 'Notifications', Section: NotificationSection },
   { title: 'Voice', Section: VoiceSection },
+  { title: 'Local banks', Section: BankSection },
 ];

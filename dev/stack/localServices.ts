@@ -1,6 +1,7 @@
 import { spawnLocalBanks } from '../banks/spawnLocalBanks';
 import { PORTS } from './addresses';
 import { refreshFixedRates } from './refreshFixedRates';
+import { syncLocalBanks } from './syncLocalBanks';
 
 /** A stand-in for an outside service, which runs beside the emulators. */
 export interface LocalServer {
@@ -23,4 +24,6 @@ export const LOCAL_SERVERS: LocalServer[] = [
 
 export const PERIODIC_JOBS: PeriodicJob[] = [
   { name: 'fxRefresh', intervalMs: 15 * 60_000, run: refreshFixedRates },
+  // Hourly, so that it never syncs the connections of a test run.
+  { name: 'bankScheduledSync', intervalMs: 60 * 60_000, run: syncLocalBanks },
 ];

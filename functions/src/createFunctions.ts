@@ -1,4 +1,5 @@
 import { createAccountFunctions } from './accounts/createAccountFunctions';
+import { createBankFunctions } from './banks/createBankFunctions';
 import { createRateFunctions } from './rates/createRateFunctions';
 import type { ServerServices } from './shared/serverServices';
 import { createUsageFunctions } from './usage/createUsageFunctions';
@@ -13,5 +14,6 @@ export function createFunctions(services: ServerServices): Record<string, unknow
     ...createAccountFunctions(services),
     ...createRateFunctions(services),
     ...createVoiceFunctions(services),
+    ...createBankFunctions(services),
   };
 }

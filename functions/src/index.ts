@@ -1,10 +1,16 @@
+import { createAlertPushSender } from './alerts/createAlertPushSender';
+import { createBankGateway } from './banks/bankServices';
 import { createFunctions } from './createFunctions';
 import { createHttpRateSource } from './rates/createHttpRateSource';
 import { createCoreServices } from './shared/serverServices';
 import { loadSpeechRecognizer } from './voice/createHttpSpeechRecognizer';
 
+const coreServices = createCoreServices();
+
 module.exports = createFunctions({
-  ...createCoreServices(),
+  ...coreServices,
+  pushSender: createAlertPushSender(coreServices),
+  banks: createBankGateway(),
   rateSource: process.env.RATE_FEED_URL
     ? createHttpRateSource(process.env.RATE_FEED_URL)
     : undefined,

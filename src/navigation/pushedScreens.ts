@@ -1,5 +1,9 @@
 import { AccountDetailScreen } from '../screens/accounts/AccountDetailScreen';
 import { AccountsScreen } from '../screens/accounts/AccountsScreen';
+import { BankAccountsScreen } from '../screens/banks/BankAccountsScreen';
+import { BankConnectionsScreen } from '../screens/banks/BankConnectionsScreen';
+import { BankConsentScreen } from '../screens/banks/BankConsentScreen';
+import { ConnectBankScreen } from '../screens/banks/ConnectBankScreen';
 import { RememberedMerchantsScreen } from '../screens/categories/RememberedMerchantsScreen';
 import { ConverterScreen } from '../screens/converter/ConverterScreen';
 import { NetWorthScreen } from '../screens/netWorth/NetWorthScreen';
@@ -18,4 +22,8 @@ export const PUSHED_SCREENS: ScreenList = {
   Spending: SpendingScreen,
   NetWorth: NetWorthScreen,
   Converter: ConverterScreen,
+  ConnectBank: ConnectBankScreen,
+  BankConsent: BankConsentScreen,
+  BankAccounts: BankAccountsScreen,
+  BankConnections: BankConnectionsScreen,
 };

@@ -1,5 +1,6 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { Institution } from '../domain/banks/bankCallables';
 import type { ItemContent } from '../domain/calendar/calendarItem';
 import type { OccurrenceRef } from '../domain/calendar/occurrences';
 import type { Day } from '../domain/dates/day';
@@ -28,6 +29,12 @@ export type RouteParams = {
   /** Edits the referenced occurrence, or else creates an item from `draft`. */
   ItemEditor: (Partial<OccurrenceRef> & { draft?: Partial<ItemContent> }) | undefined;
   MarkPaid: OccurrenceRef;
+
+  ConnectBank: { country?: string } | undefined;
+  /** With `connectionId`, renews that connection's authorization. */
+  BankConsent: { institution: Institution; connectionId?: string };
+  BankAccounts: { connectionId: string };
+  BankConnections: undefined;
 };
 
 export type RouteName = keyof RouteParams;

@@ -40,9 +40,10 @@ const fdxInstitutionSchema = z.object({
   transport: transportSchema.optional(),
 });
 
-const brazilInstitutionSchema = z.object({
-  ...institutionFields,
-  country: z.literal('BR'),
+const brazilInstitutionSchema = z.object({ ...institutionFields, country: z.literal('BR') });
+
+/** A participant registers one set of keys in the directory and uses it with every bank. */
+const brazilKeysSchema = z.object({
   signingKey: privateKeySchema,
   encryptionKey: privateKeySchema,
   transport: transportSchema,
@@ -52,16 +53,29 @@ const encryptionKeySchema = z
   .base64()
   .refine((key) => Buffer.from(key, 'base64').length === 32, 'Expected a 32-byte key');
 
-export const bankConfigurationSchema = z.object({
-  /** URL of the `bankRedirect` function, as registered with every institution. */
-  redirectUri: secureUrlSchema,
-  encryptionKeys: z.tuple([encryptionKeySchema], encryptionKeySchema),
-  institutions: z.array(
-    z.discriminatedUnion('country', [fdxInstitutionSchema, brazilInstitutionSchema]),
-  ),
-});
+export const bankConfigurationSchema = z
+  .object({
+    /** URL of the `bankRedirect` function, as registered with every institution. */
+    redirectUri: secureUrlSchema,
+    encryptionKeys: z.tuple([encryptionKeySchema], encryptionKeySchema),
+    brazilKeys: brazilKeysSchema.optional(),
+    institutions: z.array(
+      z.discriminatedUnion('country', [fdxInstitutionSchema, brazilInstitutionSchema]),
+    ),
+  })
+  .transform(({ brazilKeys, institutions, ...settings }, context) => ({
+    ...settings,
+    institutions: institutions.map((institution): InstitutionConfiguration => {
+      if (institution.country === 'US') return institution;
+      if (brazilKeys) return { ...institution, ...brazilKeys };
+      context.addIssue({ code: 'custom', path: ['brazilKeys'], message: 'Required for Brazil' });
+      return z.NEVER;
+    }),
+  }));
 
+export type BankConfigurationInput = z.input<typeof bankConfigurationSchema>;
 export type BankConfiguration = z.infer<typeof bankConfigurationSchema>;
 export type FdxInstitution = z.infer<typeof fdxInstitutionSchema>;
-export type BrazilInstitution = z.infer<typeof brazilInstitutionSchema>;
+export type BrazilInstitution = z.infer<typeof brazilInstitutionSchema> &
+  z.infer<typeof brazilKeysSchema>;
 export type InstitutionConfiguration = FdxInstitution | BrazilInstitution;

@@ -2,6 +2,7 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
+import type { BankServices } from '../banks/bankServices';
 import type { RateServices } from '../rates/rateSource';
 import type { VoiceServices } from '../voice/speechRecognizer';
 
@@ -13,7 +14,7 @@ export interface CoreServices {
 }
 
 /** What an entry point hands to `createFunctions`. */
-export type ServerServices = CoreServices & RateServices & VoiceServices;
+export type ServerServices = CoreServices & BankServices & RateServices & VoiceServices;
 
 export function createCoreServices(): CoreServices {
   if (getApps().length === 0) {

@@ -2,6 +2,13 @@ import type { Account } from '../accounts/account';
 import { PLAN_LIMITS, type PlanId } from '../plans/planLimits';
 import type { BankAccount, BankConnection } from './bankConnection';
 
+export type ConnectionState = 'active' | 'needs_reauth' | 'error' | 'paused';
+
+/** What the user sees of an open connection. A pause comes first, because it blocks every remedy. */
+export function getConnectionState({ status, isPaused }: BankConnection): ConnectionState {
+  return isPaused || status === 'revoked' ? 'paused' : status;
+}
+
 /** The connections that count toward the plan's limit, oldest first. */
 export function listOpenConnections(connections: readonly BankConnection[]): BankConnection[] {
   return connections

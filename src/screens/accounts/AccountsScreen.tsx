@@ -8,6 +8,8 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { pullChanges } from '../../state/dataActions';
 import { useDataStore } from '../../state/dataStore';
+import { BankConnectionsRow } from '../banks/BankConnectionsRow';
+import { ReconnectBanners } from '../banks/ReconnectBanners';
 import type { ScreenProps } from '../routes';
 import { AccountGroups } from './AccountGroups';
 import { AccountUsage } from './AccountUsage';
@@ -28,6 +30,7 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
       }
       onRefresh={pullChanges}
     >
+      <ReconnectBanners />
       {!isDownloadComplete && <SkeletonList rowCount={4} />}
       {isDownloadComplete && !hasAccounts && (
         <EmptyState
@@ -43,6 +46,7 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
           <AccountUsage />
         </>
       )}
+      <BankConnectionsRow />
     </Screen>
   );
 }

@@ -6,8 +6,10 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { CountryRow } from '../../components/pickers/CountryRow';
 import { RouteSheet } from '../../components/sheets/RouteSheet';
+import { canConnectBank } from '../../domain/banks/bankCountries';
 import { assertCanAddAccount } from '../../state/accounts/accountActions';
 import { useDataStore } from '../../state/dataStore';
+import { ConnectBankRow } from '../banks/ConnectBankRow';
 import type { ScreenProps } from '../routes';
 import { AccountUsage } from './AccountUsage';
 
@@ -15,6 +17,7 @@ import { AccountUsage } from './AccountUsage';
 export function AddAccountScreen({ navigation }: ScreenProps<'AddAccount'>): ReactElement {
   const { t } = useTranslation();
   const homeCountry = useDataStore((state) => state.user?.homeCountry ?? 'US');
+  const plan = useDataStore((state) => state.user?.plan ?? 'free');
   const [country, setCountry] = useState(homeCountry);
 
   function openEditor(): void {
@@ -32,6 +35,9 @@ export function AddAccountScreen({ navigation }: ScreenProps<'AddAccount'>): Rea
         <CountryRow label={t('common.country')} value={country} onChange={setCountry} />
       </ListGroup>
       <ListGroup title={t('accounts.methods.title')}>
+        {canConnectBank(plan, country) && (
+          <ConnectBankRow onOpen={() => navigation.replace('ConnectBank', { country })} />
+        )}
         <ListRow
           icon="create-outline"
           title={t('accounts.methods.manual')}

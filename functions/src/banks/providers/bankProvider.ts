@@ -27,7 +27,7 @@ export interface BankCredentials {
   consent?: BankConsent;
 }
 
-export type ProviderAccount = Pick<BankAccount, 'id' | 'name' | 'type' | 'currency' | 'last4'>;
+export type ProviderAccount = Omit<BankAccount, 'balanceMinor' | 'accountId'>;
 
 /** A posted transaction. Money out is negative, on cards too. */
 export interface ProviderTransaction {

@@ -1,0 +1,93 @@
+import { FieldPath } from 'firebase-admin/firestore';
+
+import type { Account } from '../../../../src/domain/accounts/account';
+import type { BankAccount } from '../../../../src/domain/banks/bankConnection';
+import type { CoreServices } from '../../shared/serverServices';
+import { readDocument, readDocuments, withUpdatedAt } from '../../shared/userDocuments';
+import { isBankError } from '../providers/BankError';
+import type { BankSession } from '../providers/bankProvider';
+import { importBankTransactions } from './importBankTransactions';
+import { writeWithLease, type SyncLease } from './syncLease';
+
+export interface SyncResult {
+  addedCount: number;
+  rejectedRowCount: number;
+  skippedBankAccountIds: string[];
+}
+
+/** The cursor is stored after the rows that it covers, so an interrupted sync reads them again. */
+async function syncTransactions(
+  services: CoreServices,
+  lease: SyncLease,
+  session: BankSession,
+  bankAccount: BankAccount,
+  account: Account,
+): Promise<{ addedCount: number; rejectedCount: number }> {
+  const previousCursor = lease.stored.cursors[account.id] ?? {};
+  const { transactions, rejectedCount, cursor } = await session.listTransactions(
+    bankAccount,
+    previousCursor,
+    lease.today,
+  );
+  const isFirstSync = !previousCursor.syncedThrough;
+  const addedCount = await importBankTransactions(services, lease, {
+    account,
+    transactions,
+    isFirstSync,
+  });
+  await writeWithLease(services, lease, (transaction) =>
+    transaction.update(lease.credentialsReference, new FieldPath('cursors', account.id), cursor),
+  );
+  return { addedCount, rejectedCount };
+}
+
+async function syncBalance(
+  services: CoreServices,
+  lease: SyncLease,
+  session: BankSession,
+  bankAccount: BankAccount,
+  account: Account,
+): Promise<void> {
+  const amountMinor = await session.getBalance(bankAccount);
+  if (amountMinor === undefined) return;
+  const balance = { amountMinor, date: lease.today, recordedAtMs: services.getNowMs() };
+  const reference = lease.collections.accounts.doc(account.id);
+  await writeWithLease(services, lease, async (transaction) => {
+    const isDeleted = !readDocument(await transaction.get(reference));
+    if (!isDeleted) transaction.update(reference, withUpdatedAt({ balance }));
+  });
+}
+
+/** Syncs each linked account that is not archived. One that the bank refuses is skipped. */
+export async function syncAccounts(
+  services: CoreServices,
+  lease: SyncLease,
+  session: BankSession,
+): Promise<SyncResult> {
+  const { connection, collections } = lease;
+  const accounts = readDocuments<Account>(
+    await collections.accounts.where('connectionId', '==', connection.id).get(),
+  );
+  const result: SyncResult = { addedCount: 0, rejectedRowCount: 0, skippedBankAccountIds: [] };
+
+  for (const bankAccount of connection.bankAccounts) {
+    const account = accounts.find(({ id }) => id === bankAccount.accountId);
+    if (!account || account.isArchived) continue;
+    try {
+      const { addedCount, rejectedCount } = await syncTransactions(
+        services,
+        lease,
+        session,
+        bankAccount,
+        account,
+      );
+      result.addedCount += addedCount;
+      result.rejectedRowCount += rejectedCount;
+      await syncBalance(services, lease, session, bankAccount, account);
+    } catch (error) {
+      if (!isBankError(error, 'account-unavailable', 'call-limit')) throw error;
+      result.skippedBankAccountIds.push(bankAccount.id);
+    }
+  }
+  return result;
+}
