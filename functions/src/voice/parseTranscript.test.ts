@@ -1,0 +1,190 @@
+import fc from 'fast-check';
+
+import { isSupportedRrule } from '../../../src/domain/calendar/recurrenceRule';
+import { daySchema } from '../../../src/domain/dates/day';
+import { LANGUAGES } from '../../../src/domain/users/user';
+import { parseTranscript } from './parseTranscript';
+
+const MONDAY_MORNING = '2027-01-11T10:00';
+const CURRENCIES = { en: 'USD', pt: 'BRL', ja: 'JPY', zh: 'CNY' };
+
+function parse(transcript, language = 'en') {
+  const defaultCurrency = CURRENCIES[language] ?? 'EUR';
+  return parseTranscript({ transcript, language, defaultCurrency, now: MONDAY_MORNING });
+}
+
+describe('transactions', () => {
+  test('"spent 12 euros on lunch" is an expense of 12.00 EUR on food today', () => {
+    expect(parse('spent 12 euros on lunch')).toEqual({
+      type: 'transaction',
+      amountMinor: -1200,
+      currency: 'EUR',
+      category: 'food',
+      date: '2027-01-11',
+      description: 'Lunch',
+    });
+  });
+
+  test.each([
+    ['en', 'put down 45 for parking last night', -4500, 'transport', '2027-01-10'],
+    ['pt', 'torrei duzentos conto no bar sábado', -20_000, 'food', '2027-01-09'],
+    ['es', 'la compra me salió por 54 con 20', -5420, 'groceries', '2027-01-11'],
+    [
+      'fr',
+      "j'ai claqué quatre-vingt-quinze balles au resto samedi soir",
+      -9500,
+      'food',
+      '2027-01-09',
+    ],
+    ['de', 'gestern Abend Pizza bestellt für 24,50', -2450, 'food', '2027-01-10'],
+    ['it', 'ho fatto la spesa, quarantatré euro e venti', -4320, 'groceries', '2027-01-11'],
+    ['ja', '昨日の飲み会で4500円かかった', -4500, 'food', '2027-01-10'],
+    ['zh', '周五十块钱停车费', -1000, 'transport', '2027-01-08'],
+  ])('%s "%s" is an expense', (language, transcript, amountMinor, category, date) => {
+    expect(parse(transcript, language)).toMatchObject({ amountMinor, category, date });
+  });
+
+  test.each([
+    ['en', 'my boss paid me two grand', 200_000],
+    ['pt', 'vendi a bicicleta por 400 reais', 40_000],
+    ['es', 'me han ingresado mil novecientos euros', 190_000],
+    ['fr', "j'ai vendu mon vélo 150 euros", 15_000],
+    ['de', 'Oma hat mir fünfzig Euro geschenkt', 5000],
+    ['it', 'mi hanno accreditato milleottocento euro', 180_000],
+    ['ja', 'ボーナスが50万円振り込まれた', 500_000],
+    ['zh', '老板给我转了五千', 500_000],
+  ])('%s "%s" is income', (language, transcript, amountMinor) => {
+    expect(parse(transcript, language)).toMatchObject({ amountMinor, category: 'income' });
+  });
+
+  test('a refund keeps the category that it reduces', () => {
+    expect(parse('got a 30 dollar refund for the shoes')).toMatchObject({
+      amountMinor: 3000,
+      category: 'shopping',
+    });
+  });
+
+  test('a merchant name gives the category', () => {
+    expect(parse('Starbucks 6.45')).toMatchObject({ category: 'food', description: 'Starbucks' });
+  });
+
+  test('a quantity is not the amount', () => {
+    expect(parse('12 eggs for 4.20')).toMatchObject({ amountMinor: -420 });
+  });
+
+  test('a corrected amount replaces the first one', () => {
+    expect(parse('thirty dollars no wait twenty dollars for the taxi')).toMatchObject({
+      amountMinor: -2000,
+    });
+  });
+
+  test('two amounts give a warning', () => {
+    expect(parse('coffee 3 dollars and a bagel 5 dollars').warning).toBe('several-amounts');
+  });
+
+  test('one payment of a monthly bill does not repeat', () => {
+    expect(parse('paid the monthly rent, 1200 dollars').type).toBe('transaction');
+  });
+});
+
+describe('events', () => {
+  test.each([
+    ['en', 'car insurance is 120 a month, comes out on the 3rd', 'bill', '2027-02-03', 12_000],
+    ['pt', 'aluguel 1.800 todo dia cinco', 'bill', '2027-02-05', 180_000],
+    ['es', 'me pagan 1400 euros el último día de cada mes', 'payday', '2027-01-31', 140_000],
+    ['fr', "je dois payer 230 euros d'impôts avant le 15 février", 'bill', '2027-02-15', 23_000],
+    ['de', 'Spotify kostet 10,99 im Monat und geht am 3. ab', 'subscription', '2027-02-03', 1099],
+    ['it', 'mi pagano il 10 di ogni mese, 1500 euro', 'payday', '2027-02-10', 150_000],
+    ['ja', '携帯代は毎月末に6000円引き落とされる', 'bill', '2027-01-31', 6000],
+    ['zh', '信用卡下个月5号要还三千八', 'bill', '2027-02-05', 380_000],
+  ])('%s "%s" is a %s', (language, transcript, kind, date, amountMinor) => {
+    expect(parse(transcript, language)).toMatchObject({ kind, date, amountMinor });
+  });
+
+  test.each([
+    ['en', "don't let me forget to pick up the kids at 3 tomorrow", 'Pick up the kids'],
+    ['pt', 'não me deixa esquecer de pagar o boleto sexta', 'Pagar o boleto'],
+    ['es', 'que no se me olvide comprar pan mañana', 'Comprar pan'],
+    ['fr', 'fais-moi penser à sortir les poubelles demain', 'Sortir les poubelles'],
+    ['de', 'erinner mich morgen früh um halb acht an den Müll', 'Müll'],
+    ['it', "ricordami tra mezz'ora di spegnere il forno", 'Spegnere il forno'],
+    ['ja', 'あさっての朝9時にゴミ出しを忘れないように', 'ゴミ出し'],
+    ['zh', '半小时后提醒我关火', '关火'],
+  ])('%s "%s" is a reminder', (language, transcript, title) => {
+    expect(parse(transcript, language)).toMatchObject({ kind: 'reminder', title });
+  });
+
+  test('a number in an appointment is not money', () => {
+    expect(parse('dinner for 4 on Saturday at 7')).toEqual({
+      type: 'event',
+      kind: 'appointment',
+      title: 'Dinner for 4',
+      date: '2027-01-16',
+      time: '19:00',
+      rrule: null,
+    });
+  });
+
+  test('a bill on the 31st falls on the last day of a shorter month', () => {
+    expect(parse('rent 900 on the 31st of every month').rrule).toBe(
+      'FREQ=MONTHLY;BYMONTHDAY=28,29,30,31;BYSETPOS=-1',
+    );
+  });
+
+  test('a daily reminder whose time has passed starts tomorrow', () => {
+    expect(parse('remind me to stretch every day at 7 am').date).toBe('2027-01-12');
+  });
+
+  test('an hour that has passed this morning means this evening', () => {
+    expect(parse('remind me to call Ana at 8')).toMatchObject({
+      date: '2027-01-11',
+      time: '20:00',
+    });
+  });
+
+  test('a duration counts from now', () => {
+    expect(parse('remind me in 20 minutes to check the oven').time).toBe('10:20');
+  });
+
+  test('a repeat that the calendar lacks gives a warning and no rule', () => {
+    expect(parse('book club meeting on the first Monday of every month')).toMatchObject({
+      rrule: null,
+      warning: 'unsupported-repeat',
+    });
+  });
+});
+
+test.each([
+  ['en', "what's the weather tomorrow"],
+  ['en', 'I spent a lot yesterday'],
+  ['en', 'one two three'],
+  ['pt', 'bom dia tudo bem'],
+  ['ja', '今日の天気は'],
+  ['zh', '今天天气怎么样'],
+])('%s "%s" is unrecognized', (language, transcript) => {
+  expect(parse(transcript, language)).toEqual({ type: 'unrecognized' });
+});
+
+test('any sequence of words gives a valid draft or none', () => {
+  const words = fc.constantFrom(
+    ...'every month year week 0 1 29 31 999 24:00 2027 February Friday at in ago days $ euros paid rent'.split(
+      ' ',
+    ),
+    ...'todo dia jeden am um halb le il cada 毎月 毎年 2月 日 時 円 每周 号 点 块 remind me 😀 . , / -'.split(
+      ' ',
+    ),
+  );
+  const transcripts = fc.array(words, { maxLength: 12 }).map((parts) => parts.join(' '));
+
+  fc.assert(
+    fc.property(transcripts, fc.constantFrom(...LANGUAGES), (transcript, language) => {
+      const { date = '2027-01-11', amountMinor = 1, rrule, time } = parse(transcript, language);
+
+      expect(daySchema.safeParse(date).success).toBe(true);
+      expect(Number.isSafeInteger(amountMinor) && amountMinor !== 0).toBe(true);
+      expect(isSupportedRrule(rrule ?? 'FREQ=DAILY')).toBe(true);
+      expect(time ?? '00:00').toMatch(/^([01]\d|2[0-3]):[0-5]\d$/);
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});
