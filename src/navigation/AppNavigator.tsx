@@ -64,7 +64,7 @@ export function AppNavigator(): ReactElement {
           <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
           {renderScreens(PUSHED_SCREENS)}
           <Stack.Group screenOptions={{ presentation: 'transparentModal', gestureEnabled: false }}>
-            {renderScreens(SHEET_SCREENS)}
+            {renderScreens(SHEET_SCREENS, { isKeyedByParams: true })}
           </Stack.Group>
         </Stack.Navigator>
       </OverlayProvider>

@@ -10,12 +10,20 @@ export const Stack = createStackNavigator();
 
 export const STACK_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
-export function renderScreens(screens: ScreenList): ReactElement[] {
+/**
+ * With `isKeyedByParams`, navigating to an open route with other parameters opens a new instance,
+ * so that an editor never shows the form state of one document with the id of another.
+ */
+export function renderScreens(
+  screens: ScreenList,
+  options = { isKeyedByParams: false },
+): ReactElement[] {
   return Object.entries(screens).map(([name, component]) => (
     <Stack.Screen
       key={name}
       name={name}
       component={component as ComponentType}
+      getId={options.isKeyedByParams ? ({ params }) => JSON.stringify(params ?? {}) : undefined}
       layout={renderScreenLayout}
     />
   ));
