@@ -3,6 +3,7 @@ import { rankCategories, selectDefaultAccount } from './entryDefaults';
 
 const accounts = [
   buildAccount({ id: 'savings', type: 'savings' }),
+  buildAccount({ id: 'abroad', country: 'BR' }),
   buildAccount({ id: 'card', type: 'card' }),
   buildAccount({ id: 'wallet', type: 'cash' }),
 ];
@@ -13,11 +14,11 @@ test('a new entry starts in the account of the latest entry by hand', () => {
     buildTransaction({ accountId: 'wallet' }),
   ];
 
-  expect(selectDefaultAccount(accounts, transactions)?.id).toBe('wallet');
+  expect(selectDefaultAccount(accounts, transactions, 'US')?.id).toBe('wallet');
 });
 
-test('the first entry starts in an everyday account', () => {
-  expect(selectDefaultAccount(accounts, [])?.id).toBe('card');
+test('the first entry starts in an everyday account in the home country', () => {
+  expect(selectDefaultAccount(accounts, [], 'US')?.id).toBe('card');
 });
 
 test('the most used category comes first', () => {

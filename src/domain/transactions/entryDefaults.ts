@@ -23,17 +23,22 @@ export function rankCategories(recentTransactions: readonly Transaction[]): Cate
   );
 }
 
-/** Returns the account of the latest entry by hand, or else the first everyday account. */
+/** Returns the account of the latest entry by hand, or else an everyday one, at home if any. */
 export function selectDefaultAccount(
   activeAccounts: readonly Account[],
   recentTransactions: readonly Transaction[],
+  homeCountry: string | undefined,
 ): Account | undefined {
   const latestEntry = recentTransactions.find(
     (transaction) => isUserEntered(transaction) && transaction.category !== 'transfer',
   );
+  const everydayAccounts = activeAccounts.filter(({ type }) =>
+    EVERYDAY_ACCOUNT_TYPES.includes(type),
+  );
   return (
     activeAccounts.find((account) => account.id === latestEntry?.accountId) ??
-    activeAccounts.find((account) => EVERYDAY_ACCOUNT_TYPES.includes(account.type)) ??
+    everydayAccounts.find((account) => account.country === homeCountry) ??
+    everydayAccounts[0] ??
     activeAccounts[0]
   );
 }

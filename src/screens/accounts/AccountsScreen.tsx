@@ -6,10 +6,12 @@ import { SkeletonList } from '../../components/feedback/Skeleton';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { useActiveAccounts } from '../../hooks/accounts/useActiveAccounts';
 import { pullChanges } from '../../state/dataActions';
 import { useDataStore } from '../../state/dataStore';
 import { BankConnectionsRow } from '../banks/BankConnectionsRow';
 import { ReconnectBanners } from '../banks/ReconnectBanners';
+import { NetWorthCard } from '../home/NetWorthCard';
 import type { ScreenProps } from '../routes';
 import { AccountGroups } from './AccountGroups';
 import { AccountUsage } from './AccountUsage';
@@ -18,6 +20,7 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
   const { t } = useTranslation();
   const isDownloadComplete = useDataStore((state) => state.isDownloadComplete);
   const hasAccounts = useDataStore((state) => Object.keys(state.accounts).length > 0);
+  const hasActiveAccounts = useActiveAccounts().length > 0;
   const addAction = { label: t('accounts.add'), onPress: () => navigation.navigate('AddAccount') };
 
   return (
@@ -42,6 +45,7 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
       )}
       {isDownloadComplete && hasAccounts && (
         <>
+          {hasActiveAccounts && <NetWorthCard />}
           <AccountGroups />
           <AccountUsage />
         </>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
-import { Text } from '../../components/Text';
+import { MissingRatesBanner } from '../../components/rates/MissingRatesBanner';
 import {
   countTransactions,
   type MonthTransactions,
@@ -46,11 +46,7 @@ export function FilteredTotal({ months }: { months: readonly MonthTransactions[]
           incomeMinor === 0 ? [spentFigure, countFigure] : [spentFigure, incomeFigure, countFigure]
         }
       />
-      {missingCurrencies.length > 0 && (
-        <Text variant="secondary" color="caution">
-          {t('transactions.list.missingRates', { currencies: missingCurrencies.join(', ') })}
-        </Text>
-      )}
+      <MissingRatesBanner currencies={missingCurrencies} />
     </Card>
   );
 }

@@ -40,12 +40,13 @@ export function EntryEditor({ stored, initialAccountId }: EntryEditorProps): Rea
   const { locale } = useFormat();
   const navigation = useNavigation();
   const accounts = useDataStore((state) => state.accounts);
+  const homeCountry = useDataStore((state) => state.user?.homeCountry);
   const today = useDeviceStore((state) => state.today);
   const activeAccounts = useActiveAccounts();
   const recentTransactions = useLatestTransactions(RECENT_TRANSACTION_COUNT);
   const defaultAccount =
     activeAccounts.find((account) => account.id === initialAccountId) ??
-    selectDefaultAccount(activeAccounts, recentTransactions);
+    selectDefaultAccount(activeAccounts, recentTransactions, homeCountry);
   const form = useForm({
     resolver: zodResolver(createTransactionFormSchema(accounts, locale)),
     defaultValues: stored

@@ -81,6 +81,11 @@ export function EntryFields({
     setField('category', category);
   }
 
+  function selectTargetAccount(accountId: string): void {
+    setField('targetAccountId', accountId);
+    if (accountId !== values.targetAccountId) setField('targetAmountText', '');
+  }
+
   function changeDescription(description: string): void {
     setField('description', description);
     if (isCategoryChosen || !hasSpendingCategory || !account) return;
@@ -136,7 +141,7 @@ export function EntryFields({
             label={t('transactions.editor.toAccount')}
             icon="arrow-forward-outline"
             value={values.targetAccountId}
-            onChange={(id) => setField('targetAccountId', id)}
+            onChange={selectTargetAccount}
             filter={({ id }) => id !== values.accountId}
             error={translateFieldError(errors.targetAccountId)}
           />
