@@ -266,6 +266,16 @@ service cloud.firestore {
         allow read: if isOwner();
       }
 
+      match /statements/{statementId} {
+        allow read: if isOwner();
+      }
+
+      match /dismissals/{dismissalId} {
+        allow read: if isOwner();
+        allow create, update: if canWrite()
+          && (isTombstone() || (hasFields(['createdAtMs'], []) && isEpochMs(getNewData().createdAtMs)));
+      }
+
       match /usageCounters/{month} {
         allow read: if isOwner();
       }

@@ -2,6 +2,7 @@ import { createAccountFunctions } from './accounts/createAccountFunctions';
 import { createBankFunctions } from './banks/createBankFunctions';
 import { createRateFunctions } from './rates/createRateFunctions';
 import type { ServerServices } from './shared/serverServices';
+import { createStatementFunctions } from './statements/createStatementFunctions';
 import { createUsageFunctions } from './usage/createUsageFunctions';
 import { createUserFunctions } from './users/createUserFunctions';
 import { createVoiceFunctions } from './voice/createVoiceFunctions';
@@ -11,6 +12,7 @@ export function createFunctions(services: ServerServices): Record<string, unknow
   return {
     ...createUserFunctions(services),
     ...createUsageFunctions(services),
+    ...createStatementFunctions(services),
     ...createAccountFunctions(services),
     ...createRateFunctions(services),
     ...createVoiceFunctions(services),

@@ -8,6 +8,9 @@ import { RememberedMerchantsScreen } from '../screens/categories/RememberedMerch
 import { ConverterScreen } from '../screens/converter/ConverterScreen';
 import { NetWorthScreen } from '../screens/netWorth/NetWorthScreen';
 import { SpendingScreen } from '../screens/spending/SpendingScreen';
+import { StatementReviewScreen } from '../screens/statements/StatementReviewScreen';
+import { StatementsScreen } from '../screens/statements/StatementsScreen';
+import { StatementUploadScreen } from '../screens/statements/StatementUploadScreen';
 import { NotSavedScreen } from '../screens/sync/NotSavedScreen';
 import { TransactionsScreen } from '../screens/transactions/TransactionsScreen';
 import type { ScreenList } from './screenList';
@@ -15,6 +18,9 @@ import type { ScreenList } from './screenList';
 /** Registered in every tab's stack, and in the root stack so that a sheet can open them too. */
 export const PUSHED_SCREENS: ScreenList = {
   NotSaved: NotSavedScreen,
+  Statements: StatementsScreen,
+  StatementUpload: StatementUploadScreen,
+  StatementReview: StatementReviewScreen,
   Accounts: AccountsScreen,
   AccountDetail: AccountDetailScreen,
   Transactions: TransactionsScreen,

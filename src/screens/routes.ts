@@ -12,6 +12,10 @@ export type RouteParams = {
   Menu: undefined;
   NotSaved: undefined;
 
+  Statements: undefined;
+  StatementUpload: { accountId?: string; country?: string } | undefined;
+  StatementReview: { statementId: string };
+
   Finance: undefined;
   Spending: undefined;
   NetWorth: undefined;

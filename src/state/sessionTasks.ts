@@ -1,6 +1,7 @@
 import { startPullSchedule } from './pullSchedule';
 import { startRateSchedule } from './rates/rateSchedule';
 import { startNotificationScheduler } from './reminders/notificationScheduler';
+import { startStatementSession } from './statements/statementActions';
 import { startTimeZoneSync } from './timeZoneSync';
 
 /** Starts background work for a user whose data is open, and returns the function that stops it. */
@@ -8,6 +9,7 @@ export type SessionTask = (userId: string) => () => void;
 
 export const SESSION_TASKS: SessionTask[] = [
   startPullSchedule,
+  startStatementSession,
   startTimeZoneSync,
   startRateSchedule,
   startNotificationScheduler,

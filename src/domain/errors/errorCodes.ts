@@ -18,7 +18,6 @@ export const ERROR_CODES = [
   'auth/email-in-use',
   'auth/weak-password',
 
-  'sync/depends-on-failed-change',
   'sync/unreadable-change',
 
   'banks/invalid-cpf',
@@ -42,6 +41,24 @@ export const ERROR_CODES = [
   'voice/daily-limit',
   'voice/unrecognized',
   'voice/missing-rate',
+
+  'statements/empty-file',
+  'statements/corrupt-file',
+  'statements/unsupported-format',
+  'statements/scanned-pdf',
+  'statements/legacy-xls',
+  'statements/file-too-large',
+  'statements/too-many-rows',
+  'statements/too-many-pages',
+  'statements/no-rows',
+  'statements/password-required',
+  'statements/wrong-password',
+  'statements/currency-mismatch',
+  'statements/multiple-accounts',
+  'statements/layout-unclear',
+  'statements/interrupted',
+  'statements/account-unavailable',
+  'statements/import-in-progress',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -5,6 +5,8 @@ import { alertSchema } from '../alerts/alert';
 import { bankConnectionSchema } from '../banks/bankConnection';
 import { calendarItemSchema } from '../calendar/calendarItem';
 import { categoryRuleSchema } from '../categories/categoryRule';
+import { dismissalSchema } from '../dismissals/dismissal';
+import { statementSchema } from '../statements/statement';
 import { transactionSchema } from '../transactions/transaction';
 import { usageCounterSchema } from '../usage/usageCounter';
 import { userSchema } from '../users/user';
@@ -17,6 +19,8 @@ export const COLLECTION_SCHEMAS = {
   users: userSchema,
   accounts: accountSchema,
   transactions: transactionSchema,
+  statements: statementSchema,
+  dismissals: dismissalSchema,
   usageCounters: usageCounterSchema,
   categoryRules: categoryRuleSchema,
   calendarItems: calendarItemSchema,

@@ -1,0 +1,88 @@
+import type { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
+
+import type { Account } from '../../../../src/domain/accounts/account';
+import type { RowSelection } from '../../../../src/domain/statements/statementReview';
+import type { Transaction } from '../../../../src/domain/transactions/transaction';
+import { isUnmatchedEntry } from '../../imports/listNearbyTransactions';
+import { readDocument, withUpdatedAt } from '../../shared/userDocuments';
+import type { KeyedRow } from './importKeys';
+import {
+  encodeImportRecords,
+  getChunkCollection,
+  readImportRecords,
+  type ImportRecord,
+} from './statementChunks';
+import type { StatementStore } from './storedStatement';
+
+export type SelectedRow = KeyedRow & RowSelection;
+
+export interface ChunkImport {
+  statementId: string;
+  chunkId: string;
+  account: Account;
+  rows: SelectedRow[];
+  nowMs: number;
+}
+
+async function readEntries(
+  store: StatementStore,
+  transaction: FirestoreTransaction,
+  rows: readonly SelectedRow[],
+): Promise<Map<string | undefined, Transaction>> {
+  const references = rows.flatMap(({ matchId }) =>
+    matchId ? store.getTransactionReference(matchId) : [],
+  );
+  const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
+  const entries = snapshots.flatMap((snapshot) => readDocument<Transaction>(snapshot) ?? []);
+  return new Map(entries.filter(isUnmatchedEntry).map((entry) => [entry.id, entry]));
+}
+
+/** Writes a chunk's transactions together with their import records, so that a retry adds only the rest. */
+export async function importChunk(
+  store: StatementStore,
+  transaction: FirestoreTransaction,
+  { statementId, chunkId, account, rows, nowMs }: ChunkImport,
+): Promise<void> {
+  const chunkReference = getChunkCollection(store, statementId).doc(chunkId);
+  const importRecords = readImportRecords(await transaction.get(chunkReference));
+  const importedIndexes = new Set(importRecords.map(({ index }) => index));
+  const entriesById = await readEntries(store, transaction, rows);
+
+  function importRow(row: SelectedRow): ImportRecord {
+    const { index, importKey, date, amountMinor, description, category } = row;
+    const entry = entriesById.get(row.matchId);
+    // An entry that was changed or deleted since the review no longer stands for the row.
+    if (entry?.accountId === account.id && entry.amountMinor === amountMinor) {
+      entriesById.delete(entry.id);
+      transaction.update(
+        store.getTransactionReference(entry.id),
+        withUpdatedAt({ importId: statementId, date }),
+      );
+      return {
+        index,
+        importKey,
+        transactionId: entry.id,
+        dateChange: { previous: entry.date, next: date },
+      };
+    }
+
+    const created: Transaction = {
+      id: `${statementId}-${index}`,
+      accountId: account.id,
+      date,
+      amountMinor,
+      currency: account.currency,
+      description,
+      category,
+      source: 'statement',
+      createdAtMs: nowMs,
+      cardLast4: row.cardLast4 ?? account.cardLast4,
+      importId: statementId,
+    };
+    transaction.set(store.getTransactionReference(created.id), withUpdatedAt(created));
+    return { index, importKey, transactionId: created.id };
+  }
+
+  const newRecords = rows.filter(({ index }) => !importedIndexes.has(index)).map(importRow);
+  transaction.update(chunkReference, encodeImportRecords([...importRecords, ...newRecords]));
+}

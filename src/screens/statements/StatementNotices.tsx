@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/feedback/Banner';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useUsage } from '../../hooks/useUsage';
+import { useDeviceStore } from '../../state/deviceStore';
+
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useDeviceStore((state) => state.isOnline);
+  return isOnline ? null : (
+    <Banner tone="caution" icon="cloud-offline-outline" message={t('statements.offline')} />
+  );
+}
+
+export function StatementUsage(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { remainingCount, limit, resetDay } = useUsage('statements');
+  if (limit === Infinity) return null;
+  return (
+    <Text variant="secondary" align="center">
+      {t('statements.usage', { remainingCount, limit, day: format.formatDay(resetDay, 'short') })}
+    </Text>
+  );
+}
