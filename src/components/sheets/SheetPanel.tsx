@@ -104,6 +104,8 @@ export function SheetPanel({
           animatedIndex={animatedIndex}
           animationConfigs={ANIMATION_CONFIG}
           enableContentPanningGesture={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose={!isDirty}
           handleComponent={SheetHeader}
           backgroundComponent={SheetBackground}
