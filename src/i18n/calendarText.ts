@@ -35,7 +35,10 @@ export function describeFrequency({ frequency, interval }: ResolvedRepeat, t: TF
 
 /** Lists the seven weekday numbers from the user's first day of the week. */
 export function listWeekdays({ firstDayOfWeek }: Format): number[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => (firstDayOfWeek + index) % 7);
+  return Array.from(
+    { length: DAYS_PER_WEEK },
+    (_, index) => (firstDayOfWeek + index) % DAYS_PER_WEEK,
+  );
 }
 
 function describePattern(repeat: ResolvedRepeat, t: TFunction, format: Format): string {

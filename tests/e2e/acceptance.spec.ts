@@ -11,3 +11,36 @@ test('1. a new sign-up shows the empty-state buttons and no sample data', async 
   await expect(page.getByRole('button', { name: 'Add an event' })).toBeVisible();
   await expect(page.getByText(/\$\d/)).toHaveCount(0);
 });
+
+test('3. a monthly bill due on the 10th shows every month and reminds on the 9th', async ({
+  app,
+  page,
+}) => {
+  await app.open({ now: '2027-03-02T10:00' });
+
+  await page.getByRole('button', { name: 'Add an event' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Electricity');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('86.40');
+  await page.getByRole('button', { name: /^Due/ }).click();
+  await page.getByTestId('date-time-picker').fill('2027-03-10');
+  await expect(page.getByRole('button', { name: 'Repeats, Monthly on day 10' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remind me, 1 day before' })).toBeVisible();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  for (const month of ['March', 'April', 'May']) {
+    await expect(page.getByRole('radio', { name: `${month} 10, 1 event` })).toBeVisible();
+    await page.getByRole('button', { name: 'Next month' }).click();
+  }
+
+  await expect.poll(() => app.listScheduledNotifications()).not.toEqual([]);
+  await app.setClock('2027-03-08T23:00');
+  expect(await app.listFiredNotifications()).toEqual([]);
+  await app.setClock('2027-03-09T09:01');
+  await expect
+    .poll(() => app.listFiredNotifications())
+    .toMatchObject([{ title: 'Electricity', body: 'Due tomorrow · $86.40' }]);
+
+  await app.tapNotification((await app.listFiredNotifications())[0]);
+  await expect(page.getByRole('dialog', { name: 'Electricity' })).toBeVisible();
+});

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { showToast } from '../../components/feedback/toast';
 import type { ItemContent } from '../../domain/calendar/calendarItem';
 import {
   createItemFormSchema,
@@ -18,6 +19,7 @@ import { useDeviceStore } from '../../state/deviceStore';
 import { getFormat } from '../../state/getFormat';
 import { selectDisplayCurrency } from '../../state/rates/currencySelectors';
 import { useFormat } from '../useFormat';
+import { useFormValues } from '../useFormValues';
 
 export interface ItemForm {
   values: ItemFormValues;
@@ -45,29 +47,34 @@ export function useItemForm(draft: Partial<ItemContent>): ItemForm {
   const { t } = useTranslation();
   const { parseAmount } = useFormat();
   const [defaultValues] = useState(() => createInitialValues(draft));
-  const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
-    defaultValues,
-    resolver: zodResolver(createItemFormSchema(parseAmount)),
-  });
-  const values = useWatch({ control, compute: (current) => current });
-  const { errors, isDirty, isSubmitted, isSubmitting } = formState;
+  const form = useForm({ defaultValues, resolver: zodResolver(createItemFormSchema(parseAmount)) });
+  const { values, errors, setField } = useFormValues(form);
+  const { isDirty, isSubmitting } = form.formState;
+
+  function translateIssue(error: { message?: string } | undefined): string | undefined {
+    const issue = error?.message as ItemFormIssue | undefined;
+    return issue && t(`calendar.issues.${issue}`);
+  }
 
   return {
     values,
     isDirty,
     isSubmitting,
     update(changes) {
-      const changedValues = diffFields(getValues(), { ...getValues(), ...changes });
+      const changedValues = diffFields(form.getValues(), { ...form.getValues(), ...changes });
       for (const field of Object.keys(changedValues) as (keyof ItemFormValues)[]) {
-        setValue(field, changes[field] ?? null, { shouldDirty: true });
+        setField(field, changes[field] ?? null);
       }
-      // Several rules span fields, so the whole form is validated again.
-      if (isSubmitted) void trigger();
     },
-    getError(field) {
-      const issue = errors[field]?.message as ItemFormIssue | undefined;
-      return issue && t(`calendar.issues.${issue}`);
-    },
-    submit: (save) => handleSubmit((valid) => save(toItemContent(valid, parseAmount)))(),
+    getError: (field) => translateIssue(errors[field]),
+    submit: (save) =>
+      form.handleSubmit(
+        (validValues) => save(toItemContent(validValues, parseAmount)),
+        // The invalid field may be scrolled out of view or covered by the keyboard.
+        (fieldErrors) => {
+          const message = translateIssue(Object.values(fieldErrors)[0]);
+          if (message) showToast(message, { tone: 'error' });
+        },
+      )(),
   };
 }

@@ -28,7 +28,8 @@ export function usePaymentForm({ content, day }: Occurrence): PaymentForm {
   const accounts = useActiveAccounts();
   const today = useDeviceStore((state) => state.today);
   const [accountId, setAccountId] = useState(content.accountId);
-  const [date, setDate] = useState(day < today ? day : today);
+  // Subscriptions and salaries move by themselves on their day; a bill is paid when it is marked.
+  const [date, setDate] = useState(content.kind !== 'bill' && day < today ? day : today);
   const [typedAmount, setTypedAmount] = useState<{ text: string; currency: string }>();
   const [isSubmitted, setIsSubmitted] = useState(false);
 

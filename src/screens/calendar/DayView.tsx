@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Divider } from '../../components/lists/Divider';
 import { SPACING } from '../../theme/metrics';
 import { DayAgenda } from './DayAgenda';
 import { DayGrid, type DaySelectionProps } from './DayGrid';
@@ -21,6 +22,9 @@ export function DayView(props: DaySelectionProps): ReactElement {
           <DayAgenda {...calendarDay} occurrences={allDayOccurrences} />
         </ScrollView>
       )}
+      <View style={styles.divider}>
+        <Divider />
+      </View>
       {calendarDay && <TimeGrid key={calendarDay.day} {...calendarDay} />}
     </>
   );
@@ -29,5 +33,6 @@ export function DayView(props: DaySelectionProps): ReactElement {
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: SPACING.gutter },
   // Two and a half rows, so that a longer list visibly scrolls.
-  allDay: { flexGrow: 0, flexShrink: 0, maxHeight: 160, marginVertical: SPACING.xs },
+  allDay: { flexGrow: 0, flexShrink: 0, maxHeight: 160, marginTop: SPACING.xs },
+  divider: { marginTop: SPACING.sm },
 });

@@ -61,6 +61,7 @@ export function OccurrenceRow({ occurrence, showsDay = false }: OccurrenceRowPro
       iconColor={KIND_APPEARANCE[kind].color}
       title={title}
       subtitle={subtitle}
+      subtitleLineCount={isMoneyKind(kind) && status !== 'overdue' ? 1 : 2}
       subtitleColor={status === 'overdue' ? 'negative' : undefined}
       value={amountText}
       valueColor={isPayday ? 'positive' : isPaid ? 'textSecondary' : 'text'}

@@ -62,7 +62,7 @@ export function ItemEditorSheet({ draft, target }: ItemEditorSheetProps): ReactE
 
   return (
     <RouteSheet
-      title={t(target ? 'calendar.editor.editTitle' : 'calendar.editor.newTitle')}
+      title={target?.initialContent.title ?? t('calendar.editor.newTitle')}
       // A prefilled draft, such as a voice capture, is lost on closing too.
       isDirty={form.isDirty || (!target && !isBlank)}
       headerAction={
