@@ -3,6 +3,7 @@ import { AddAccountScreen } from '../screens/accounts/AddAccountScreen';
 import { ItemEditorScreen } from '../screens/calendar/editor/ItemEditorScreen';
 import { MarkPaidScreen } from '../screens/calendar/MarkPaidScreen';
 import { TransactionEditorScreen } from '../screens/transactions/editor/TransactionEditorScreen';
+import { VoiceCaptureScreen } from '../screens/voice/VoiceCaptureScreen';
 import type { ScreenList } from './screenList';
 
 /** Presented above the tabs. Each component renders a `RouteSheet`. */
@@ -12,4 +13,5 @@ export const SHEET_SCREENS: ScreenList = {
   ItemEditor: ItemEditorScreen,
   MarkPaid: MarkPaidScreen,
   TransactionEditor: TransactionEditorScreen,
+  VoiceCapture: VoiceCaptureScreen,
 };

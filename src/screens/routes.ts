@@ -34,6 +34,8 @@ export type RouteParams = {
   ItemEditor: (Partial<OccurrenceRef> & { draft?: Partial<ItemContent> }) | undefined;
   MarkPaid: OccurrenceRef;
 
+  VoiceCapture: undefined;
+
   ConnectBank: { country?: string } | undefined;
   /** With `connectionId`, renews that connection's authorization. */
   BankConsent: { institution: Institution; connectionId?: string };

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
+import { FloatingButton } from '../../components/FloatingButton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { useFormat } from '../../hooks/useFormat';
@@ -8,6 +10,7 @@ import { pullChanges } from '../../state/dataActions';
 import { useDataStore } from '../../state/dataStore';
 import { useDeviceStore } from '../../state/deviceStore';
 import { SyncNotice } from '../sync/SyncNotice';
+import { useOpenVoiceCapture } from '../voice/useOpenVoiceCapture';
 import { getDayPeriod } from './getDayPeriod';
 import { HomeEmptyState } from './HomeEmptyState';
 import { HomeOverview } from './HomeOverview';
@@ -21,6 +24,7 @@ export function HomeScreen(): ReactElement {
   const hasAccounts = useDataStore((state) => Object.keys(state.accounts).length > 0);
   const hasItems = useDataStore((state) => Object.keys(state.calendarItems).length > 0);
   const isDownloadComplete = useDataStore((state) => state.isDownloadComplete);
+  const openVoiceCapture = useOpenVoiceCapture();
   const hasData = hasAccounts || hasItems;
   const isEmpty = !hasData && isDownloadComplete;
 
@@ -32,11 +36,24 @@ export function HomeScreen(): ReactElement {
           title={isEmpty ? t('home.welcome') : t(`home.greeting.${dayPeriod}`)}
         />
       }
+      floatingButton={
+        hasData && (
+          <FloatingButton icon="mic-outline" label={t('voice.open')} onPress={openVoiceCapture} />
+        )
+      }
       onRefresh={pullChanges}
     >
       <SyncNotice />
       {hasData && <HomeOverview hasAccounts={hasAccounts} />}
       {isEmpty && <HomeEmptyState />}
+      {isEmpty && (
+        <Button
+          variant="text"
+          icon="mic-outline"
+          label={t('voice.orJustSayIt')}
+          onPress={openVoiceCapture}
+        />
+      )}
       {!hasData && !isEmpty && <HomeSkeleton />}
     </Screen>
   );

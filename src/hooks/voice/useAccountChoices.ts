@@ -1,0 +1,14 @@
+import { canAddAccount } from '../../domain/accounts/accountLimit';
+import type { AccountChoices } from '../../domain/voice/selectVoiceAccount';
+import { useDataStore } from '../../state/dataStore';
+import { useActiveAccounts } from '../accounts/useActiveAccounts';
+import { useLatestTransactions } from '../transactions/useLatestTransactions';
+
+const RECENT_TRANSACTION_COUNT = 200;
+
+export function useAccountChoices(): AccountChoices {
+  const activeAccounts = useActiveAccounts();
+  const recentTransactions = useLatestTransactions(RECENT_TRANSACTION_COUNT);
+  const plan = useDataStore((state) => state.user?.plan ?? 'free');
+  return { activeAccounts, recentTransactions, canAddAccount: canAddAccount(activeAccounts, plan) };
+}
