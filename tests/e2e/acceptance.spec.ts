@@ -44,3 +44,20 @@ test('3. a monthly bill due on the 10th shows every month and reminds on the 9th
   await app.tapNotification((await app.listFiredNotifications())[0]);
   await expect(page.getByRole('dialog', { name: 'Electricity' })).toBeVisible();
 });
+
+test('10. a Free user in the UK has no Connect bank option', async ({ app, page }) => {
+  await app.open({ user: { plan: 'free', homeCountry: 'GB' } });
+
+  await page.getByRole('button', { name: 'Add your first account' }).click();
+
+  await expect(page.getByRole('button', { name: 'Add by hand' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Connect bank' })).toHaveCount(0);
+});
+
+test('10. a Pro user in Brazil has the Connect bank option', async ({ app, page }) => {
+  await app.open({ user: { plan: 'pro', homeCountry: 'BR' } });
+
+  await page.getByRole('button', { name: 'Add your first account' }).click();
+
+  await expect(page.getByRole('button', { name: 'Connect bank' })).toBeVisible();
+});

@@ -28,7 +28,10 @@ export function ConnectBankScreen({ route, navigation }: ScreenProps<'ConnectBan
   );
   const otherMethod = {
     label: t('banks.institutions.otherMethod'),
-    onPress: () => navigation.replace('AddAccount'),
+    onPress() {
+      navigation.goBack();
+      navigation.navigate('AddAccount');
+    },
   };
 
   function renderContent(): ReactElement {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createBankControls } from '../../../dev/banks/bankControls';
-import { fetchBankConfiguration } from '../../../dev/banks/fetchBankConfiguration';
+import { createLocalBankGateway } from '../../../dev/banks/createLocalBankGateway';
 import type {
   CustomerSettings,
   LocalAccount,
@@ -23,8 +23,8 @@ export function setUpLocalBanks() {
   afterAll(() => localBanks.stop());
 }
 
-export function loadLocalConfiguration() {
-  return fetchBankConfiguration(localBanks.controlUrl);
+export function getLocalBankGateway() {
+  return createLocalBankGateway(localBanks.controlUrl);
 }
 
 export function createRow(fields: Partial<LocalTransaction> = {}): LocalTransaction {

@@ -6,7 +6,7 @@ import {
   createCustomer,
   createLocalAccount,
   createRow,
-  loadLocalConfiguration,
+  getLocalBankGateway,
   setUpLocalBanks,
   TODAY,
   VALID_CPF,
@@ -15,7 +15,7 @@ import {
 setUpLocalBanks();
 
 async function startAuthorization(country: BankCountry) {
-  const { institutions, redirectUri } = await loadLocalConfiguration();
+  const { institutions, redirectUri } = (await getLocalBankGateway().loadConfiguration())!;
   const institution = institutions.find((candidate) => candidate.country === country)!;
   const provider = await loadBankProvider(institution, redirectUri);
   return { provider, ...(await provider.startAuthorization(VALID_CPF)) };

@@ -1,5 +1,7 @@
 import type {
   CollectionReference,
+  DocumentReference,
+  DocumentSnapshot,
   Transaction as DatabaseTransaction,
 } from 'firebase-admin/firestore';
 
@@ -38,7 +40,7 @@ function sortUniqueRows(rows: Transaction[]): Transaction[] {
 
 /** Maps the id of each existing document to its transaction, or to `null` for a tombstone. */
 async function readTransactions(
-  reader: Pick<DatabaseTransaction, 'getAll'>,
+  reader: { getAll(...references: DocumentReference[]): Promise<DocumentSnapshot[]> },
   collection: CollectionReference,
   ids: string[],
 ): Promise<Map<string, Transaction | null>> {
