@@ -1,3 +1,4 @@
+import { buildAccount } from '../../src/domain/testing/ledgerBuilders';
 import { expect, test } from './support/fixtures';
 import { createSignUpEmail, signUp } from './support/signUp';
 
@@ -10,6 +11,19 @@ test('1. a new sign-up shows the empty-state buttons and no sample data', async 
   await expect(page.getByRole('button', { name: 'Add your first account' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Add an event' })).toBeVisible();
   await expect(page.getByText(/\$\d/)).toHaveCount(0);
+});
+
+test('2. a Free user with 5 accounts is asked to upgrade and keeps 5', async ({ app, page }) => {
+  const accounts = ['a', 'b', 'c', 'd', 'e'].map((id) => buildAccount({ id }));
+  await app.open({ documents: { accounts } });
+  await app.navigate('Accounts');
+
+  await page.getByRole('button', { name: 'Add account' }).click();
+  await page.getByRole('button', { name: 'Add by hand' }).click();
+
+  await expect(page.getByRole('alertdialog')).toContainText('Upgrade to add more accounts');
+  await expect(page.getByTestId('account-row')).toHaveCount(5);
+  expect(await app.readDocuments('accounts')).toHaveLength(5);
 });
 
 test('3. a monthly bill due on the 10th shows every month and reminds on the 9th', async ({
