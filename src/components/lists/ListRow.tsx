@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
@@ -40,6 +40,9 @@ export interface ListRowProps extends PropsWithChildren {
   testID?: string;
 }
 
+/** The values move to a second line when they would leave the title less width than this. */
+const MIN_TEXT_WIDTH = 84;
+
 export function ListRow(props: ListRowProps): ReactElement {
   const { leadingControl, trailingControl, isSelected, isDisabled, onPress, onLongPress } = props;
   const style = [
@@ -77,41 +80,44 @@ export function ListRow(props: ListRowProps): ReactElement {
 
 function ListRowContent(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, glyph, value, secondaryValue, trailing } = props;
+  const { fontScale } = useWindowDimensions();
 
   return (
     <>
       {props.leading ??
         (!!(icon ?? glyph) && <IconCircle icon={icon} glyph={glyph} color={props.iconColor} />)}
-      <View style={rowStyles.body}>
-        <Text variant="label" color={props.titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text
-            variant="secondary"
-            color={props.subtitleColor}
-            numberOfLines={props.subtitleLineCount ?? 2}
-          >
-            {subtitle}
+      <View style={styles.columns}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant="label" color={props.titleColor} numberOfLines={2}>
+            {title}
           </Text>
-        )}
-        {props.children}
-      </View>
-      {!!(value ?? trailing) && (
-        <View style={styles.values}>
-          {!!value && (
-            <Text variant="label" color={props.valueColor} align="right" isTabular>
-              {value}
+          {!!subtitle && (
+            <Text
+              variant="secondary"
+              color={props.subtitleColor}
+              numberOfLines={props.subtitleLineCount ?? 2}
+            >
+              {subtitle}
             </Text>
           )}
-          {!!secondaryValue && (
-            <Text variant="caption" weight={400} align="right" isTabular>
-              {secondaryValue}
-            </Text>
-          )}
-          {trailing}
+          {props.children}
         </View>
-      )}
+        {!!(value ?? trailing) && (
+          <View style={styles.values}>
+            {!!value && (
+              <Text variant="label" color={props.valueColor} align="right" isTabular>
+                {value}
+              </Text>
+            )}
+            {!!secondaryValue && (
+              <Text variant="caption" weight={400} align="right" isTabular>
+                {secondaryValue}
+              </Text>
+            )}
+            {trailing}
+          </View>
+        )}
+      </View>
       {props.isSelected && <Icon name="checkmark-circle" size={24} />}
       {props.hasChevron && <Icon name="chevron-forward" color="textSecondary" size={17} />}
     </>
@@ -130,5 +136,15 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
     paddingRight: 6,
   },
-  values: { alignItems: 'flex-end', gap: 2, maxWidth: '62%' },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  values: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
 });

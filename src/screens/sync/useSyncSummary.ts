@@ -10,7 +10,7 @@ interface SyncSummary {
   text: string;
   icon: IconName;
   color: ColorName;
-  /** False for the states of normal operation, which need no indicator. */
+  /** False in normal operation, and for refusals, which have their own toast and banner. */
   isNotable: boolean;
 }
 
@@ -32,7 +32,7 @@ export function useSyncSummary(): SyncSummary {
   }
   if (failedCount > 0) {
     const text = t('sync.notSaved.count', { count: failedCount });
-    return { ...notable, text, icon: 'alert-circle-outline', color: 'negative' };
+    return { text, icon: 'alert-circle-outline', color: 'negative', isNotable: false };
   }
   if (downloadProgress !== null) {
     const text = `${t('sync.downloading')} · ${format.formatPercent(downloadProgress)}`;
