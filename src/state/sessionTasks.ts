@@ -2,6 +2,7 @@ import { startPullSchedule } from './pullSchedule';
 import { startRateSchedule } from './rates/rateSchedule';
 import { startNotificationScheduler } from './reminders/notificationScheduler';
 import { startStatementSession } from './statements/statementActions';
+import { startMonthTotals } from './spending/monthTotalsTask';
 import { startTimeZoneSync } from './timeZoneSync';
 
 /** Starts background work for a user whose data is open, and returns the function that stops it. */
@@ -12,5 +13,6 @@ export const SESSION_TASKS: SessionTask[] = [
   startStatementSession,
   startTimeZoneSync,
   startRateSchedule,
+  startMonthTotals,
   startNotificationScheduler,
 ];

@@ -59,6 +59,45 @@ test('3. a monthly bill due on the 10th shows every month and reminds on the 9th
   await expect(page.getByRole('dialog', { name: 'Electricity' })).toBeVisible();
 });
 
+test('5. the converter shows 100 USD as 500.00 BRL at the cached rate of 0.2', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.navigate('Converter');
+  await expect(page.getByText('1 USD = 0.909091 EUR')).toBeVisible();
+  await app.goOffline();
+
+  await page.getByRole('button', { name: 'Convert to, EUR' }).click();
+  await page.getByRole('dialog').getByRole('textbox').fill('BRL');
+  await page.getByRole('radio', { name: 'Brazilian Real' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.getByRole('textbox', { name: 'Amount' }).fill('100');
+
+  await expect(page.getByTestId('conversion-result')).toContainText('100.00 USD = 500.00 BRL');
+});
+
+test('6. in airplane mode net worth has its cached total and the converter cannot refresh', async ({
+  app,
+  page,
+}) => {
+  const accounts = [
+    buildAccount({ balanceMinor: 2_000_00 }),
+    buildAccount({ id: 'brazil', country: 'BR', currency: 'BRL', balanceMinor: 5_000_00 }),
+  ];
+  await app.open({ user: { plan: 'elite' }, documents: { accounts } });
+  await expect(page.getByTestId('net-worth-card')).toContainText('$3,000.00');
+  await app.goOffline();
+  await app.reload();
+
+  await page.getByTestId('net-worth-card').click();
+  await expect(page.getByTestId('net-worth-total')).toHaveText('$3,000.00');
+  await expect(page.getByText(/^Offline · rates as of .*\d:\d\d/)).toBeVisible();
+
+  await app.navigate('Converter');
+  await expect(page.getByRole('button', { name: 'Refresh rates' })).toBeDisabled();
+});
+
 test('10. a Free user in the UK has no Connect bank option', async ({ app, page }) => {
   await app.open({ user: { plan: 'free', homeCountry: 'GB' } });
 

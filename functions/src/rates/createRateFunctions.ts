@@ -5,7 +5,9 @@ import type { CoreServices } from '../shared/serverServices';
 import type { RateServices } from './rateSource';
 import { refreshRates } from './refreshRates';
 
-export function createRateFunctions(services: CoreServices & RateServices): {
+export function createRateFunctions(
+  services: Pick<CoreServices, 'firestore' | 'getNowMs'> & RateServices,
+): {
   fxRefresh: ScheduleFunction;
 } {
   const { firestore, rateSource } = services;

@@ -38,7 +38,7 @@ export function DonutChart({ slices, summary, size = 116 }: DonutChartProps): Re
 
   return (
     <View accessible role="img" aria-label={summary}>
-      <Svg width={size} height={size} viewBox={`${-radius} ${-radius} ${size} ${size}`}>
+      <Svg aria-hidden width={size} height={size} viewBox={`${-radius} ${-radius} ${size} ${size}`}>
         {arcs.length === 0 && (
           <Circle
             r={radius - thickness / 2}

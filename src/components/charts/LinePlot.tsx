@@ -44,7 +44,7 @@ export function LinePlot({
 
   return (
     <DrawIn width={width}>
-      <Svg width={width} height={height}>
+      <Svg aria-hidden width={width} height={height}>
         {hasArea && <Path d={geometry.getAreaPath(values)} fill={getTint(colors[color], 0.1)} />}
         {hasZeroRule && (
           <Line

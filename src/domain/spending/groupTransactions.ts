@@ -55,3 +55,8 @@ export function groupTransactions(
   }
   return groups;
 }
+
+/** Whether `groupTransactions` has a cached result for `transactions`. */
+export function isGrouped(transactions: readonly Transaction[]): boolean {
+  return groupsByArray.has(transactions);
+}

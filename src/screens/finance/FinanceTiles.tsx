@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +22,7 @@ export function FinanceTiles(): ReactElement {
   const { sourceCurrency, targetCurrency } = useConverterPair();
 
   function getNetWorthDetail(): string {
-    if (subtotals.length === 0) return t('money.netWorth.emptyTitle');
+    if (subtotals.length === 0) return '—';
     if (total?.missingCurrencies.length === 0)
       return format.formatCompactMoney(total.totalMinor, currency);
     return t('money.netWorth.currencyCount', { count: subtotals.length });
@@ -39,11 +39,7 @@ export function FinanceTiles(): ReactElement {
       <FinanceTile
         icon="pie-chart-outline"
         label={t('spending.title')}
-        detail={
-          areFiguresReady
-            ? format.formatMoney(spentMinor, currency, { precision: 'whole' })
-            : undefined
-        }
+        detail={areFiguresReady ? format.formatCompactMoney(spentMinor, currency) : undefined}
         onPress={() => navigation.navigate('Spending')}
       />
       <FinanceTile

@@ -26,7 +26,9 @@ export function SubtotalsView({
 }: SubtotalsViewProps): ReactElement {
   const { t } = useTranslation();
   const [chosenCurrency, setChosenCurrency] = useState(displayCurrency);
-  const currencies = netWorth.subtotals.map((subtotal) => subtotal.currency);
+  const currencies = netWorth.subtotals
+    .map((subtotal) => subtotal.currency)
+    .sort((a, b) => Number(b === displayCurrency) - Number(a === displayCurrency));
   const currency = currencies.includes(chosenCurrency) ? chosenCurrency : currencies[0];
   const { source, total } = useNetWorth(currency);
 
