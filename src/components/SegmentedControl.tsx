@@ -58,7 +58,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  target: { flex: 1, minHeight: SIZES.touchTarget, padding: 3 },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    padding: 3,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { hideToast } from '../../components/feedback/toast';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { Text } from '../../components/Text';
@@ -14,6 +15,9 @@ export function NotSavedScreen(): ReactElement {
   const failedOperations = useDataStore((state) => state.failedOperations);
   const pendingCount = useDataStore((state) => state.pendingCount);
   const hasFailures = failedOperations.length > 0;
+
+  // The toast that announced a refusal would otherwise outlast its resolution here.
+  useEffect(hideToast, []);
 
   return (
     <Screen
