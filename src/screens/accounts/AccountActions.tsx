@@ -51,6 +51,14 @@ export function AccountActions({ account }: { account: Account }): ReactElement 
       <ListGroup>
         {!account.isArchived && account.source !== 'live' && (
           <ListRow
+            icon="document-text-outline"
+            title={t('statements.upload.title')}
+            hasChevron
+            onPress={() => navigation.navigate('StatementUpload', { accountId: account.id })}
+          />
+        )}
+        {!account.isArchived && account.source !== 'live' && (
+          <ListRow
             icon="calculator-outline"
             title={t('accounts.correction.title')}
             hasChevron

@@ -13,6 +13,7 @@ import { BankConnectionsRow } from '../banks/BankConnectionsRow';
 import { ReconnectBanners } from '../banks/ReconnectBanners';
 import { NetWorthCard } from '../home/NetWorthCard';
 import type { ScreenProps } from '../routes';
+import { StatementsLink } from '../statements/StatementsLink';
 import { AccountGroups } from './AccountGroups';
 import { AccountUsage } from './AccountUsage';
 
@@ -50,6 +51,7 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
           <AccountUsage />
         </>
       )}
+      <StatementsLink />
       <BankConnectionsRow />
     </Screen>
   );

@@ -39,6 +39,13 @@ export function AddAccountScreen({ navigation }: ScreenProps<'AddAccount'>): Rea
           <ConnectBankRow onOpen={() => navigation.replace('ConnectBank', { country })} />
         )}
         <ListRow
+          icon="document-text-outline"
+          title={t('statements.upload.title')}
+          subtitle={t('statements.upload.methodHint')}
+          hasChevron
+          onPress={() => navigation.replace('StatementUpload', { country })}
+        />
+        <ListRow
           icon="create-outline"
           title={t('accounts.methods.manual')}
           subtitle={t('accounts.methods.manualHint')}
