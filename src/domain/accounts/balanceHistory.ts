@@ -1,4 +1,12 @@
-import { addDays, diffDays, getFirstDay, type Day } from '../dates/day';
+import {
+  addDays,
+  diffDays,
+  getFirstDay,
+  getLastDay,
+  getMonth,
+  listMonths,
+  type Day,
+} from '../dates/day';
 import type { Account } from './account';
 import { createBalanceReader, getCurrentBalance } from './balances';
 import type { Ledger } from './ledger';
@@ -8,7 +16,9 @@ export interface BalancePoint {
   balanceMinor: number;
 }
 
-const MAX_POINT_COUNT = 62;
+/** A longer span uses month ends, which come from the monthly totals without reading any row. */
+const MAX_DAILY_SPAN_DAYS = 366;
+const MAX_INTERVAL_COUNT = 92;
 
 /** Returns the first day on which anything is known about the account. */
 function getHistoryStart(account: Account, ledger: Ledger, today: Day): Day {
@@ -20,6 +30,17 @@ function getHistoryStart(account: Account, ledger: Ledger, today: Day): Day {
     account.balance?.date ?? today,
   ].sort();
   return firstDay < today ? firstDay : today;
+}
+
+function listEarlierDays(today: Day, spanDays: number): Day[] {
+  if (spanDays > MAX_DAILY_SPAN_DAYS) {
+    const months = listMonths(getMonth(addDays(today, -spanDays)), getMonth(today));
+    return months.slice(0, -1).map(getLastDay);
+  }
+  const intervalCount = Math.min(spanDays, MAX_INTERVAL_COUNT);
+  return Array.from({ length: intervalCount }, (_, index) =>
+    addDays(today, Math.round((index / intervalCount - 1) * spanDays)),
+  );
 }
 
 /**
@@ -37,10 +58,9 @@ export function getBalanceHistory(
   if (!readBalance || currentMinor === null) return [];
 
   const spanDays = Math.min(dayCount, diffDays(today, getHistoryStart(account, ledger, today)));
-  const intervalCount = Math.min(spanDays, MAX_POINT_COUNT - 1);
-  const earlierPoints = Array.from({ length: intervalCount }, (_, index) => {
-    const day = addDays(today, Math.round((index / intervalCount - 1) * spanDays));
-    return { day, balanceMinor: readBalance(day) };
-  });
+  const earlierPoints = listEarlierDays(today, spanDays).map((day) => ({
+    day,
+    balanceMinor: readBalance(day),
+  }));
   return [...earlierPoints, { day: today, balanceMinor: currentMinor }];
 }

@@ -10,6 +10,8 @@ test.each([
   ['US', 'UBER *EATS', 'food'],
   ['US', 'KROGER FUEL #221', 'transport'],
   ['US', 'STARBUCKS UNIVERSITY AVE', 'food'],
+  ['US', 'ELECTRIC CITY COFFEE', 'food'],
+  ['US', 'LA FITNESS MONTHLY FEE', 'health'],
   ['US', 'NON-NETWORK ATM FEE', 'fees'],
   ['US', 'ONLINE TRANSFER TO SAVINGS', 'transfer'],
   ['US', 'APPLE PAY JOHNSON LLC', 'other'],

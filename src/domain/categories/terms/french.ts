@@ -16,7 +16,7 @@ export const FRENCH_TERMS: TermTable = {
   merchants: {
     other: `caisse d epargne, la poste, bon marche`,
     food: `brioche doree, la mie caline, marie blachere, flunch, buffalo grill, hippopotamus, courtepaille, del arte, o tacos, big fernand, pomme de pain, columbus cafe, exki, bagelstein, class croute, frichti`,
-    groceries: `leclerc, e leclerc, intermarche, super u, hyper u, u express, systeme u, monoprix, monop, franprix, geant, petit casino, casino shop, casino supermarche, cora, picard, grand frais, biocoop, naturalia, la vie claire, leader price, netto, g20, proxi, vival, chronodrive, nicolas, migros, denner, cactus`,
+    groceries: `leclerc, e leclerc, intermarche, super u, hyper u, u express, systeme u, monoprix, monop, franprix, geant, petit casino, casino shop, casino supermarche, cora, picard, grand frais, biocoop, naturalia, la vie claire, leader price, netto, g20, proxi, vival, chronodrive, migros, denner, cactus, casino superm*`,
     transport: `sncf, ouigo, tgv, ter, ratp, navigo, idf mobilites, ile de france mobilites, velib, tcl, rtm, tisseo, ilevia, tbm, keolis, transdev, vinci autoroutes, aprr, sanef, asf, cofiroute, escota, ulys, indigo, effia, heetch, g7, getaround, feu vert, speedy, total access, relais total, stib, de lijn, cff, tpg`,
     housing: `foncia, nexity, citya, orpi, century 21, paris habitat, cdc habitat`,
     utilities: `sfr, bouygues, free mobile, free telecom, free haut debit, freebox, sosh, orange sa, ekwateur, enercoop, totalenergies electricite, totalenergies elec, direct energie, suez, saur, eau de paris, gaz de, luminus, telenet, voo`,

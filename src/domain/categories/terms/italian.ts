@@ -13,7 +13,7 @@ export const ITALIAN_TERMS: TermTable = {
     housing: `affitto, mutuo, locazione, condominio, condominiali`,
   },
   merchants: {
-    other: `pagobancomat, poste italiane, satispay`,
+    other: `pagobancomat, poste italiane, satispay, pagamento bancomat, carta bancomat, pos bancomat, bancomat pay`,
     food: `autogrill, chef express, old wild west, roadhouse, la piadineria, rossopomodoro, spontini, alice pizza, grom, venchi, poke house`,
     groceries: `esselunga, conad, ipercoop, unicoop, eurospin, pam, panorama, bennet, il gigante, famila, tigros, crai, sigma, deco, todis, md discount, md spa, penny, iperal, unes, naturasi, eataly, tigre, basko, ins mercato`,
     transport: `trenitalia, italo, trenord, frecciarossa, atac, atm milano, azienda trasporti, gtt, anm, tper, actv, cotral, autostrade, aspi, telepass, unipolmove, eni, enilive, agip, enjoy, itabus, mooneygo`,

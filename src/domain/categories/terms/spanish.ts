@@ -19,7 +19,7 @@ export const SPANISH_TERMS: TermTable = {
     transport: `renfe, cercanias, ouigo, iryo, alsa, avanza, emt, tmb, fgc, crtm, bicimad, bicing, cepsa, moeve, galp, petronor, ballenoil, plenoil, abertis, telpark, empark, saba, itv, pemex, oxxo gas, g500, metrobus, ecobici, capufe, iave, ado, ypf, axion, sube, copec, terpel, primax, transmilenio`,
     utilities: `naturgy, holaluz, repsol luz, totalenergies clientes, canal de isabel, canal isabel, aigues, aqualia, emasesa, yoigo, masmovil, jazztel, digi, pepephone, lowi, simyo, euskaltel, orange espagne, cfe, telmex, telcel, izzi, totalplay, megacable, sacmex, at&t, claro, tigo, entel, edenor, edesur, metrogas, aysa, epm, codensa, vtr`,
     shopping: `el corte ingles, pccomponentes, worten, casa del libro, cortefiel, springfield, desigual, oysho, lefties, sprinter, druni, primor, bricomart, obramat, conforama, wallapop, miravia, mercado libre, mercadolibre, liverpool, palacio de hierro, coppel, elektra, suburbia, sears, home depot, falabella, ripley, sodimac, homecenter, alkosto, fravega`,
-    health: `quironsalud, quiron, vithas, vitaldent, dentix, multiopticas, vivagym, altafit, similares, benavides, salud digna, chopo, smartfit, farmacity, cruz verde, salcobrand, farmatodo, inkafarma, osde`,
+    health: `quironsalud, quiron, vithas, vitaldent, dentix, multiopticas, vivagym, altafit, similares, salud digna, chopo, smartfit, farmacity, cruz verde, salcobrand, farmatodo, inkafarma, osde`,
     entertainment: `cinesa, yelmo, cinemex, ocine, entradas com, portaventura, loterias, boletia`,
     subscriptions: `filmin, atresplayer, vix, el pais`,
     travel: `paradores, parador, nh, barcelo, riu, iberostar, binter, balearia, logitravel, volaris, viva aerobus, despegar, aerolineas, copa air, jetsmart, fiesta inn`,
@@ -53,6 +53,7 @@ export const SPANISH_TERMS: TermTable = {
     taxes: `hacienda, ayuntamiento, ajuntament`,
     cash: `retiro, efectivo`,
     transfer: `ahorro`,
+    transport: `e s, eess, gasol`,
   },
   refundTerms: `devolucion, reembolso, anulacion, abono compra, reverso`,
 };
