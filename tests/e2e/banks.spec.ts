@@ -1,0 +1,121 @@
+import type { Page } from '@playwright/test';
+
+import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
+import { allowAccess, chooseBank, getBankControls, openConsentPage } from './support/bankSteps';
+import { expect, test } from './support/fixtures';
+
+const SAMPLE_ROW_COUNT = 96;
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function expectToast(page: Page, text: string) {
+  await expect(page.getByRole('status').filter({ hasText: text })).toBeVisible();
+}
+
+test('a US bank is connected, synced, reconnected and disconnected', async ({ app, page }) => {
+  test.slow();
+  await app.open({ user: { plan: 'pro' } });
+  const bank = getBankControls(app, 'US');
+
+  await test.step('connect', async () => {
+    await chooseBank(app, 'Harbor Bank');
+    await allowAccess(app);
+    await getButton(page, 'Sync 3 accounts').click();
+    await expectToast(page, `${SAMPLE_ROW_COUNT} new transactions`);
+    await expect(
+      page.getByRole('button', { name: /Everyday Checking.*\$3,425\.18/ }).last(),
+    ).toBeVisible();
+  });
+
+  await test.step('a second sync adds nothing', async () => {
+    await getButton(page, 'Sync now').click();
+    await expectToast(page, 'No new transactions');
+  });
+
+  await test.step('an expired consent shows the banner and sends an alert', async () => {
+    await bank.expireConsents();
+    await bank.addPurchase();
+    await getButton(page, 'Sync now').click();
+    await expectToast(page, 'Access to your bank has expired');
+    await getButton(page, 'Back').last().click();
+    await expect(page.getByText('Harbor Bank needs to be reconnected')).toBeVisible();
+    expect(await app.readDocuments('alerts')).toMatchObject([{ title: 'Reconnect Harbor Bank' }]);
+  });
+
+  await test.step('reconnecting brings what was missed', async () => {
+    await expect(getButton(page, 'Reconnect')).toHaveCount(1);
+    await getButton(page, 'Reconnect').click();
+    await allowAccess(app);
+    await expectToast(page, '1 new transaction');
+  });
+
+  await test.step('disconnecting revokes access and keeps the transactions', async () => {
+    await getButton(page, 'Disconnect').click();
+    await page.getByRole('alertdialog').getByRole('button', { name: 'Disconnect' }).click();
+    await expect(page.getByText('No bank connected')).toBeVisible();
+    expect(await bank.getStatus()).toMatchObject({ activeConsentCount: 0 });
+    expect(await app.readDocuments('transactions')).toHaveLength(SAMPLE_ROW_COUNT + 1);
+  });
+});
+
+test('a Brazilian bank needs a valid CPF and syncs into an existing account', async ({
+  app,
+  page,
+}) => {
+  const account = buildAccount({
+    name: 'Minha conta',
+    institution: 'Banco Ipê',
+    country: 'BR',
+    currency: 'BRL',
+  });
+  const entry = buildTransaction({
+    date: app.today,
+    amountMinor: -2_350,
+    currency: 'BRL',
+    description: 'Padaria',
+  });
+  await app.open({
+    user: { plan: 'pro', homeCountry: 'BR' },
+    documents: { accounts: [account], transactions: [entry] },
+  });
+  await chooseBank(app, 'Banco Ipê');
+
+  await page.getByRole('textbox', { name: 'CPF' }).fill('52998224724');
+  await getButton(page, 'Continue to your bank').click();
+  await expect(page.getByText('That isn’t a valid CPF')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'CPF' }).fill('52998224725');
+  await allowAccess(app);
+  await expect(getButton(page, 'Sync into, Minha conta')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Poupança' }).click();
+  await getButton(page, 'Sync 2 accounts').click();
+
+  await expectToast(page, 'new transactions');
+  await expect(page.getByText('1 account isn’t syncing')).toBeVisible();
+  expect(await app.readDocuments('accounts')).toHaveLength(2);
+  expect(await app.readDocuments('transactions')).toContainEqual(
+    expect.objectContaining({ description: 'Padaria', importId: expect.any(String) }),
+  );
+});
+
+test('declining at the bank shares nothing and offers another try', async ({ app, page }) => {
+  await app.open({ user: { plan: 'pro' } });
+  await chooseBank(app, 'Harbor Bank');
+
+  await (await openConsentPage(page)).getByRole('button', { name: 'Cancel' }).click();
+
+  await expect(page.getByText('You didn’t allow access at your bank')).toBeVisible();
+  await expect(getButton(page, 'Continue to your bank')).toBeEnabled();
+  expect(await app.readDocuments('bankConnections')).toEqual([]);
+});
+
+test('offline, a bank cannot be connected', async ({ app, page }) => {
+  await app.open({ user: { plan: 'pro' } });
+  await app.goOffline();
+
+  await app.navigate('AddAccount');
+
+  await expect(page.getByRole('button', { name: /Connect bank.*You’re offline/ })).toBeDisabled();
+});
