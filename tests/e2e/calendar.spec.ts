@@ -36,6 +36,23 @@ test('a long press on a day adds an appointment that shows in the time grid', as
     .toMatchObject([{ start: '2027-01-20T15:30', timeZone: 'America/New_York' }]);
 });
 
+test('a payday repeats every second Friday', async ({ app, page }) => {
+  await app.open({ now });
+  await app.navigate('ItemEditor', {
+    draft: { kind: 'payday', title: 'Salary', start: '2027-01-15' },
+  });
+
+  await getRow(page, /^Repeats/).click();
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+  await pressButton(page, 'Interval: increase');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => app.readDocuments('calendarItems'))
+    .toMatchObject([{ start: '2027-01-15', rrule: 'FREQ=WEEKLY;INTERVAL=2;BYDAY=FR' }]);
+});
+
 test('a swipe moves to the next month', async ({ app, page }) => {
   await app.open({ now });
   await page.getByRole('tab', { name: 'Calendar' }).click();

@@ -36,6 +36,18 @@ interface Periods {
 
 export const LAST_SUPPORTED_DAY: Day = '2199-12-31';
 
+// Every item of a view is expanded over the same few days.
+const daysByEpochDay = new Map<number, Day>();
+
+function formatEpochDay(epochDay: number): Day {
+  let day = daysByEpochDay.get(epochDay);
+  if (day === undefined) {
+    day = fromEpochDay(epochDay);
+    daysByEpochDay.set(epochDay, day);
+  }
+  return day;
+}
+
 function sortUnique(values: number[]): number[] {
   return values.length < 2 ? values : [...new Set(values)].sort((left, right) => left - right);
 }
@@ -141,6 +153,7 @@ export function expandRecurrence(query: RecurrenceQuery): DayOrTime[] {
     rule.count === undefined ? Math.max(0, periods.getIndex(query.rangeStart)) : 0;
   const firstPeriodIndex = Math.ceil(skippedPeriodCount / rule.interval) * rule.interval;
 
+  const timeSuffix = start.slice(startDay.length);
   const occurrences: DayOrTime[] = [];
   let remainingCount = rule.count ?? Infinity;
   for (let index = firstPeriodIndex; index <= lastPeriodIndex; index += rule.interval) {
@@ -150,7 +163,7 @@ export function expandRecurrence(query: RecurrenceQuery): DayOrTime[] {
         return occurrences;
       }
       remainingCount -= 1;
-      if (epochDay >= firstEpochDay) occurrences.push(replaceDay(start, fromEpochDay(epochDay)));
+      if (epochDay >= firstEpochDay) occurrences.push(formatEpochDay(epochDay) + timeSuffix);
     }
   }
   return occurrences;

@@ -109,8 +109,7 @@ export function compareOccurrences(left: Occurrence, right: Occurrence): number 
   return left.content.title < right.content.title ? -1 : 1;
 }
 
-/** Lists the occurrences that overlap the inclusive range, in chronological order. */
-export function listOccurrences(query: OccurrenceQuery): Occurrence[] {
+function listUnsortedOccurrences(query: OccurrenceQuery): Occurrence[] {
   const occurrences: Occurrence[] = [];
   for (const item of listSeries(query.items).flat()) {
     for (const originalDay of listCandidateDays(item, query)) {
@@ -120,13 +119,18 @@ export function listOccurrences(query: OccurrenceQuery): Occurrence[] {
       }
     }
   }
-  return occurrences.sort(compareOccurrences);
+  return occurrences;
+}
+
+/** Lists the occurrences that overlap the inclusive range, in chronological order. */
+export function listOccurrences(query: OccurrenceQuery): Occurrence[] {
+  return listUnsortedOccurrences(query).sort(compareOccurrences);
 }
 
 /** Like `listOccurrences`, by day. An occurrence of several days is listed under each of them. */
 export function listOccurrencesByDay(query: OccurrenceQuery): Map<Day, Occurrence[]> {
   const occurrencesByDay = new Map<Day, Occurrence[]>();
-  for (const occurrence of listOccurrences(query)) {
+  for (const occurrence of listUnsortedOccurrences(query)) {
     const lastDay = occurrence.lastDay < query.rangeEnd ? occurrence.lastDay : query.rangeEnd;
     let day = occurrence.day > query.rangeStart ? occurrence.day : query.rangeStart;
     for (;;) {
@@ -137,6 +141,7 @@ export function listOccurrencesByDay(query: OccurrenceQuery): Map<Day, Occurrenc
       day = addDays(day, 1);
     }
   }
+  for (const occurrences of occurrencesByDay.values()) occurrences.sort(compareOccurrences);
   return occurrencesByDay;
 }
 

@@ -55,6 +55,14 @@ test('two devices record one transaction, even when one of them split the series
   );
 });
 
+test('an occurrence that already has a transaction is not recorded again', () => {
+  const { items } = recordPayment([createBill()]);
+
+  expect(() => recordPayment(items)).toThrow(
+    expect.objectContaining({ code: 'calendar/already-paid' }),
+  );
+});
+
 test('recording again after clearing does not reuse the deleted id', () => {
   const { items, transaction } = recordPayment([createBill()]);
   const unpaidItems = applyItemWrites(items, createMarkUnpaidWrites(items, ref, transaction));

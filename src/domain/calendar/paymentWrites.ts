@@ -1,6 +1,7 @@
 import type { Account } from '../accounts/account';
 import type { CategoryId } from '../categories/categoryIds';
 import type { Day } from '../dates/day';
+import { AppError } from '../errors/AppError';
 import { createDocument, deleteDocument, type Write } from '../sync/writes';
 import type { Transaction } from '../transactions/transaction';
 import {
@@ -83,6 +84,10 @@ export function createRecordPaymentWrites(
 ): Write[] {
   const context = getSeriesContext(input.items, input.ref);
   const { item } = context;
+  // Another device may have linked or recorded the payment since the user opened the form.
+  if (item.payments?.[input.ref.originalDay]?.transactionId !== undefined) {
+    throw new AppError('calendar/already-paid');
+  }
   const content = getOccurrenceContent(item, input.ref.originalDay);
   const transaction: Transaction = {
     id: getRecordedTransactionId(context, input.ref.originalDay),

@@ -59,8 +59,7 @@ function parseUntil(text: string): string {
   return hour === undefined ? day : `${day}T${hour}:${minute}:${second}`;
 }
 
-/** Throws a RangeError for a malformed `rrule` and for a part outside the supported subset. */
-export function parseRrule(rrule: string): RecurrenceRule {
+function parseUncachedRrule(rrule: string): RecurrenceRule {
   const parts: Record<string, string | undefined> = {};
   for (const part of rrule.split(';')) {
     const [name = '', value = ''] = part.split('=');
@@ -85,6 +84,19 @@ export function parseRrule(rrule: string): RecurrenceRule {
     count: parts.COUNT === undefined ? undefined : parseInteger(parts.COUNT, 1, MAX_COUNT),
     until: parts.UNTIL === undefined ? undefined : parseUntil(parts.UNTIL),
   };
+}
+
+// A calendar has few distinct rules, and every view expands all of them.
+const rulesByRrule = new Map<string, RecurrenceRule>();
+
+/** Throws a RangeError for a malformed `rrule` and for a part outside the supported subset. */
+export function parseRrule(rrule: string): Readonly<RecurrenceRule> {
+  let rule = rulesByRrule.get(rrule);
+  if (rule === undefined) {
+    rule = parseUncachedRrule(rrule);
+    rulesByRrule.set(rrule, rule);
+  }
+  return rule;
 }
 
 export function isSupportedRrule(rrule: string): boolean {

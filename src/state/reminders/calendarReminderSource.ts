@@ -14,12 +14,11 @@ const DAY_KEYS = ['common.today', 'common.tomorrow'] as const;
 
 /** "Today" and "tomorrow" are relative to `fireDay`, on which the user reads the text. */
 function describeDay({ day, item }: Occurrence, fireDay: Day, format: Format): string {
-  const lng = format.language;
   const isPayable = isPayableKind(item.kind);
   const relativeKey = (isPayable ? DUE_KEYS : DAY_KEYS)[diffDays(day, fireDay)];
-  if (relativeKey) return i18n.t(relativeKey, { lng });
+  if (relativeKey) return i18n.t(relativeKey);
   const dayText = format.formatDay(day);
-  return isPayable ? i18n.t('calendar.notifications.dueOn', { lng, day: dayText }) : dayText;
+  return isPayable ? i18n.t('calendar.notifications.dueOn', { day: dayText }) : dayText;
 }
 
 function createNotification(

@@ -18,12 +18,12 @@ import { NOTIFICATION_SOURCES } from './notificationSources';
 /** Keeps planning out of the frame that handles a tap, and joins a burst of changes. */
 const DEBOUNCE_MS = 300;
 
-function createOverflowNotification(fireAtMs: number, lng: string): ScheduledNotification {
+function createOverflowNotification(fireAtMs: number): ScheduledNotification {
   return {
     id: 'overflow',
     channel: 'reminders',
-    title: i18n.t('calendar.notifications.overflowTitle', { lng }),
-    body: i18n.t('calendar.notifications.overflowBody', { lng }),
+    title: i18n.t('calendar.notifications.overflowTitle'),
+    body: i18n.t('calendar.notifications.overflowBody'),
     data: { route: 'Calendar' },
     fireAtMs,
   };
@@ -52,7 +52,7 @@ function planNotifications(): ScheduledNotification[] {
   });
   const { scheduled, overflowAtMs } = limitSchedule(notifications, context.nowMs);
   if (overflowAtMs === undefined) return scheduled;
-  return [...scheduled, createOverflowNotification(overflowAtMs, context.format.language)];
+  return [...scheduled, createOverflowNotification(overflowAtMs)];
 }
 
 function selectInputs(): unknown[] {
@@ -60,7 +60,7 @@ function selectInputs(): unknown[] {
   const { today, timeZone, isForeground } = useDeviceStore.getState();
   const { permission } = useNotificationPermissionStore.getState();
   const sourceInputs = NOTIFICATION_SOURCES.flatMap((source) => source.selectInputs(data));
-  return [data.user, today, timeZone, isForeground, permission, ...sourceInputs];
+  return [data.user, i18n.language, today, timeZone, isForeground, permission, ...sourceInputs];
 }
 
 /** Keeps the device's pending notifications equal to what the sources plan. A session task. */
@@ -95,14 +95,14 @@ export function startNotificationScheduler(): () => void {
     else applyPlan();
   }
 
-  function refreshChannelNames(): void {
+  function applyLanguage(): void {
     updateChannelNames().catch(logger.logError);
+    handleChange();
   }
 
-  refreshChannelNames();
+  applyLanguage();
   refreshNotificationPermission().catch(logger.logError);
-  handleChange();
-  i18n.on('languageChanged', refreshChannelNames);
+  i18n.on('languageChanged', applyLanguage);
   const subscriptions = [
     useDataStore.subscribe(handleChange),
     useNotificationPermissionStore.subscribe(handleChange),
@@ -116,7 +116,7 @@ export function startNotificationScheduler(): () => void {
   ];
   return () => {
     clearTimeout(timer);
-    i18n.off('languageChanged', refreshChannelNames);
+    i18n.off('languageChanged', applyLanguage);
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }

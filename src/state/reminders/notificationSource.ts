@@ -8,7 +8,6 @@ export interface NotificationContext {
   nowMs: number;
   today: Day;
   timeZone: string;
-  /** Pass `format.language` to `i18n.t` as `lng`. */
   format: Format;
   /** When true, no text may contain an amount. */
   areAmountsHidden: boolean;
@@ -18,7 +17,7 @@ export interface NotificationContext {
 
 /** A feature's future notifications. All sources share the device's pending notifications. */
 export interface NotificationSource {
-  /** Returns the data that it reads; a change of the user, day or time zone is always followed. */
+  /** Returns the data that it reads; a change of the user, language, day or zone also replans. */
   selectInputs(data: DataSnapshot): unknown[];
   /** Ids must be stable, and unique across sources. */
   listNotifications(context: NotificationContext): ScheduledNotification[];
