@@ -8,6 +8,7 @@ import {
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { OverlayProvider } from '../components/sheets/OverlayProvider';
+import { resumeBankConsent } from '../screens/banks/resumeBankConsent';
 import { useFailedOperationToast } from '../screens/sync/useFailedOperationToast';
 import { navigationRef } from '../state/navigationRef';
 import { getServices } from '../state/serviceRegistry';
@@ -50,6 +51,9 @@ export function AppNavigator(): ReactElement {
 
   useFailedOperationToast();
   useEffect(() => (isReady ? subscribeToNotificationTaps() : undefined), [isReady]);
+  useEffect(() => {
+    if (isReady) void resumeBankConsent();
+  }, [isReady]);
 
   return (
     <NavigationContainer

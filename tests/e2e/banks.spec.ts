@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { submitConsent } from '../../dev/banks/submitConsent';
 import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
 import { allowAccess, chooseBank, getBankControls, openConsentPage } from './support/bankSteps';
 import { expect, test } from './support/fixtures';
@@ -109,6 +110,24 @@ test('declining at the bank shares nothing and offers another try', async ({ app
   await expect(page.getByText('You didn’t allow access at your bank')).toBeVisible();
   await expect(getButton(page, 'Continue to your bank')).toBeEnabled();
   expect(await app.readDocuments('bankConnections')).toEqual([]);
+});
+
+test('a consent is finished even if the app was closed while the user was at the bank', async ({
+  app,
+  page,
+}) => {
+  await app.open({ user: { plan: 'pro' } });
+  await chooseBank(app, 'Harbor Bank');
+  const startResponse = page.waitForResponse(
+    (response) => response.url().endsWith('/bankConnect') && response.request().method() === 'POST',
+  );
+  await openConsentPage(page);
+  const { result } = await (await startResponse).json();
+  const launchUrl = `kalends://bank-return?${await submitConsent(result.url, app.user.id)}`;
+
+  await page.goto(`/?${new URLSearchParams({ launchUrl })}`);
+
+  await expect(page.getByText('3 accounts found')).toBeVisible();
 });
 
 test('offline, a bank cannot be connected', async ({ app, page }) => {

@@ -27,6 +27,8 @@ export const popupBrowser: Browser = {
       }
     });
   },
+  /** `/?launchUrl=LINK` simulates a start by that link. */
+  getLaunchUrl: async () => new URLSearchParams(location.search).get('launchUrl'),
   async openUrl(url) {
     window.open(url);
   },

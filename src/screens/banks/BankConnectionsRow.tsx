@@ -22,10 +22,11 @@ export function BankConnectionsRow(): ReactElement | null {
         icon="link-outline"
         title={t('banks.connections.title')}
         subtitle={connections.map(({ institutionName }) => institutionName).join(', ')}
-        trailing={problemState && <BankStateBadge state={problemState} />}
         hasChevron
         onPress={() => navigation.navigate('BankConnections')}
-      />
+      >
+        {problemState && <BankStateBadge state={problemState} />}
+      </ListRow>
     </ListGroup>
   );
 }

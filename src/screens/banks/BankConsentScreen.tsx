@@ -16,7 +16,6 @@ import { AppError, hasErrorCode } from '../../domain/errors/AppError';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { translateError } from '../../i18n/translateError';
 import { authorizeBank } from '../../state/banks/bankActions';
-import { useDataStore } from '../../state/dataStore';
 import { useDeviceStore } from '../../state/deviceStore';
 import { SPACING } from '../../theme/metrics';
 import type { ScreenProps } from '../routes';
@@ -24,15 +23,9 @@ import { BankLogo } from './BankLogo';
 import { replaceFlowSteps } from './bankNavigation';
 import { BankOfflineBanner } from './BankOfflineBanner';
 import { ConsentExplanation } from './ConsentExplanation';
-import { syncBankWithToast } from './syncBankWithToast';
+import { continueAfterConsent } from './continueAfterConsent';
 
 const LOGO_SIZE = 56;
-
-function hasLinkedAccount(connectionId: string): boolean {
-  return Object.values(useDataStore.getState().accounts).some(
-    (account) => account.connectionId === connectionId,
-  );
-}
 
 export function BankConsentScreen({ route, navigation }: ScreenProps<'BankConsent'>): ReactElement {
   const { institution, connectionId: renewedId } = route.params;
@@ -56,14 +49,7 @@ export function BankConsentScreen({ route, navigation }: ScreenProps<'BankConsen
       if (hasErrorCode(cause, 'common/plan-limit')) showError(cause);
       throw cause;
     });
-    if (!connectionId) return;
-
-    if (hasLinkedAccount(connectionId)) {
-      syncBankWithToast(connectionId);
-      navigation.dispatch(replaceFlowSteps({ name: 'BankConnections' }));
-    } else {
-      navigation.dispatch(replaceFlowSteps({ name: 'BankAccounts', params: { connectionId } }));
-    }
+    if (connectionId) navigation.dispatch(replaceFlowSteps(continueAfterConsent(connectionId)));
   }
 
   function handleCpfChange(text: string): void {

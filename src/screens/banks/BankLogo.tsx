@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { IconCircle } from '../../components/IconCircle';
 import type { ColorName } from '../../theme/colors';
 
-const COLORS: ColorName[] = ['blue', 'teal', 'violet', 'orange', 'rose', 'fuchsia'];
+/** No red or orange, which would read as a status. */
+const COLORS: ColorName[] = ['blue', 'teal', 'violet'];
 
 /** A bank keeps one colour, derived from its name. */
 export function BankLogo({ name, size }: { name: string; size?: number }): ReactElement {

@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ACCOUNT_TYPE_ICONS } from '../../components/accounts/accountIcons';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
+import { Text } from '../../components/Text';
 import type { BankConnection } from '../../domain/banks/bankConnection';
 import { getConnectionState, listUnlinkedBankAccounts } from '../../domain/banks/connectionRules';
 import { useAccountBalances } from '../../hooks/accounts/useAccountBalances';
 import { useFormat } from '../../hooks/useFormat';
 import { useDataStore } from '../../state/dataStore';
+import { SPACING } from '../../theme/metrics';
 import { BankLogo } from './BankLogo';
 import { BankStateBadge } from './BankStateBadge';
 import { ConnectionActions } from './ConnectionActions';
@@ -26,16 +29,16 @@ export function ConnectionCard({ connection }: { connection: BankConnection }): 
 
   return (
     <ListGroup>
-      <ListRow
-        leading={<BankLogo name={institutionName} />}
-        title={institutionName}
-        subtitle={
-          lastSyncAtMs
-            ? t('banks.connections.lastSync', { time: format.formatInstant(lastSyncAtMs) })
-            : t('banks.connections.neverSynced')
-        }
-        trailing={<BankStateBadge state={state} />}
-      />
+      <ListRow leading={<BankLogo name={institutionName} />} title={institutionName}>
+        <View style={styles.status}>
+          <BankStateBadge state={state} />
+          <Text variant="secondary">
+            {lastSyncAtMs
+              ? t('banks.connections.lastSync', { time: format.formatInstant(lastSyncAtMs) })
+              : t('banks.connections.neverSynced')}
+          </Text>
+        </View>
+      </ListRow>
       {connection.bankAccounts.map(({ id, accountId = '', last4 }) => {
         const account = accounts[accountId];
         if (!account || account.isArchived) return null;
@@ -70,3 +73,14 @@ export function ConnectionCard({ connection }: { connection: BankConnection }): 
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+    marginTop: 2,
+  },
+});

@@ -29,7 +29,11 @@ export async function authorizeBank(
 ): Promise<string | null> {
   const { url } = await callServer(startBankConnectCallable, { ...request, step: 'start' });
   const returnUrl = await getServices().browser.openAuthSession(url, BANK_RETURN_LINK);
-  if (returnUrl === null) return null;
+  return returnUrl === null ? null : completeBankAuthorization(returnUrl);
+}
+
+/** Sends the bank's response in `returnUrl` to the server, and returns the connection's id. */
+export async function completeBankAuthorization(returnUrl: string): Promise<string> {
   const response = getAuthorizationResponse(returnUrl);
   return (await callServer(completeBankConnectCallable, { step: 'complete', response }))
     .connectionId;
