@@ -18,13 +18,31 @@ const UNTRANSPILED_PACKAGES = [
   '@formatjs',
   'd3-',
 ];
-const NODE_ES_MODULE_PACKAGES = ['@formatjs', 'd3-', 'openid-client', 'oauth4webapi', 'jose'];
+const NODE_ES_MODULE_PACKAGES = [
+  'fontkit',
+  'unpdf',
+  'restructure',
+  'unicode-',
+  'linebreak',
+  'png-js',
+  'dfa',
+  'brotli',
+  'iconv-lite',
+  '@noble',
+  '@formatjs',
+  'd3-',
+  'openid-client',
+  'oauth4webapi',
+  'jose',
+];
 
 const nodeProject = {
   testEnvironment: 'node',
   modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
-  transform: { '\\.(tsx?|m?js)$': '<rootDir>/tests/support/esbuildTransformer.js' },
+  transform: { '\\.(tsx?|[cm]?js)$': '<rootDir>/tests/support/esbuildTransformer.js' },
   transformIgnorePatterns: [`/node_modules/(?!${NODE_ES_MODULE_PACKAGES.join('|')})`],
+  // unpdf exports this file for `import` only.
+  moduleNameMapper: { '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs' },
 };
 
 function createPhoneProject(platform) {

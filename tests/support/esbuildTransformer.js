@@ -1,3 +1,5 @@
+const { pathToFileURL } = require('node:url');
+
 const { transformSync } = require('esbuild');
 
 /** A Jest transformer for the Node projects, which need none of Babel's React Native plugins. */
@@ -10,6 +12,7 @@ module.exports = {
       target: 'node20',
       jsx: 'automatic',
       sourcemap: 'inline',
+      define: { 'import.meta.url': JSON.stringify(pathToFileURL(sourcePath).href) },
       // Jest's module system supports `require` only.
       supported: { 'dynamic-import': false },
     });

@@ -7,6 +7,7 @@ import { getMedian } from '../values/getMedian';
 import { classifyHeader, isAmountHeader, isRowDateHeader } from '../vocabulary/classifyHeader';
 import { classifySectionHeading } from '../vocabulary/sectionHeadings';
 import { findSummaryLabel } from '../vocabulary/summaryLabels';
+import { mergeDateParts } from './mergeDateParts';
 
 /** Allows a continuation line for each row, and title lines. */
 export const MAX_GRID_ROWS = 2 * MAX_STATEMENT_ROWS + 200;
@@ -74,6 +75,20 @@ function splitAtFirstDataRow(grid: string[][]): GridBlock[] {
   ];
 }
 
+/** In a table without a header, a short first or last row that alone has no words states the account's balance. */
+function findWordlessEdgeRows(rows: string[][]): string[][] {
+  const hasWords = (cells: string[]): boolean =>
+    cells.some((cell) => /\p{L}{2}/u.test(cell) && !parseDateCell(cell));
+  const isShort = (cells: string[]): boolean => cells.length < (rows[1]?.length ?? 0);
+  return rows.filter(
+    (cells, index) =>
+      (index === 0 || index === rows.length - 1) &&
+      isShort(cells) &&
+      !hasWords(cells) &&
+      rows.some(hasWords),
+  );
+}
+
 function getHeaderKey({ headerCells }: GridBlock): string {
   return headerCells.filter(Boolean).join('\t');
 }
@@ -99,7 +114,7 @@ function findMainBlock(blocks: GridBlock[]): GridBlock | undefined {
 
 /** Finds the transaction table among the title lines, summaries and repeated headers of a CSV file or workbook. */
 export function createGridTable(fullGrid: string[][]): StatementTable {
-  const grid = fullGrid.filter((cells) => cells.some(Boolean));
+  const grid = mergeDateParts(fullGrid.filter((cells) => cells.some(Boolean)));
   if (grid.length === 0) throw new StatementParseError('empty-file');
   let blocks = splitAtKnownHeaders(grid);
   if (!findMainBlock(blocks))
@@ -113,13 +128,14 @@ export function createGridTable(fullGrid: string[][]): StatementTable {
     contextLines: [],
     unmappedLines: [],
   };
+  const edgeRows = mainBlock.headerCells.length === 0 ? findWordlessEdgeRows(mainBlock.rows) : [];
   for (const block of blocks) {
     const isTitleBlock = block === blocks[0];
     const isMainTable = !isTitleBlock && getHeaderKey(block) === getHeaderKey(mainBlock);
     let section = readHeading(block.heading) ?? { kind: 'mixed' };
     for (const cells of block.rows) {
       section = readHeading(cells) ?? section;
-      if (isMainTable) table.rows.push({ cells, section });
+      if (isMainTable && !edgeRows.includes(cells)) table.rows.push({ cells, section });
       else if (!isTitleBlock && section.kind !== 'pending' && isDataRow(cells))
         table.unmappedLines.push(joinCells(cells));
       else table.contextLines.push(joinCells(cells));

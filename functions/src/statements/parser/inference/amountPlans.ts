@@ -6,7 +6,7 @@ import {
   type NumberFormat,
   parseAmountCell,
 } from '../values/amountCell';
-import { findHeaderCurrency } from '../values/currencyMarks';
+
 import type { Direction } from '../vocabulary/directionTerms';
 import type { Column } from './profileColumns';
 
@@ -92,10 +92,9 @@ function listPairs(lefts: Column[], rights: Column[]): [Column, Column][] {
 }
 
 /** 2 for the account's currency, 1 more for a billed amount, and below 0 for another currency. */
-export function rankMoneyColumn({ header, roles }: Column, currency: string): number {
-  const headerCurrency = findHeaderCurrency(header);
-  if (headerCurrency !== undefined && headerCurrency !== currency) return -1;
-  return (headerCurrency === currency ? 2 : 0) + Number(roles.isBilled);
+export function rankMoneyColumn({ currencies, roles }: Column, currency: string): number {
+  if (currencies.some((code) => code !== currency)) return -1;
+  return (currencies.length > 0 ? 2 : 0) + Number(roles.isBilled);
 }
 
 /** The plans that the headers suggest, the most likely first. */

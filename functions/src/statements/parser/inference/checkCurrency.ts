@@ -34,12 +34,17 @@ function findCurrencyColumn(
     !plan.terms.some((term) => term.column === column);
   const isAfterAmount = ({ index }: Column): boolean =>
     plan.terms.some(({ column }) => column.index === index - 1);
+  const isBilled = plan.terms.some(({ column }) => column.roles.isBilled);
   return (
     candidates.find((column) => listCodes(column).every((code) => code === currency)) ??
     candidates.find(
       (column) =>
-        !isOtherAmount(columns[column.index - 1]) &&
-        (isAfterAmount(column) || !isOtherAmount(columns[column.index + 1])),
+        isAfterAmount(column) ||
+        !(
+          isBilled ||
+          isOtherAmount(columns[column.index - 1]) ||
+          isOtherAmount(columns[column.index + 1])
+        ),
     )
   );
 }

@@ -1,3 +1,4 @@
+import { isCurrencyCode } from '../../../../../src/domain/money/currencies';
 import type { ParsedTransaction } from '../../../../../src/domain/statements/parseResult';
 import { MAX_TITLE_LENGTH } from '../../../../../src/domain/validation/fields';
 import type { ParseContext } from '../statementTable';
@@ -7,9 +8,9 @@ import type { Column } from './profileColumns';
 
 type Instalment = ParsedTransaction['instalment'];
 
-/** A number, an IBAN, an identifier or a currency code. */
+/** A number, an IBAN, an identifier or a short code. */
 const NON_DESCRIPTIVE_CELL =
-  /^(?:\P{L}*|[A-Z]{2}\d\d[\dA-Z ]{11,}|(?=(?:\D*\d){5})[\w-]+|[A-Z]{3})$/u;
+  /^(?:\P{L}*|[A-Z]{2}\d\d[\dA-Z ]{11,}|(?=(?:\D*\d){5})[\w-]+|[A-Z]{1,2})$/u;
 const LABELLED_INSTALMENT =
   /\b(?:parcela|parc|cuota|instal?lment|rata|mensualidad)\.? ?(\d{1,2}) ?(?:\/|de|of|di) ?(\d{1,2})\b/i;
 const BARE_INSTALMENT = /(?:^|[^\d/])(\d{1,2}) ?(?:\/|de) ?(\d{1,2})\)?$/;
@@ -37,7 +38,9 @@ function listDescriptiveCells(cells: string[], columns: Column[]): string[] {
   return columns.flatMap(({ index, roles }) => {
     const cell = cells[index] ?? '';
     const isFiltered =
-      columns.length > 1 && roles.text === undefined && NON_DESCRIPTIVE_CELL.test(cell);
+      columns.length > 1 &&
+      roles.text === undefined &&
+      (NON_DESCRIPTIVE_CELL.test(cell) || isCurrencyCode(cell));
     return isPlaceholder(cell) || isFiltered ? [] : cell;
   });
 }

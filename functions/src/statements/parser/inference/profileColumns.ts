@@ -1,5 +1,6 @@
 import type { StatementTable } from '../statementTable';
 import { type AmountCell, isPlaceholder, parseAmountCell } from '../values/amountCell';
+import { findCurrencyCode, findHeaderCurrency } from '../values/currencyMarks';
 import { parseDateCell } from '../values/dateCell';
 import { classifyHeader, type HeaderRoles, isRowDateHeader } from '../vocabulary/classifyHeader';
 
@@ -11,6 +12,8 @@ export interface Column {
   /** The first cells that are not placeholders. */
   sampleCells: string[];
   sampleAmounts: AmountCell[];
+  /** The currencies that the header states or, failing that, that the next column lists. */
+  currencies: string[];
 }
 
 const SAMPLE_CELL_COUNT = 300;
@@ -41,7 +44,7 @@ export function profileColumns({ headerCells, rows }: StatementTable): Column[] 
     (count, { cells }) => Math.max(count, cells.findLastIndex(Boolean) + 1),
     headerCells.findLastIndex(Boolean) + 1,
   );
-  return Array.from({ length: columnCount }, (_, index) => {
+  const columns = Array.from({ length: columnCount }, (_, index) => {
     const header = headerCells[index] ?? '';
     const roles = classifyHeader(header);
     const sampleCells: string[] = [];
@@ -58,5 +61,14 @@ export function profileColumns({ headerCells, rows }: StatementTable): Column[] 
       sampleCells,
       sampleAmounts,
     };
+  });
+  return columns.map((column) => {
+    const headerCurrency = findHeaderCurrency(column.header);
+    const next = columns[column.index + 1];
+    const listedCurrencies =
+      next?.roles.text === 'currency'
+        ? next.sampleCells.flatMap((cell) => findCurrencyCode(cell) ?? [])
+        : [];
+    return { ...column, currencies: headerCurrency ? [headerCurrency] : listedCurrencies };
   });
 }

@@ -27,7 +27,7 @@ import {
 export interface Entry extends RowAmount {
   row: TableRow;
   epochDay: number;
-  /** `carried` takes the date of the row above. `suspect` does too, but reads like a total. */
+  /** `carried` takes the date of the row above. `suspect` does too, but reads like a total or follows one. */
   dateSource: 'printed' | 'carried' | 'suspect';
   description: string;
   /** From the direction column: undefined for an empty cell. */
@@ -66,15 +66,17 @@ function isPendingRow(
   );
 }
 
-/** An undated summary puts its label in any column. */
+/** A summary without a date or a description puts its label in any column. */
 function findRowLabel(
   cells: string[],
   description: string,
   isDated: boolean,
 ): SummaryLabel | undefined {
-  return findSummaryLabel(
-    isDated ? description : cells.filter((cell) => /\p{L}/u.test(cell)).join(' '),
-  );
+  const texts = cells.filter((cell) => /\p{L}/u.test(cell));
+  if (!isDated) return findSummaryLabel(texts.join(' '));
+  return description === ''
+    ? texts.map(findSummaryLabel).find((label) => label?.isExact)
+    : findSummaryLabel(description);
 }
 
 function readStatedBalance(
@@ -83,13 +85,16 @@ function readStatedBalance(
   epochDay: number | undefined,
   { layout, resolveDate }: EntrySource,
 ): StatedBalance[] {
-  const { balanceColumn, plan, numberFormat } = layout;
+  const { balanceColumn, directionColumn, plan, numberFormat } = layout;
   const indexes = [balanceColumn?.index ?? -1, ...plan.terms.map(({ column }) => column.index)];
   const index = indexes.find((candidate) => parseBalanceCell(cells[candidate], numberFormat)) ?? -1;
   const balance = parseBalanceCell(cells[index], numberFormat);
   if (!balance) return [];
+  const isMarkedDebit =
+    directionColumn && parseDirectionCell(cells[directionColumn.index] ?? '', false) === -1;
   const isOverdrawn =
     label.isOverdrawn ||
+    isMarkedDebit ||
     plan.terms.some(({ column, role }) => column.index === index && role === 'debit');
   return createStatedBalance(
     { ...label, isOverdrawn },
@@ -140,13 +145,13 @@ export function readEntries(source: EntrySource, { isLiability }: ParseContext):
     pendingRowCount: 0,
   };
   let carriedDay: number | undefined;
+  let isAfterTotal = false;
   let previousEntry: Entry | undefined;
 
   table.rows.forEach((row, rowIndex) => {
     const { cells } = row;
     const continuedEntry = previousEntry;
     previousEntry = undefined;
-    if (row.section.kind === 'excluded') return;
 
     const printedDay = resolveDate(rowDates[rowIndex]);
     const hasDateText = layout.dateColumns.some(({ index }) => cells[index]);
@@ -156,15 +161,14 @@ export function readEntries(source: EntrySource, { isLiability }: ParseContext):
     if (amount === 'empty' && details.feeMinor > 0) amount = { amountMinor: 0, hasPlusSign: false };
     const label = findRowLabel(cells, description, printedDay !== undefined);
     carriedDay = printedDay ?? carriedDay;
+    isAfterTotal &&= printedDay === undefined;
 
     if (label && (label.isExact || printedDay === undefined || amount === 'empty')) {
       result.statedBalances.push(...readStatedBalance(cells, label, printedDay, source));
-      if (
+      isAfterTotal ||=
         label.isExact &&
         printedDay === undefined &&
-        (label.kind === 'closing' || label.kind === 'total')
-      )
-        carriedDay = undefined;
+        (label.kind === 'closing' || label.kind === 'total');
       if (label.isExact || hasDateText || typeof amount === 'string') return;
     }
     if (amount === 'empty') {
@@ -190,7 +194,7 @@ export function readEntries(source: EntrySource, { isLiability }: ParseContext):
     } else if (carriedDay === undefined) {
       if (!label) result.undatedLines.push(joinCells(cells));
     } else {
-      const undatedSource = label ? 'suspect' : 'carried';
+      const undatedSource = label || isAfterTotal ? 'suspect' : 'carried';
       previousEntry = {
         ...amount,
         ...details,

@@ -44,8 +44,16 @@ function listBalanceSigns(
   return (latestBalance?.amountMinor ?? 0) < 0 ? [1, -1] : [-1, 1];
 }
 
-function followChain(rows: SignedEntry[], balanceSign: number): Chain | undefined {
-  let chain: Chain | undefined;
+function followChain(
+  rows: SignedEntry[],
+  opening: PrintedBalance | undefined,
+  balanceSign: number,
+): Chain | undefined {
+  const openingMinor = opening && applySign(opening, balanceSign);
+  let chain: Chain | undefined =
+    openingMinor === undefined
+      ? undefined
+      : { stepCount: 0, matchedCount: 0, openingMinor, closingMinor: openingMinor };
   let sumMinor = 0;
   for (const { entry, amountMinor } of rows) {
     sumMinor += amountMinor;
@@ -67,7 +75,11 @@ function followChain(rows: SignedEntry[], balanceSign: number): Chain | undefine
 }
 
 /** Files list the oldest or the newest row first, and some order the rows of one day the other way. */
-function findBestChain(rows: SignedEntry[], isLiability: boolean): Chain | undefined {
+function findBestChain(
+  rows: SignedEntry[],
+  opening: PrintedBalance | undefined,
+  isLiability: boolean,
+): Chain | undefined {
   const isNewestFirst = (rows[0]?.entry.epochDay ?? 0) > (rows.at(-1)?.entry.epochDay ?? 0);
   const likelyOrder = isNewestFirst ? rows.toReversed() : rows;
   const latestBalance = likelyOrder.findLast(({ entry }) => entry.balance)?.entry.balance;
@@ -76,9 +88,9 @@ function findBestChain(rows: SignedEntry[], isLiability: boolean): Chain | undef
   const sortedOrders = orders.map((order) =>
     [...order].sort((left, right) => left.entry.epochDay - right.entry.epochDay),
   );
-  const chains = [...orders, ...sortedOrders].flatMap((order) =>
+  const chains = [likelyOrder, ...sortedOrders].flatMap((order) =>
     listBalanceSigns(latestBalance, isLiability).flatMap(
-      (balanceSign) => followChain(order, balanceSign) ?? [],
+      (balanceSign) => followChain(order, opening, balanceSign) ?? [],
     ),
   );
   return chains.sort((left, right) => right.matchedCount - left.matchedCount)[0];
@@ -160,12 +172,12 @@ export function reconcileBalances(
   isLiability: boolean,
 ): Reconciliation {
   const sumMinor = sumEntries(rows);
-  const chain = findBestChain(rows, isLiability);
+  const opening = balances.find(({ kind }) => kind === 'opening');
+  const chain = findBestChain(rows, opening, isLiability);
   const stepShare = chain?.stepCount ? chain.matchedCount / chain.stepCount : undefined;
   const pair = findMatchingPair(balances, sumMinor, isLiability);
   if (pair) return { ...pair, check: { status: 'matched' }, isComplete: true, stepShare };
 
-  const opening = balances.find(({ kind }) => kind === 'opening');
   const closing = findStatedClosing(balances, findLastEpochDay(rows));
   const [balanceSign = 1] = listBalanceSigns(closing, isLiability);
   const stated = closing && {

@@ -78,8 +78,8 @@ function countWordEvidence(
       const direction =
         typeof statedDirection === 'number'
           ? statedDirection
-          : (getSectionDirection(row.section, isLiability) ??
-            guessDirection(description, isLiability));
+          : (guessDirection(description, isLiability) ??
+            getSectionDirection(row.section, isLiability));
       return (direction ?? 0) * Math.sign(amountMinor);
     });
   return {

@@ -132,9 +132,10 @@ export function selectMoneyColumns(
 
   const [likely, ...otherLikely] = keepWidestCoverage(labelled);
   const provable = likely ? [likely, ...otherLikely, ...unlabelled] : unlabelled;
+  // Of the balances before and after each row, the one after is printed last.
   const proven = findProvenColumns(
     provable,
-    [...balanceColumns, ...unlabelledColumns],
+    [...unlabelledColumns, ...balanceColumns].reverse(),
     rows,
     format,
   );

@@ -2,6 +2,7 @@ import type { SignConvention } from '../../../../../src/domain/statements/parseR
 import type { TableSection } from '../statementTable';
 import { deriveFactorsFromBalance } from './deriveFactorsFromBalance';
 import type { Layout } from './inferLayout';
+import { listEntrySets } from './listEntrySets';
 import type { Entry, TableEntries } from './readEntries';
 import {
   findMatchingPair,
@@ -35,31 +36,6 @@ export interface ReadingOptions {
 }
 
 const MAX_SECTION_COUNT = 250;
-
-/** True when the file prints a date once a day: undated rows lie between dated ones, which do not repeat a date. */
-function isDatePrintedOnce(entries: Entry[]): boolean {
-  const printed = entries.filter(({ dateSource }) => dateSource === 'printed');
-  const lastPrintedIndex = entries.findLastIndex(({ dateSource }) => dateSource === 'printed');
-  const interleavedCount = entries.filter(
-    ({ dateSource }, index) => dateSource === 'carried' && index < lastPrintedIndex,
-  ).length;
-  const repeatCount = printed.filter(
-    ({ epochDay }, index) => epochDay === printed[index - 1]?.epochDay,
-  ).length;
-  return printed.length === 0 || interleavedCount > 3 * repeatCount;
-}
-
-/** Which undated rows count as transactions; the most likely choice first. */
-function listEntrySets(entries: Entry[]): Entry[][] {
-  const printed = entries.filter(({ dateSource }) => dateSource === 'printed');
-  const carried = entries.filter(({ dateSource }) => dateSource !== 'suspect');
-  const entrySets = isDatePrintedOnce(entries)
-    ? [carried, printed, entries]
-    : [printed, carried, entries];
-  return entrySets.filter(
-    (entrySet, index) => entrySets.findIndex(({ length }) => length === entrySet.length) === index,
-  );
-}
 
 /** A fee is subtracted unless the amount's header says that it is net. */
 function listFeeChoices({ feeColumn, plan }: Layout): boolean[] {
@@ -96,7 +72,15 @@ function* generateReadings(
     const unsettledEntries = entries.filter(
       ({ amountMinor }, index) => amountMinor !== 0 && factors[index] === undefined,
     );
-    const guess = guessSignConvention(unsettledEntries, layout.plan, isLiability);
+    // Purchases that a card lists unsigned under a heading show its convention too.
+    const headedPurchases = entries.filter(
+      (_, index) => isLiability && factors[index] === -1 && markedFactors[index] === undefined,
+    );
+    const guess = guessSignConvention(
+      unsettledEntries.length > 0 ? [...unsettledEntries, ...headedPurchases] : [],
+      layout.plan,
+      isLiability,
+    );
     const likely = hintedConvention ?? guess.convention;
     const opposite = likely === 'positive-is-inflow' ? 'positive-is-outflow' : 'positive-is-inflow';
     const signChoices: [() => SignFactor[] | undefined, SignConvention][] = [

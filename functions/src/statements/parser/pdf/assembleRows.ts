@@ -1,5 +1,5 @@
 import type { TableSection } from '../statementTable';
-import { type ClassifiedLine, MAX_WRAP_GAP } from './classifyLines';
+import { type ClassifiedLine, MAX_ROW_GAP, MAX_WRAP_GAP } from './classifyLines';
 import { measureLineGap } from './pdfLine';
 
 /** The lines that make one row of the table, from top to bottom. */
@@ -53,7 +53,16 @@ function areDatesBelowAmounts(anchors: Anchor[]): boolean {
 function claimDatedLines(anchor: Anchor): void {
   const datedIndex =
     anchor.isSummary || anchor.lines.some(isDated) ? -1 : anchor.linesAbove.findLastIndex(isDated);
-  if (datedIndex >= 0) anchor.lines = [...anchor.linesAbove.splice(datedIndex), ...anchor.lines];
+  if (datedIndex === -1) return;
+  const rowLines = [...anchor.linesAbove.slice(datedIndex), ...anchor.lines];
+  const gaps = rowLines.map(({ line }, index) =>
+    measureLineGap(rowLines[index - 1]?.line ?? line, line),
+  );
+  // A date in the page's header or footer is far from the rows on its page.
+  const isInTable = gaps.every((gap) => gap <= MAX_ROW_GAP) || rowLines[0]?.followsClosely;
+  if (!isInTable) return;
+  anchor.linesAbove.length = datedIndex;
+  anchor.lines = rowLines;
 }
 
 /** How many of the lines between two rows belong to the upper one: those above the widest gap. */
@@ -86,6 +95,19 @@ function takeAdjacentLines(
     ({ line }, index) => measureLineGap((lines[index - 1] ?? start).line, line) > MAX_WRAP_GAP,
   );
   return breakIndex === -1 ? lines : lines.slice(0, breakIndex);
+}
+
+/** Moves the start of a row that a page break and a repeated header separate from its amount. */
+export function rejoinSplitRow(upperLines: ClassifiedLine[], lowerLines: ClassifiedLine[]): void {
+  const firstRowLine = lowerLines.find((line) => line.kind === 'amount' || isDated(line));
+  const lastAnchorIndex = upperLines.findLastIndex(
+    ({ kind }) => kind === 'amount' || kind === 'summary',
+  );
+  const datedIndex = upperLines.findLastIndex((line) => isDated(line) && line.followsClosely);
+  if (firstRowLine && !isDated(firstRowLine) && datedIndex > lastAnchorIndex) {
+    const [datedLine, ...laterLines] = upperLines.splice(datedIndex);
+    if (datedLine) lowerLines.unshift(datedLine, ...takeAdjacentLines(datedLine, laterLines));
+  }
 }
 
 /** Groups lines into rows around the lines with an amount, and starts a section at each heading. */

@@ -9,10 +9,14 @@ export interface ClassifiedLine extends TableLine {
   kind: 'amount' | 'summary' | 'text' | 'margin';
   /** The kind of section that starts at this line. */
   headingKind?: SectionKind;
+  /** True when the line is no further from the table's line above than rows are from each other. */
+  followsClosely?: boolean;
 }
 
 /** In font sizes: a line that is further than this from the line above does not continue it. */
 export const MAX_WRAP_GAP = 2.3;
+/** In font sizes: the largest distance between consecutive rows. */
+export const MAX_ROW_GAP = 4;
 /** In font sizes: the largest distance between the lines of one paragraph. */
 const MAX_LINE_SPACING = 1.3;
 
@@ -54,7 +58,16 @@ function classifyLine(
   next: TableLine | undefined,
   descriptionLeft: number,
 ): ClassifiedLine {
-  const { line, dates, hasAmount, valuesByColumn, textCells, otherTexts } = tableLine;
+  const {
+    line,
+    dates,
+    hasAmount,
+    valuesByColumn,
+    textCells,
+    otherTexts,
+    wrappedYear,
+    wrappedMarker,
+  } = tableLine;
   const signedTotalKind =
     next?.dates.length === 0 && next.hasAmount ? readSignedTotalKind(tableLine) : undefined;
   if (signedTotalKind) {
@@ -77,7 +90,8 @@ function classifyLine(
     if (label.isExact || !hasAmount || isOutdented) return { ...tableLine, kind: 'summary' };
   }
   if (hasAmount) return { ...tableLine, kind: 'amount' };
-  if (dates.length > 0 || valuesByColumn.size > 0) return { ...tableLine, kind: 'text' };
+  if (dates.length > 0 || valuesByColumn.size > 0 || wrappedYear || wrappedMarker)
+    return { ...tableLine, kind: 'text' };
 
   // In the description column, only a line that continues no row and starts none can be a heading.
   const isAfterRow =
@@ -102,9 +116,15 @@ export function classifyLines(tableLines: TableLine[]): ClassifiedLine[] {
   const descriptionLeft = findDescriptionLeft(tableLines);
   const classifiedLines: ClassifiedLine[] = [];
   tableLines.forEach((tableLine, index) => {
-    classifiedLines.push(
-      classifyLine(tableLine, classifiedLines.at(-1), tableLines[index + 1], descriptionLeft),
-    );
+    const previous = classifiedLines.at(-1);
+    const followsClosely =
+      previous &&
+      previous.kind !== 'margin' &&
+      measureLineGap(previous.line, tableLine.line) <= MAX_ROW_GAP;
+    classifiedLines.push({
+      ...classifyLine(tableLine, previous, tableLines[index + 1], descriptionLeft),
+      followsClosely,
+    });
   });
   return classifiedLines;
 }

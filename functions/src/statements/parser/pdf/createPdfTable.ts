@@ -1,72 +1,25 @@
 import { joinCells, type StatementTable, type TableRow } from '../statementTable';
 import { hasFraction, parseAmountCell } from '../values/amountCell';
-import type { SectionKind } from '../vocabulary/sectionHeadings';
+import { parseDateCell } from '../values/dateCell';
 import { findSummaryLabel } from '../vocabulary/summaryLabels';
-import { assembleRows, type PdfRow } from './assembleRows';
-import { classifyLines, getLineText, readHeadingKind } from './classifyLines';
-import { isAmountColumn, isMoneyColumn, type PdfColumn } from './findHeader';
+import type { PdfRow } from './assembleRows';
+import { getLineText } from './classifyLines';
+import { isMoneyColumn, type PdfColumn } from './findHeader';
 import { listTexts, measureLineGap, measureOverlap, type PdfLine } from './pdfLine';
-import { readTableLine } from './readTableLine';
-import { createHeaderlessBlock, type PdfBlock, splitAtHeaders } from './splitIntoBlocks';
+import { type BlockRows, readBlocks } from './readBlocks';
+import { createHeaderlessBlock, splitAtHeaders } from './splitIntoBlocks';
 
 /** In font sizes. */
 const MAX_LABEL_GAP = 3.5;
 const MIN_DECIMAL_SHARE = 0.25;
-
-interface BlockRows {
-  block: PdfBlock;
-  rows: PdfRow[];
-}
+/** Chinese and Japanese text wraps inside words. */
+const UNSPACED_LINE_BREAK = /(?<=[\u3040-\u9fff])\n(?=[\u3040-\u9fff])/g;
 
 function detectDecimals(lines: PdfLine[]): boolean {
   const amounts = lines.flatMap(({ cells }) =>
     cells.slice(1).flatMap(({ text }) => parseAmountCell(text) ?? []),
   );
   return amounts.filter(hasFraction).length > amounts.length * MIN_DECIMAL_SHARE;
-}
-
-/** A header repeated at the top of a page continues the section; any other starts a new one. */
-function selectSectionKind(
-  { headingLines, headerLine, columns }: PdfBlock,
-  previous: BlockRows | undefined,
-): SectionKind {
-  const lastRow = previous?.rows.at(-1);
-  const headingKind = headingLines
-    .filter((line) => !lastRow?.lines.some((rowLine) => rowLine.line === line))
-    .map(readHeadingKind)
-    .findLast(Boolean);
-  const isContinued =
-    lastRow !== undefined && lastRow.lines[0]?.line.pageNumber !== headerLine?.pageNumber;
-  // Some tables put the heading in place of the description column's label.
-  const labelKind =
-    headerLine &&
-    columns
-      .filter(({ role }) => role === 'description')
-      .map((cell) => readHeadingKind({ ...headerLine, cells: [cell] }))
-      .find((kind) => kind && kind !== 'mixed');
-  return headingKind ?? labelKind ?? (isContinued ? lastRow.section.kind : 'mixed');
-}
-
-function readBlocks(blocks: PdfBlock[], hasDecimals: boolean): BlockRows[] {
-  const results: BlockRows[] = [];
-  for (const block of blocks.filter(({ columns }) => columns.some(isAmountColumn))) {
-    const { columns } = block;
-    const tableLines = block.lines.map((line) => readTableLine(line, { columns, hasDecimals }));
-    const section = { kind: selectSectionKind(block, results.at(-1)) };
-    const rows = assembleRows(classifyLines(tableLines), section);
-    // A summary box has labels and amounts too, but no dates.
-    const isDated = rows.some(
-      ({ lines, isSummary }) => !isSummary && lines.some(({ dates }) => dates.length > 0),
-    );
-    const continuesTable =
-      columns.map(({ text }) => text).join() ===
-      results
-        .at(-1)
-        ?.block.columns.map(({ text }) => text)
-        .join();
-    if (isDated || continuesTable) results.push({ block, rows });
-  }
-  return results;
 }
 
 /** Names a column by its role and its rank among its block's columns of that role, which is the same in every block. */
@@ -106,10 +59,26 @@ function createTableRow(
       lines.find(({ dates: lineDates, hasAmount }) => hasAmount && lineDates.length > 0) ??
       lines.find((line) => line.dates.length > 0)
     )?.dates ?? [];
-  dates.forEach((date, index) => cellsByKey.set(`date ${index}`, date));
-  for (const [column, value] of lines.flatMap(({ valuesByColumn }) => [...valuesByColumn]))
-    cellsByKey.set(getColumnKey(column, columns), value);
-  const description = lines.map(getLineText).filter(Boolean).join(' ');
+  const year = lines.find(({ wrappedYear }) => wrappedYear)?.wrappedYear;
+  const marker = lines.find(({ wrappedMarker }) => wrappedMarker)?.wrappedMarker;
+  dates.forEach((date, index) =>
+    cellsByKey.set(
+      `date ${index}`,
+      year && parseDateCell(`${date} ${year}`) ? `${date} ${year}` : date,
+    ),
+  );
+  for (const [column, value] of lines.flatMap(({ valuesByColumn }) => [...valuesByColumn])) {
+    cellsByKey.set(
+      getColumnKey(column, columns),
+      marker && column.role === 'amount' ? `${value} ${marker}` : value,
+    );
+  }
+  const description = lines
+    .map(getLineText)
+    .filter(Boolean)
+    .join('\n')
+    .replace(UNSPACED_LINE_BREAK, '')
+    .replaceAll('\n', ' ');
   cellsByKey.set(
     'description',
     description || lines.flatMap(({ otherTexts }) => otherTexts).join(' '),

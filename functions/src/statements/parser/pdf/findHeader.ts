@@ -67,8 +67,7 @@ function continuesHeader(
   const isRightOfMargin = first.left > (base.cells[0]?.right ?? 0);
   return (
     overlappedCells.length <= 1 &&
-    !isOverText &&
-    (isRightOfMargin || getColumnRole(first.text) === 'date')
+    ((isRightOfMargin && !isOverText) || getColumnRole(first.text) === 'date')
   );
 }
 

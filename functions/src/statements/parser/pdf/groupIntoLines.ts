@@ -13,7 +13,9 @@ export interface TextFragment extends PdfCell {
 const MAX_BASELINE_SHIFT = 0.42;
 const MAX_LETTER_GAP = 0.13;
 const MAX_WORD_GAP = 0.7;
-const MAX_SIGN_GAP = 1.6;
+const MAX_SIGN_GAP = 1.1;
+/** Labels such as 摘要 are spread over their column. */
+const MAX_IDEOGRAPH_GAP = 2.2;
 const MAX_MARKER_GAP = 4;
 
 function mergeWords(fragments: TextFragment[]): PdfCell[] {
@@ -25,8 +27,9 @@ function mergeWords(fragments: TextFragment[]): PdfCell[] {
     if (previous?.text === text && left - previous.left < (right - left) / 4) continue;
     previous = fragment;
     const cell = cells.at(-1);
+    const isSpreadLabel = cell && /^\p{sc=Han}{2}$/u.test(`${cell.text}${text}`.normalize('NFKC'));
     const gap = cell ? (left - cell.right) / fontSize : Infinity;
-    if (!cell || gap > MAX_WORD_GAP || gap < -MAX_WORD_GAP) {
+    if (!cell || gap > (isSpreadLabel ? MAX_IDEOGRAPH_GAP : MAX_WORD_GAP) || gap < -MAX_WORD_GAP) {
       cells.push({ text, left, right });
     } else {
       cell.text += gap > MAX_LETTER_GAP ? ` ${text}` : text;
@@ -45,7 +48,7 @@ function mergeAmountAffixes(cells: PdfCell[], fontSize: number): PdfCell[] {
     const previous = merged.at(-1);
     const gap = previous ? (cell.left - previous.right) / fontSize : Infinity;
     const isSuffix = /^[-+€]$/.test(cell.text)
-      ? gap <= MAX_SIGN_GAP
+      ? gap <= (cell === cells.at(-1) ? MAX_MARKER_GAP : MAX_SIGN_GAP)
       : /^\(?(?:CR|DR|DB|OD|[CDSH])\)?\.?$/i.test(cell.text) && gap <= MAX_MARKER_GAP;
     const isPrefix =
       previous &&

@@ -14,6 +14,10 @@ export interface TableLine {
   /** Cells of reference and category columns. */
   otherTexts: string[];
   hasAmount: boolean;
+  /** The year of the date on the line above. */
+  wrappedYear?: string;
+  /** The CR or DR of the amount on the line above. */
+  wrappedMarker?: string;
 }
 
 export interface TableGeometry {
@@ -26,6 +30,8 @@ const MAX_DATE_WORDS = 6;
 const MAX_AMOUNT_WORDS = 4;
 /** In font sizes. */
 const MAX_HEADER_DISTANCE = 3;
+/** In font sizes: how far a right-aligned amount can be from its left-aligned label. */
+const MAX_ALIGNMENT_GAP = 12;
 
 /** Splits `cell` before the word at `wordIndex`, estimating the position from the number of characters. */
 function splitCell(cell: PdfCell, words: string[], wordIndex: number): [PdfCell, PdfCell] {
@@ -89,74 +95,114 @@ function findMoneyColumn(
   if (!nearest) return undefined;
   if (measureOverlap(nearest, cell) > 0) return isMoneyColumn(nearest) ? nearest : undefined;
   const leftColumn = columns.findLast(({ right }) => right <= cell.left);
-  if (leftColumn && isMoneyColumn(leftColumn)) return leftColumn;
+  if (
+    leftColumn &&
+    isMoneyColumn(leftColumn) &&
+    cell.left - leftColumn.right <= fontSize * MAX_ALIGNMENT_GAP
+  )
+    return leftColumn;
   return isMoneyColumn(nearest) && -measureOverlap(nearest, cell) <= fontSize * MAX_HEADER_DISTANCE
     ? nearest
     : undefined;
 }
 
+/** Splits the dates off the cells that start in a date column or follow the line's first date. */
+function splitDates(
+  cells: PdfCell[],
+  columns: PdfColumn[],
+  fontSize: number,
+): { dateCells: PdfCell[]; otherCells: PdfCell[] } {
+  const dateColumnCount = columns.filter(({ role }) => role === 'date').length;
+  const dateCells: PdfCell[] = [];
+  const otherCells: PdfCell[] = [];
+  const queue = [...cells];
+  for (let cell = queue.shift(); cell; cell = queue.shift()) {
+    const column = findNearestColumn(getCellStart(cell, fontSize), columns);
+    const isInDateColumn =
+      column?.role === 'date' || findNearestColumn(cell, columns)?.role === 'date';
+    const isLeading = otherCells.length === 0 && dateCells.length === Math.min(dateColumnCount, 1);
+    const maySplit = column?.role === 'date' || (isLeading && dateColumnCount !== 1);
+    const [head = cell, ...tail] = maySplit ? splitLeadingDate(cell) : [cell];
+    const isAmount =
+      !isInDateColumn &&
+      parseAmountCell(head.text) &&
+      columns.some((other) => isMoneyColumn(other) && other.left < head.right);
+    if (
+      (isInDateColumn || isLeading) &&
+      !isAmount &&
+      parseDateCell(head.text, isInDateColumn && /^\d{6,8}$/.test(head.text))
+    ) {
+      dateCells.push(head);
+      queue.unshift(...tail);
+    } else {
+      otherCells.push(cell);
+    }
+  }
+  return { dateCells, otherCells };
+}
+
+function getCellStart(cell: PdfCell, fontSize: number): PdfCell {
+  return { ...cell, right: Math.min(cell.right, cell.left + 2 * fontSize) };
+}
+
+/** True for a cell that is neither a date nor an amount but says nothing about the transaction. */
+function isNoise({ text }: PdfCell, column: PdfColumn | undefined): boolean {
+  return (
+    isPlaceholder(text) ||
+    /^\d\d?:\d\d(?::\d\d)?$/.test(text) ||
+    (column?.role !== 'description' && isCurrencyMark(text))
+  );
+}
+
 export function readTableLine(line: PdfLine, geometry: TableGeometry): TableLine {
   const { columns } = geometry;
+  const { dateCells, otherCells } = splitDates(
+    line.cells.flatMap((cell) => splitTrailingAmounts(cell, columns)),
+    columns,
+    line.fontSize,
+  );
   const result: TableLine = {
     line,
-    dates: [],
+    dates: dateCells.map(({ text }) => text),
     valuesByColumn: new Map(),
     textCells: [],
     otherTexts: [],
     hasAmount: false,
   };
-  const dateColumns = columns.filter(({ role }) => role === 'date');
-  const queue = line.cells.flatMap((cell) => splitTrailingAmounts(cell, columns));
 
-  for (let cell = queue.shift(); cell; cell = queue.shift()) {
-    const start = { ...cell, right: Math.min(cell.right, cell.left + 2 * line.fontSize) };
-    const followsDate = result.dates.length === 1 && result.textCells.length === 0;
-    const startsInDateColumn =
-      findNearestColumn(start, columns)?.role === 'date' ||
-      (dateColumns.length === 0 && cell === line.cells[0]);
-    if (startsInDateColumn || (followsDate && dateColumns.length > 1)) {
-      const [head = cell, ...tail] = splitLeadingDate(cell);
-      cell = head;
-      queue.unshift(...tail);
-    }
-    const column = findNearestColumn(cell, columns);
-    const moneyColumn = findMoneyColumn(cell, geometry, line.fontSize);
-    const isUnderLabel = column !== undefined && measureOverlap(column, cell) > 0;
+  for (const cell of otherCells) {
+    const nearest = findNearestColumn(cell, columns);
+    const column = nearest && measureOverlap(nearest, cell) > 0 ? nearest : undefined;
+    // A misprinted amount is kept, so that its row is listed as unreadable.
+    const isMisprint =
+      column && isAmountColumn(column) && dateCells.length > 0 && /^\S*\d[.,]\S*$/.test(cell.text);
+    const moneyColumn = isMisprint ? column : findMoneyColumn(cell, geometry, line.fontSize);
+    const startsDescription = columns.some(
+      (other) =>
+        other.role === 'description' &&
+        measureOverlap(other, getCellStart(cell, line.fontSize)) > 0,
+    );
+    const isInSidePanel =
+      nearest?.role === 'other' &&
+      columns.indexOf(nearest) === columns.findLastIndex(isMoneyColumn) + 1;
 
     if (moneyColumn) {
-      result.valuesByColumn.set(moneyColumn, cell.text);
+      if (!result.valuesByColumn.has(moneyColumn))
+        result.valuesByColumn.set(moneyColumn, cell.text);
       result.hasAmount ||= moneyColumn.role !== 'balance';
-    } else if (
-      (startsInDateColumn || followsDate || column?.role === 'date') &&
-      parseDateCell(
-        cell.text,
-        isUnderLabel && column.role === 'date' && !/^20\d\d$|^\d{5}$/.test(cell.text),
-      )
-    ) {
-      result.dates.push(cell.text);
-    } else if (isUnderLabel && column.role === 'direction') {
+    } else if (column?.role === 'direction') {
       result.valuesByColumn.set(column, cell.text);
+    } else if (nearest?.role === 'date' && /^20\d\d$/.test(cell.text)) {
+      result.wrappedYear = cell.text;
+    } else if (nearest && isAmountColumn(nearest) && /^(?:CR|DR)$/i.test(cell.text)) {
+      result.wrappedMarker = cell.text;
     } else if (
-      isUnderLabel &&
-      isAmountColumn(column) &&
-      result.dates.length > 0 &&
-      /^\S*\d\S*$/.test(cell.text) &&
-      !/^\d+$/.test(cell.text)
-    ) {
-      // A misprinted amount is kept, so that its row is listed as unreadable.
-      result.valuesByColumn.set(column, cell.text);
-      result.hasAmount = true;
-    } else if (
-      isUnderLabel &&
-      column.role === 'other' &&
-      !columns.some((other) => other.role === 'description' && measureOverlap(other, start) > 0)
+      (column?.role === 'other' && !startsDescription) ||
+      isInSidePanel ||
+      (result.hasAmount && parseAmountCell(cell.text))
     ) {
       result.otherTexts.push(cell.text);
-    } else if (
-      !isPlaceholder(cell.text) &&
-      !(column?.role !== 'description' && isCurrencyMark(cell.text)) &&
-      !/^\d\d?:\d\d(?::\d\d)?$/.test(cell.text)
-    ) {
+    } else if (!isNoise(cell, nearest)) {
       result.textCells.push(cell);
     }
   }

@@ -1,5 +1,9 @@
 const MAX_CELL_LENGTH = 1000;
 
+/** PDF fonts map these characters to radicals of the same shape, which Unicode normalization does not map back. */
+const RADICALS = '⺠⻄⻑⻓⻘⻝⻢⻔⻋⻅⻉⻚⻛⻜⻥⻦⻨⻩⻬⻰⻤⻣⻯⻭⻲⻫';
+const CHARACTERS = '民西長长青食马门车见贝页风飞鱼鸟麦黄齐龙鬼骨竜歯亀斉';
+
 /**
  * Text with one form of each character: full-width digits, the minus sign and no-break spaces become
  * ASCII. Also removes what exports add to keep a value as text in a spreadsheet: ="…" and a leading '.
@@ -9,6 +13,7 @@ export function cleanCell(rawCell: string): string {
   if (/[^ -~]/.test(cell)) {
     cell = cell
       .normalize('NFKC')
+      .replace(/[\u2e80-\u2ef3]/g, (radical) => CHARACTERS[RADICALS.indexOf(radical)] ?? radical)
       .replace(/\p{Cf}/gu, '')
       .replace(/\p{Cc}/gu, ' ')
       .replace(/[\u2010-\u2015\u2212]/g, '-')
@@ -17,5 +22,5 @@ export function cleanCell(rawCell: string): string {
   return cell
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(/^="(.*)"$|^'([-+\d][^']*)'?$/, '$1$2');
+    .replace(/^="(.*)"$|^'([^']*)'?$/, '$1$2');
 }

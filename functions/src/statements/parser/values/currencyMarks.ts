@@ -40,5 +40,5 @@ export function findHeaderCurrency(header: string): string | undefined {
   const marks = header
     .split(/[\s()[\]/_,:-]+/)
     .filter((mark) => mark.length !== 3 || mark === mark.toUpperCase());
-  return marks.map(findCurrencyCode).find(Boolean);
+  return marks.map((mark) => findCurrencyCode(mark.replace(/^([A-Z]{3})\$$/, '$1'))).find(Boolean);
 }

@@ -127,6 +127,7 @@ function readDate(text: string, isDateColumn: boolean): DateReadings {
 export function parseDateCell(cell: string, isDateColumn = false): DateReadings | undefined {
   if (cell.length < 3 || cell.length > MAX_CELL_LENGTH || !/\d/.test(cell)) return undefined;
   const text = cell
+    .replace(/ ?[*†]$/, '')
     .replace(TIME, '')
     .replace(WEEKDAY, '')
     .replace(REIWA_YEAR, (_, year: string) => String(Number(year) + REIWA_ERA_OFFSET));

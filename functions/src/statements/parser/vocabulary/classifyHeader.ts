@@ -1,3 +1,4 @@
+import { findHeaderCurrency } from '../values/currencyMarks';
 import * as terms from './headerTerms';
 import { foldLabel } from './terms';
 
@@ -46,7 +47,7 @@ function getMoneyRole(label: string): MoneyRole | undefined {
   if (isDebit) return 'debit';
   if (isCredit) return 'credit';
   if (terms.FEE_HEADER.test(label) && !terms.FEE_INCLUDED_HEADER.test(label)) return 'fee';
-  if (terms.PAYMENT_HEADER.test(label)) return 'payment';
+  if (terms.PAYMENT_HEADER.test(label) && !terms.TYPE_HEADER.test(label)) return 'payment';
   return isAmount ? 'amount' : undefined;
 }
 
@@ -58,10 +59,16 @@ function getTextRole(label: string): TextRole | undefined {
   if (terms.CURRENCY_HEADER.test(label))
     return terms.FOREIGN_HEADER.test(label) ? 'ignored' : 'currency';
   if (terms.DESCRIPTION_HEADER.test(label)) return 'description';
+  if (terms.PAYEE_ACCOUNT_NAME_HEADER.test(label)) return 'payee';
   if (terms.STATUS_HEADER.test(label)) return 'status';
   if (terms.IDENTIFIER_HEADER.test(label) || terms.OTHER_TEXT_HEADER.test(label)) return 'ignored';
   if (terms.PAYEE_HEADER.test(label)) return 'payee';
   return terms.TYPE_HEADER.test(label) ? 'type' : undefined;
+}
+
+/** A header such as "CAD$" or "EUR" names an amount column by its currency alone. */
+function isCurrencyHeader(header: string): boolean {
+  return header.length <= 'EUROS'.length && findHeaderCurrency(header) !== undefined;
 }
 
 const MAX_HEADER_LENGTH = 70;
@@ -71,7 +78,7 @@ export function classifyHeader(header: string): HeaderRoles {
   const label = foldLabel(header);
   return {
     date: getDateRole(label),
-    money: getMoneyRole(label),
+    money: getMoneyRole(label) ?? (isCurrencyHeader(header) ? 'amount' : undefined),
     text: getTextRole(label),
     isBilled: terms.BILLED_HEADER.test(label),
   };

@@ -61,19 +61,19 @@ export const FEE_INCLUDED_HEADER = compileTerms(
 );
 
 export const IDENTIFIER_HEADER = compileTerms(`
-  id, no, nr, num, number, *nummer*, numero, numer, n, ref*, code, codigo, codice, cod, iban, bic, swift, blz, bsb, =account, =konto, =conta, =cuenta, =compte,
+  id, no, nr, num, number, *nummer*, numero, numer, n, ref*, sort code, bank code, post code, branch code, transaction code, category code, country code, auth code, authorization code, reference code, codigo, codice, cod, iban, bic, swift, blz, bsb, =account, =konto, =conta, =cuenta, =compte,
   =check, =cheque, chq, doc, docto, dcto, documento, identifi*, *azonosito, *szam, *szama, cislo, *symbol, serial, seq*, folio, mcc, sic, номер, אסמכתא,
   番号, 序号, 序號, 账号, 帳號, 卡号, 卡號, 单号, 流水, 번호`);
 
 export const OTHER_NUMBER_HEADER = compileTerms(`
-  rate, *kurs*, koers, taux, cambio, cotacao, tasa, limit*, available credit, points, pontos, puntos, miles, rewards, cashback, quantity, qty, units, shares,
+  rate, *kurs*, koers, taux, cambio, cotacao, tasa, limit*, available credit, points, pontos, puntos, miles, rewards, cashback, cash back, daily cash, quantity, qty, units, shares,
   price, time, hora, heure, uhrzeit, zip, postal, minimum, minimo, due, tax, vat, レート, 回数, 繰越, 汇率, 匯率, ポイント`);
 
 export const DIRECTION_HEADER = compileTerms(`
   d c, c d, dc, cd, s h, dr cr, cr dr, drcr, in out, sign, signo, segno, sens, direction, indicator, natureza, debcred, deb cred, 借贷, 借貸, 收支, 入払, 受払`);
 
 export const TYPE_HEADER = compileTerms(`
-  type, typ, *typ, tipo, tip, *art, mutatiesoort, *tipusa, rodzaj, тип, method, mode, 区分, 種別, 类型, 類型, 类别, 方式, 구분`);
+  type, typ, *typ, tipo, tip, *art, mutatiesoort, *tipusa, rodzaj, тип, method, mode, 区分, 方法, 種別, 类型, 類型, 类别, 方式, 구분`);
 
 export const STATUS_HEADER = compileTerms(
   `status, state, statut, etat, estado, stato, situacao, stav, =info, статус, durum, 状态, 狀態, 状態, 상태`,
@@ -92,7 +92,11 @@ export const INSTALMENT_HEADER = compileTerms(
 export const PAYEE_HEADER = compileTerms(`
   payee, payer, merchant, name, counterpart*, counter party, beneficia*, recipient, vendor, *empfanger*, auftraggeber*, begunstigt*, zahlungspflichtig*,
   estabelecimento, establecimiento, comercio, favorecido, esercente, commercant, naam, navn, namn, mottagare, modtager, saaja*, nev, nazwa, nazev, odbiorc*,
-  kontrahent*, 店名, 利用先, 利用箇所, 利用場所, 户名, 戶名, 交易对方, 商户, 가맹점`);
+  kontrahent*, 店名, 利用先, 利用箇所, 利用場所, 户名, 戶名, 交易对方, 对手, 商户, 가맹점`);
+
+/** A payee column whose header also has a word of an identifier column. */
+export const PAYEE_ACCOUNT_NAME_HEADER = compileTerms(`
+  counterparty account name, counter account name, payee account name, beneficiary account name, recipient account name, 对方账户名, 对方账号与户名, 對方戶名`);
 
 export const DESCRIPTION_HEADER = compileTerms(`
   descri*, desc, detail*, detalle*, detalhe*, dettagl*, narrati*, particulars, memo, note*, remark*, message, purpose, =transaction, =transactions, =activity, =reference,
@@ -103,5 +107,5 @@ export const DESCRIPTION_HEADER = compileTerms(`
 
 /** Text that does not describe the transaction. */
 export const OTHER_TEXT_HEADER = compileTerms(`
-  *categor*, *kategor*, branche, emoji, address, adresse, city, country, land, pais, product, account, konto*, *inhaber*, holder, cardholder, member, purchased by, user*, felhasznalo*,
+  *categor*, *kategor*, branche, emoji, address, adresse, city, country, land, pais, product, account, rachunek, konto*, *inhaber*, holder, cardholder, member, purchased by, user*, felhasznalo*,
   nome no cartao, titular, branch, agencia, oficina, sucursal, channel, receipt, tags, labels, time, zone, 利用者, 国家, 钞汇, 渠道, 银行, 分类`);

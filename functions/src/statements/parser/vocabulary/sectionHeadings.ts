@@ -7,8 +7,8 @@ const PENDING_HEADING = compileTerms(`
   pending, uncleared, not yet booked, vorgemerkt*, nicht gebucht*, en attente, pendientes, pendentes, non contabilizzati, 未確定`);
 
 const EXCLUDED_HEADING = compileTerms(`
-  daily balance*, daily ending balance*, daily ledger balance*, balance summary, balance by date, upcoming, scheduled, future, interest charge calculation, year to date, rewards,
-  proxima*, proximos, futuros, futuras, a vencer, a venir, geplante*, saldos diarios, saldo diario`);
+  daily balance*, daily ending balance*, daily ledger balance*, balance summary, balance by date, upcoming, scheduled, future, interest charge calculation, year to date, rewards summary, rewards activity,
+  proximas, proximos, futuros, futuras, a vencer, a venir, geplante*, saldos diarios, saldo diario`);
 
 const INFLOW_HEADING = compileTerms(`
   deposit*, credits, additions, money in, paid in, incoming, income, receipts, refunds, interest paid, interest earned, gutschriften, *eingange, einnahmen, depots, versements, recus, remises,
@@ -25,11 +25,16 @@ const PAYMENTS_HEADING = compileTerms(
 const MIXED_HEADING = compileTerms(`
   transaction*, activity, posted, booked, umsatze, buchungen, operations, mouvements, movimientos, lancamentos, movimentac*, movimentos, transacoes, movimenti, 明細, 明细`);
 
+/** Words of a notice about a section, such as "Pending transactions are not included". */
+const NOTICE = compileTerms(
+  'is, are, will, must, not included, excludes, excluding, warning, due, werden, sont, son, sao',
+);
+
 const MAX_HEADING_WORDS = 9;
 
 export function classifySectionHeading(text: string): SectionKind | undefined {
   const label = foldLabel(text.slice(0, 200));
-  if (label.split(' ').length > MAX_HEADING_WORDS) return undefined;
+  if (label.split(' ').length > MAX_HEADING_WORDS || NOTICE.test(label)) return undefined;
   if (PENDING_HEADING.test(label)) return 'pending';
   if (EXCLUDED_HEADING.test(label)) return 'excluded';
   const isInflow = INFLOW_HEADING.test(label);

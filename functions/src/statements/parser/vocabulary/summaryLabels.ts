@@ -9,22 +9,22 @@ const OPENING_TERMS = `
   last statement balance, last month s balance, balance from previous statement, balance from last statement, previous closing balance, balance forward,
   brought forward, balance b f, b f, balance at start, anfangssaldo, anfangsbestand, alter saldo, alter kontostand, saldovortrag, vortrag, eroffnungssaldo,
   ancien solde, solde precedent, solde initial, solde anterieur, solde d ouverture, solde de debut, saldo anterior, saldo inicial, fatura anterior, saldo iniziale,
-  saldo precedente, beginsaldo, vorig saldo, oud saldo, ingaende saldo, inngaende saldo, startsaldo, alkusaldo, saldo poczatkowe, pocatecni zustatek, nyito egyenleg,
+  saldo precedente, beginsaldo, vorig saldo, oud saldo, ingaende saldo, inngaende saldo, startsaldo, alkusaldo, algsaldo, pradinis likutis, likutis pradziai, sakuma atlikums, saldo poczatkowe, pocatecni zustatek, nyito egyenleg,
   входящий остаток, остаток на начало, saldo awal, 前月繰越, 前回残高, 前頁繰越, 繰越残高, =繰越, 期初余额, 上期余额, 期初餘額, 承前结余, 承前結餘, 上期結餘, 이월`;
 
 const CLOSING_TERMS = `
   closing balance, ending balance, end balance, final balance, new balance, statement balance, balance at end, total amount due, total balance, endsaldo, schlusssaldo,
   endbestand, neuer saldo, neuer kontostand, nouveau solde, solde final, solde de cloture, solde de fin, saldo final, saldo atual, saldo actual, nuevo saldo, saldo al corte,
-  total a pagar, total da fatura, total desta fatura, total da sua fatura, saldo finale, nuovo saldo, eindsaldo, nieuw saldo, utgaende saldo, slutsaldo, loppusaldo,
+  total a pagar, total da fatura, total desta fatura, total da sua fatura, saldo finale, nuovo saldo, eindsaldo, nieuw saldo, utgaende saldo, slutsaldo, loppusaldo, loppsaldo, galutinis likutis, likutis pabaigai, beigu atlikums,
   saldo koncowe, konecny zustatek, zaro egyenleg, исходящий остаток, остаток на конец, saldo akhir, 翌月繰越, 期末残高, 期末余额, 本期余额, 期末餘額`;
 
 const INTERIM_TERMS = `
-  balance, bal, carried forward, balance c f, c f, saldo, s a l d o, sdo, solde, kontostand, zwischensaldo, ubertrag, a reporter, =report, riporto, suma y sigue, остаток,
+  balance, bal, carried forward, balance c f, c f, *saldo, s a l d o, sdo, solde, kontostand, zwischensaldo, ubertrag, a reporter, =report, riporto, suma y sigue, остаток,
   残高, 次頁繰越, 余额, 餘額, 結餘, 잔액`;
 
 const TOTAL_TERMS = `
   total, totals, subtotal, sub total, totale, totali, totaux, totales, totais, totaal, totalt, sous total, summe, summen, *summe, gesamt, gesamtbetrag, gesamtumsatz*,
-  umsatzsumme*, summa, suma, razem, celkem, osszesen, yhteensa, toplam, итого, всего, 合計, 合计, 小計, 小计, 总计, 總計, 합계, 소계`;
+  umsatzsumme*, summa, suma, razem, celkem, osszesen, yhteensa, turnover, kaive, apyvarta, apgrozijums, toplam, итого, всего, 合計, 合计, 小計, 小计, 总计, 總計, 합계, 소계`;
 
 /** Words that qualify a summary label without making it a merchant's name. */
 const QUALIFIERS = compileTerms(

@@ -1,0 +1,44 @@
+import type { Entry } from './readEntries';
+
+const MAX_SINGLE_ADDITIONS = 20;
+
+/** True when the file prints a date once a day: undated rows lie between dated ones, which do not repeat a date. */
+function isDatePrintedOnce(entries: Entry[], printed: Entry[]): boolean {
+  const lastPrintedIndex = entries.findLastIndex(({ dateSource }) => dateSource === 'printed');
+  const interleavedCount = entries.filter(
+    ({ dateSource }, index) => dateSource === 'carried' && index < lastPrintedIndex,
+  ).length;
+  const repeatCount = printed.filter(
+    ({ epochDay }, index) => epochDay === printed[index - 1]?.epochDay,
+  ).length;
+  return printed.length === 0 || interleavedCount > 3 * repeatCount;
+}
+
+/** The choices of which entries are transactions, the most likely first. Only the balances can prove a later one. */
+export function listEntrySets(allEntries: Entry[]): Entry[][] {
+  const entries = allEntries.filter(({ row }) => row.section.kind !== 'excluded');
+  const printed = entries.filter(({ dateSource }) => dateSource === 'printed');
+  const carried = entries.filter(({ dateSource }) => dateSource !== 'suspect');
+  const entrySets = isDatePrintedOnce(entries, printed)
+    ? [carried, printed, entries]
+    : [printed, carried, entries];
+  const distinctSets = entrySets.filter(
+    (entrySet, index) => entrySets.findIndex(({ length }) => length === entrySet.length) === index,
+  );
+
+  // Cards print an interest charge without a date, among lines that are not transactions.
+  const undated = entries.filter(
+    ({ dateSource, amountMinor }) => dateSource !== 'printed' && amountMinor !== 0,
+  );
+  const singleAdditions =
+    undated.length <= MAX_SINGLE_ADDITIONS
+      ? undated.map((added) =>
+          entries.filter((entry) => entry === added || entry.dateSource === 'printed'),
+        )
+      : [];
+  const withExcluded =
+    entries.length < allEntries.length
+      ? [allEntries.filter(({ dateSource }) => dateSource !== 'suspect')]
+      : [];
+  return [...distinctSets, ...singleAdditions, ...withExcluded];
+}
