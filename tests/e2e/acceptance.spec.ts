@@ -1,6 +1,7 @@
 import { buildAccount } from '../../src/domain/testing/ledgerBuilders';
 import { expect, test } from './support/fixtures';
 import { createSignUpEmail, signUp } from './support/signUp';
+import { DECEMBER_CSV, uploadStatement } from './support/statementSteps';
 
 test('1. a new sign-up shows the empty-state buttons and no sample data', async ({ app, page }) => {
   await app.launch();
@@ -113,4 +114,17 @@ test('10. a Pro user in Brazil has the Connect bank option', async ({ app, page 
   await page.getByRole('button', { name: 'Add your first account' }).click();
 
   await expect(page.getByRole('button', { name: 'Connect bank' })).toBeVisible();
+});
+
+test('11. the same statement uploaded twice adds 0 transactions', async ({ app, page }) => {
+  await app.open({ documents: { accounts: [buildAccount()] } });
+  await uploadStatement(app, page, { content: DECEMBER_CSV });
+  await page.getByRole('button', { name: 'Import 7 transactions' }).click();
+  await expect(page.getByText('7 transactions added')).toBeVisible();
+
+  await uploadStatement(app, page, { content: DECEMBER_CSV });
+  await page.getByRole('button', { name: 'Finish without adding' }).click();
+
+  await expect(page.getByText('0 transactions added')).toBeVisible();
+  expect(await app.readDocuments('transactions')).toHaveLength(7);
 });
