@@ -2,6 +2,7 @@ import { buildAccount } from '../../src/domain/testing/ledgerBuilders';
 import { expect, test } from './support/fixtures';
 import { createSignUpEmail, signUp } from './support/signUp';
 import { DECEMBER_CSV, uploadStatement } from './support/statementSteps';
+import { finishRecording, submitTranscript } from './support/voice';
 
 test('1. a new sign-up shows the empty-state buttons and no sample data', async ({ app, page }) => {
   await app.launch();
@@ -97,6 +98,45 @@ test('6. in airplane mode net worth has its cached total and the converter canno
 
   await app.navigate('Converter');
   await expect(page.getByRole('button', { name: 'Refresh rates' })).toBeDisabled();
+});
+
+test('7. "spent 12 euros on lunch" is a draft that is saved on confirmation and counted once', async ({
+  app,
+  page,
+}) => {
+  await app.open({
+    devSettings: { speechScript: { outcome: 'transcript', transcript: 'spent 12 euros on lunch' } },
+  });
+
+  await page.getByRole('button', { name: 'Or just say it' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await finishRecording(page);
+
+  await expect(page.getByRole('button', { name: 'Edit Lunch, €12.00' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Category, Food' })).toBeVisible();
+  expect(await app.readDocuments('transactions')).toEqual([]);
+
+  await page.getByRole('button', { name: 'Save expense' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Transactions', exact: true })).toBeVisible();
+  await expect
+    .poll(() => app.readDocuments('transactions'))
+    .toMatchObject([{ amountMinor: -1200, currency: 'EUR', category: 'food', source: 'voice' }]);
+  expect(await app.readDocuments('usageCounters')).toMatchObject([{ voiceUsed: 1 }]);
+});
+
+test('8. a denied microphone shows a message and a typed field that works', async ({
+  app,
+  page,
+}) => {
+  await app.open({ devSettings: { microphonePermission: 'denied' } });
+
+  await page.getByRole('button', { name: 'Or just say it' }).click();
+
+  await expect(page.getByText('Kalends can’t use the microphone')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await submitTranscript(page, 'coffee 4.50');
+  await expect(page.getByRole('button', { name: 'Edit Coffee, $4.50' })).toBeVisible();
 });
 
 test('10. a Free user in the UK has no Connect bank option', async ({ app, page }) => {

@@ -51,6 +51,8 @@ export function createSlotSources(
     two_digits: `${NUMBER_START}(?<cents>[0-9]{2})(?![0-9]|[.,:/][0-9]|${ORDINAL_SUFFIX}(?![a-z]))`,
     fraction: `(?<fraction>[0-9]{1,2})${NUMBER_END}`,
     tenths: `(?<fraction>[0-9])${NUMBER_END}`,
+    // Matches nothing. It marks a pattern that adds half a unit to its amount.
+    half: '(?<half>)',
     symbol: `(?<currency>${joinLists(CURRENCY_SYMBOLS)})`,
     currency: `(?<currency>${joinLists(money.currencies)}|${joinLists(CURRENCY_SYMBOLS)})`,
     count: `${NUMBER_START}(?<count>[0-9]{1,3}${articles.join('')})${NUMBER_END}`,

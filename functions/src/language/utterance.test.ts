@@ -7,6 +7,7 @@ test.each([
   ['en', 'a hundred and eighty', 'a 180'],
   ['en', 'twelve hundred fifty', '1250'],
   ['en', 'two thousand four hundred and five', '2405'],
+  ['en', 'two and a half grand', '2500'],
   ['en', '2.5k', '2500'],
   ['en', 'twenty-first', '21°'],
   ['pt', 'quatro mil e duzentos e trinta e um', '4231'],

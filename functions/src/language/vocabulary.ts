@@ -26,6 +26,8 @@ export interface NumberVocabulary {
   /** 20th and 30th. */
   ordinalTens?: OrderedWords;
   multipliers: Record<number, string>;
+  /** Slang for a note, such as "tenner", and the word for a half. */
+  irregulars?: Record<number, string>;
   /** The word inside a number: "a hundred and five". */
   connector?: string;
   /** Words that mean 1 only before a unit or a currency. */
@@ -62,6 +64,8 @@ export interface DateVocabulary {
   monthOffsets: Record<number, Patterns>;
   yearOffsets: Record<number, Patterns>;
   calendarDate: Patterns;
+  /** Takes precedence outside the United States, where 3/4 is the 3rd of April. */
+  dayFirstDate?: Patterns;
   dayOfMonth: Patterns;
   monthStart: Patterns;
   monthEnd: Patterns;

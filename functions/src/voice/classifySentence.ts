@@ -2,11 +2,12 @@ import type { ItemKind } from '../../../src/domain/calendar/calendarItem';
 import type { CategoryId } from '../../../src/domain/categories/categoryIds';
 import { diffDays, getMonth, type Day } from '../../../src/domain/dates/day';
 import { resolveDate } from '../language/dates/resolveDate';
-import { hasCue, type Sentence } from './readSentence';
+import { hasCue, isSettled, type Sentence } from './readSentence';
 
 export type SentenceKind = ItemKind | 'transaction' | 'unrecognized';
 
 const BILL_CATEGORIES: CategoryId[] = ['housing', 'utilities', 'insurance', 'taxes'];
+const MEMBERSHIP_CATEGORIES: CategoryId[] = ['health', 'entertainment'];
 
 /** `either` is a date such as "Friday", which has an occurrence on each side of today. */
 type Tense = 'past' | 'today' | 'future' | 'either' | 'none';
@@ -35,6 +36,9 @@ function findMoneyKind(sentence: Sentence, category: CategoryId): ItemKind | nul
   const isPayable = hasCue(sentence, 'bill', 'due') || BILL_CATEGORIES.includes(category);
   if (category === 'income' && !hasCue(sentence, 'due')) return 'payday';
   if (hasCue(sentence, 'subscription') || category === 'subscriptions') return 'subscription';
+  const isMembership = MEMBERSHIP_CATEGORIES.includes(category) && !hasCue(sentence, 'bill');
+  const { repeat, time } = sentence.schedule;
+  if (isMembership && repeat && !time && sentence.amount) return 'subscription';
   if (isPayable) return 'bill';
   return hasCue(sentence, 'payday') && sentence.amount ? 'payday' : null;
 }
@@ -42,11 +46,13 @@ function findMoneyKind(sentence: Sentence, category: CategoryId): ItemKind | nul
 /** Whether a number without a currency is money, and not the 4 of "dinner for 4 at 8". */
 function isMoney(sentence: Sentence, category: CategoryId, tense: Tense): boolean {
   if (!sentence.amount) return false;
-  if (!sentence.isAmountBare || hasCue(sentence, 'spent', 'received', 'refund')) return true;
+  if (!sentence.isAmountBare || isSettled(sentence)) return true;
   if (findMoneyKind(sentence, category) !== null) return true;
   if (hasCue(sentence, 'smallTalk')) return false;
   if (sentence.amount.hasFraction) return true;
-  const isPlanned = sentence.schedule.time !== null || tense === 'future';
+  const { repeat, time } = sentence.schedule;
+  if (repeat?.frequency === 'monthly' && !time && !hasCue(sentence, 'appointment')) return true;
+  const isPlanned = time !== null || tense === 'future';
   return category !== 'other' && (!isPlanned || tense === 'past');
 }
 
@@ -54,7 +60,7 @@ function classifyAmount(sentence: Sentence, category: CategoryId, today: Day): S
   const { repeat, time, date } = sentence.schedule;
   const tense = getTense(sentence, today);
   const moneyKind = findMoneyKind(sentence, category);
-  const isSettled = hasCue(sentence, 'spent', 'received', 'refund');
+  const isPast = isSettled(sentence);
   const isUpcoming = hasCue(sentence, 'due', 'payday');
   const isAppointment = time !== null && moneyKind === null && hasCue(sentence, 'appointment');
   const scheduledKind = moneyKind ?? (isAppointment ? 'appointment' : 'bill');
@@ -62,12 +68,12 @@ function classifyAmount(sentence: Sentence, category: CategoryId, today: Day): S
   if (repeat) {
     // "Paid the monthly rent" reports one payment.
     const hasRepeatDay = (date.dayOfMonth ?? repeat.weekdays ?? repeat.monthDays) !== undefined;
-    const isOnePayment = isSettled && !isUpcoming && !hasRepeatDay && moneyKind !== 'subscription';
+    const isOnePayment = isPast && !isUpcoming && !hasRepeatDay && moneyKind !== 'subscription';
     return isOnePayment || tense === 'past' ? 'transaction' : scheduledKind;
   }
-  if (tense === 'future') return isSettled && !isUpcoming ? 'transaction' : scheduledKind;
+  if (tense === 'future') return isPast && !isUpcoming ? 'transaction' : scheduledKind;
   if (tense === 'past' || tense === 'none') return 'transaction';
-  if (isSettled)
+  if (isPast)
     return hasCue(sentence, 'due') && hasCue(sentence, 'bill') ? scheduledKind : 'transaction';
   if (isUpcoming || isAppointment) return scheduledKind;
   return moneyKind && isLikelyUpcoming(sentence, today) ? moneyKind : 'transaction';
@@ -78,7 +84,7 @@ function classifyPlan(sentence: Sentence, category: CategoryId, tense: Tense): S
   const isRequested = hasCue(sentence, 'command', 'appointment');
   const isScheduled = repeat !== null || time !== null || tense !== 'none';
   if (!isScheduled || (tense === 'past' && !hasCue(sentence, 'command'))) return 'unrecognized';
-  if (hasCue(sentence, 'smallTalk', 'spent', 'received') && !isRequested && !time && !repeat) {
+  if ((hasCue(sentence, 'smallTalk') || isSettled(sentence)) && !isRequested && !time && !repeat) {
     return 'unrecognized';
   }
   if (isRequested) return 'appointment';

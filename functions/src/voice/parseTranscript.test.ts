@@ -57,6 +57,18 @@ describe('transactions', () => {
     expect(parse(transcript, language)).toMatchObject({ amountMinor, category: 'income' });
   });
 
+  test('"was" does not make a salary an expense', () => {
+    expect(parse('my salary was 3000').amountMinor).toBe(300_000);
+  });
+
+  test('a bill that arrived is not income', () => {
+    expect(parse('recebi a conta de luz, 180 reais', 'pt').amountMinor).toBe(-18_000);
+  });
+
+  test('two bare numbers are hundreds when they are rent', () => {
+    expect(parse('paid fourteen fifty for rent').amountMinor).toBe(-145_000);
+  });
+
   test('a refund keeps the category that it reduces', () => {
     expect(parse('got a 30 dollar refund for the shoes')).toMatchObject({
       amountMinor: 3000,

@@ -4,7 +4,6 @@ import { isSpendingCategory, type CategoryId } from '../../../src/domain/categor
 import { suggestCategory } from '../../../src/domain/categories/suggestCategory';
 import type { Day } from '../../../src/domain/dates/day';
 import type { LocalDateTime } from '../../../src/domain/dates/timeZone';
-import type { Language } from '../../../src/domain/users/user';
 import type {
   VoiceEventDraft,
   VoiceParseResult,
@@ -16,20 +15,33 @@ import type { Span } from '../language/utterance';
 import { buildTitle } from './buildTitle';
 import { classifySentence } from './classifySentence';
 import type { Cue } from './intents/intentVocabulary';
-import { hasCue, readSentence, type Sentence } from './readSentence';
+import { hasCue, readSentence, type Sentence, type SentenceInput } from './readSentence';
 import { resolveEventStart } from './resolveEventStart';
 
-export interface TranscriptInput {
-  transcript: string;
-  language: Language;
-  defaultCurrency: string;
+export interface TranscriptInput extends SentenceInput {
   /** The user's local time. */
   now: LocalDateTime;
-  /** The user's home country, which decides the merchant names that apply. */
-  country?: string;
 }
 
-const MONEY_VERB_CUES: Cue[] = ['spent', 'received', 'due', 'payday', 'command', 'correction'];
+const MONEY_VERB_CUES: Cue[] = [
+  'spent',
+  'amountedTo',
+  'received',
+  'arrived',
+  'due',
+  'payday',
+  'command',
+  'correction',
+];
+
+/** Money can arrive from these: rent, a tax rebate, a gift. What arrives from the rest is a purchase. */
+const POSSIBLE_INCOME_CATEGORIES: CategoryId[] = [
+  'other',
+  'housing',
+  'taxes',
+  'insurance',
+  'gifts',
+];
 
 function listCueSpans({ cues }: Sentence, keys: Cue[]): Span[] {
   return cues.filter(({ key }) => keys.includes(key));
@@ -41,12 +53,21 @@ function buildMoneyTitle(sentence: Sentence): string {
 }
 
 /** Everyday words decide first, and merchant names when there are none. */
-function findCategory(sentence: Sentence, country: string): CategoryId {
-  const isIncome = sentence.categories.includes('income') && !hasCue(sentence, 'spent');
-  if (isIncome) return 'income';
+function findCategory(sentence: Sentence): CategoryId {
+  if (sentence.categories.includes('income') && !hasCue(sentence, 'spent')) return 'income';
   const spokenCategory = sentence.categories.find((category) => category !== 'income');
   const description = buildMoneyTitle(sentence);
-  return spokenCategory ?? suggestCategory({ description, amountMinor: -1, country });
+  return (
+    spokenCategory ?? suggestCategory({ description, amountMinor: -1, country: sentence.country })
+  );
+}
+
+function isIncome(sentence: Sentence, category: CategoryId): boolean {
+  if (category === 'income') return true;
+  if (hasCue(sentence, 'spent')) return false;
+  if (hasCue(sentence, 'received')) return category !== 'utilities';
+  const isArrival = hasCue(sentence, 'arrived', 'payday') && !hasCue(sentence, 'bill');
+  return isArrival && POSSIBLE_INCOME_CATEGORIES.includes(category);
 }
 
 function createTransactionDraft(
@@ -55,7 +76,7 @@ function createTransactionDraft(
   { category, today }: { category: CategoryId; today: Day },
 ): VoiceTransactionDraft {
   const isRefund = hasCue(sentence, 'refund');
-  const isMoneyIn = isRefund || category === 'income' || hasCue(sentence, 'received', 'payday');
+  const isMoneyIn = isRefund || isIncome(sentence, category);
   const reducesCategory =
     isRefund && isSpendingCategory(category) && !['other', 'taxes'].includes(category);
   return {
@@ -97,10 +118,10 @@ function createEventDraft(
 
 /** Turns one spoken or typed sentence into a draft for the user to confirm. */
 export function parseTranscript(input: TranscriptInput): VoiceParseResult {
-  const { transcript, language, defaultCurrency, now } = input;
+  const { now } = input;
   const today = getDayPart(now);
-  const sentence = readSentence(transcript, language, defaultCurrency);
-  const category = findCategory(sentence, input.country ?? sentence.intents.defaultCountry);
+  const sentence = readSentence(input);
+  const category = findCategory(sentence);
   const kind = classifySentence(sentence, category, today);
 
   if (kind !== 'transaction' && kind !== 'unrecognized') {

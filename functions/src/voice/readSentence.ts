@@ -12,11 +12,20 @@ import { createUtterance, type Utterance } from '../language/utterance';
 import { getIntentVocabulary } from './intents/getIntentVocabulary';
 import type { Cue, IntentVocabulary } from './intents/intentVocabulary';
 
+export interface SentenceInput {
+  transcript: string;
+  language: Language;
+  defaultCurrency: string;
+  /** The user's home country, which decides the merchant names and the order of "3/4". */
+  country?: string;
+}
+
 /** What the grammar found in a transcript, before any decision on what it means. */
 export interface Sentence {
   /** With the schedule and the amounts that name a currency consumed. */
   utterance: Utterance;
   intents: IntentVocabulary;
+  country: string;
   cues: KeywordMatch<Cue>[];
   categories: CategoryId[];
   schedule: SpokenSchedule;
@@ -43,15 +52,13 @@ function dropCorrectedAmounts(amounts: SpokenAmount[], cues: KeywordMatch<Cue>[]
   return laterAmounts.length > 0 ? laterAmounts : amounts;
 }
 
-export function readSentence(
-  transcript: string,
-  language: Language,
-  defaultCurrency: string,
-): Sentence {
+export function readSentence(input: SentenceInput): Sentence {
+  const { transcript, language, defaultCurrency } = input;
   const utterance = createUtterance(transcript, language);
   const intents = getIntentVocabulary(language);
+  const country = input.country ?? intents.defaultCountry;
   const namedAmounts = consumeAmounts(utterance, defaultCurrency);
-  const schedule = consumeSchedule(utterance);
+  const schedule = consumeSchedule(utterance, country);
   const cues = findKeywords<Cue>(utterance, intents.cues);
 
   const isAmountBare = namedAmounts.length === 0;
@@ -59,16 +66,26 @@ export function readSentence(
     isAmountBare ? findBareAmounts(utterance, defaultCurrency) : namedAmounts,
     cues,
   );
+  const categories = findCategories(utterance);
+  const amount = isAmountBare ? selectBareAmount(amounts) : selectLargestAmount(amounts);
+  // "Rent is fourteen fifty" is 1,450.
+  const isInHundreds = amount?.isPair === true && categories[0] === 'housing';
   return {
     utterance,
     intents,
+    country,
     cues,
-    categories: findCategories(utterance),
+    categories,
     schedule,
-    amount: isAmountBare ? selectBareAmount(amounts) : selectLargestAmount(amounts),
+    amount: isInHundreds ? { ...amount, amountMinor: amount.amountMinor * 100 } : amount,
     isAmountBare,
     hasSeveralAmounts: amounts.filter(({ hasFraction }) => hasFraction || !isAmountBare).length > 1,
   };
+}
+
+/** Whether the sentence reports money that has already moved. */
+export function isSettled(sentence: Sentence): boolean {
+  return hasCue(sentence, 'spent', 'amountedTo', 'received', 'arrived', 'refund');
 }
 
 export function hasCue({ cues }: Sentence, ...keys: Cue[]): boolean {

@@ -9,23 +9,47 @@ export const NEW_CASH_ACCOUNT_ID = '__new';
 export interface AccountChoices {
   activeAccounts: readonly Account[];
   recentTransactions: readonly Transaction[];
+  homeCountry: string | undefined;
   /** Whether the plan allows one more account. */
   canAddAccount: boolean;
 }
 
-/** Returns the user's usual account in `currency`, a personal one where there is one. */
-export function findAccountInCurrency(
-  currency: string,
-  { activeAccounts, recentTransactions }: AccountChoices,
+interface AccountQuery {
+  currency: string;
+  isIncome: boolean;
+  chosenAccountId: string | null;
+}
+
+/** Returns the user's usual account among `accounts`, a personal one where there is one. */
+function findUsualAccount(
+  accounts: readonly Account[],
+  choices: AccountChoices,
 ): Account | undefined {
-  const accounts = activeAccounts.filter(
-    (account) => account.currency === currency && !['loan', 'investment'].includes(account.type),
-  );
   const personalAccounts = accounts.filter((account) => !account.isBusiness);
   return selectDefaultAccount(
     personalAccounts.length > 0 ? personalAccounts : accounts,
-    recentTransactions,
+    choices.recentTransactions,
+    choices.homeCountry,
   );
+}
+
+function findAccountInCurrency(currency: string, choices: AccountChoices): Account | undefined {
+  const accounts = choices.activeAccounts.filter(
+    (account) => account.currency === currency && !['loan', 'investment'].includes(account.type),
+  );
+  return findUsualAccount(accounts, choices);
+}
+
+/** Returns the default account for income, bills and paydays, which seldom involve a card or cash. */
+export function findCheckingAccount(
+  currency: string,
+  choices: AccountChoices,
+): Account | undefined {
+  const accounts = choices.activeAccounts.filter(
+    (account) =>
+      account.currency === currency && account.type === 'checking' && !account.isBusiness,
+  );
+  return findUsualAccount(accounts, choices);
 }
 
 export function offersCashAccount(currency: string, choices: AccountChoices): boolean {
@@ -37,15 +61,16 @@ export function offersCashAccount(currency: string, choices: AccountChoices): bo
  * new cash account, or else the usual account, into which the amount is converted.
  */
 export function selectVoiceAccountId(
-  { currency, chosenAccountId }: { currency: string; chosenAccountId: string | null },
+  { currency, isIncome, chosenAccountId }: AccountQuery,
   choices: AccountChoices,
 ): string | undefined {
-  const { activeAccounts, recentTransactions } = choices;
-  const chosenAccount = activeAccounts.find((account) => account.id === chosenAccountId);
-  const account = chosenAccount ?? findAccountInCurrency(currency, choices);
+  const account =
+    choices.activeAccounts.find(({ id }) => id === chosenAccountId) ??
+    (isIncome ? findCheckingAccount(currency, choices) : undefined) ??
+    findAccountInCurrency(currency, choices);
   if (account) return account.id;
   if (choices.canAddAccount) return NEW_CASH_ACCOUNT_ID;
-  return selectDefaultAccount(activeAccounts, recentTransactions)?.id;
+  return findUsualAccount(choices.activeAccounts, choices)?.id;
 }
 
 /** A national currency's code starts with its country's. Shared ones, such as EUR, stay at home. */

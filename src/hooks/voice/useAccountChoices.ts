@@ -10,5 +10,11 @@ export function useAccountChoices(): AccountChoices {
   const activeAccounts = useActiveAccounts();
   const recentTransactions = useLatestTransactions(RECENT_TRANSACTION_COUNT);
   const plan = useDataStore((state) => state.user?.plan ?? 'free');
-  return { activeAccounts, recentTransactions, canAddAccount: canAddAccount(activeAccounts, plan) };
+  const homeCountry = useDataStore((state) => state.user?.homeCountry);
+  return {
+    activeAccounts,
+    recentTransactions,
+    homeCountry,
+    canAddAccount: canAddAccount(activeAccounts, plan),
+  };
 }

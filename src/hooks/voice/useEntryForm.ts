@@ -27,11 +27,15 @@ export interface EntryForm extends FormValues<EntryFormValues> {
   /** Undefined when saving creates a cash account. */
   account: Account | undefined;
   /** Calls `save` when the values are valid, and otherwise shows their errors. */
-  submit(type: EntryType, save: (entry: VoiceEntry) => Promise<void>): Promise<void>;
+  submit(save: (entry: VoiceEntry) => Promise<void>): Promise<void>;
 }
 
 /** The form in which the user confirms a draft as an expense or as income. */
-export function useEntryForm(draft: VoiceDraft, accountChoices: AccountChoices): EntryForm {
+export function useEntryForm(
+  draft: VoiceDraft,
+  type: EntryType,
+  accountChoices: AccountChoices,
+): EntryForm {
   const { locale } = useFormat();
   const defaultCurrency = useDataStore(selectDisplayCurrency);
   const categoryRules = useDataStore((state) => state.categoryRules);
@@ -42,14 +46,15 @@ export function useEntryForm(draft: VoiceDraft, accountChoices: AccountChoices):
   });
   const formValues = useFormValues(form);
   const amountMinor = parseEntryAmount(formValues.values, locale);
-  const accountId = selectVoiceAccountId(formValues.values, accountChoices);
+  const isIncome = formValues.values.categories[type] === 'income';
+  const accountId = selectVoiceAccountId({ ...formValues.values, isIncome }, accountChoices);
 
   return {
     ...formValues,
     amountMinor,
     accountId,
     account: accountChoices.activeAccounts.find((account) => account.id === accountId),
-    submit: (type, save) =>
+    submit: (save) =>
       form.handleSubmit(async ({ currency, categories, date, description }) => {
         if (amountMinor === null) return;
         const signedMinor = type === 'expense' ? -amountMinor : amountMinor;

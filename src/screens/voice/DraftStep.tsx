@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { explainNotificationPermission } from '../../components/calendar/explainNotificationPermission';
 import { Banner } from '../../components/feedback/Banner';
 import { showError, showToast } from '../../components/feedback/toast';
+import { Icon } from '../../components/Icon';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -13,7 +14,7 @@ import type { ItemContent } from '../../domain/calendar/calendarItem';
 import { getDayPart } from '../../domain/calendar/dayOrTime';
 import type { VoiceEntry } from '../../domain/voice/buildVoiceTransaction';
 import { createItemDraft, DRAFT_TYPES, type DraftType } from '../../domain/voice/draftForms';
-import { findAccountInCurrency } from '../../domain/voice/selectVoiceAccount';
+import { findCheckingAccount } from '../../domain/voice/selectVoiceAccount';
 import type { VoiceDraft } from '../../domain/voice/voiceDraft';
 import { useItemForm } from '../../hooks/calendar/useItemForm';
 import { useAccountChoices } from '../../hooks/voice/useAccountChoices';
@@ -58,12 +59,12 @@ export function DraftStep({
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'VoiceCapture'>['navigation']>();
   const accountChoices = useAccountChoices();
-  const entryForm = useEntryForm(draft, accountChoices);
+  const entryForm = useEntryForm(draft, type === 'income' ? 'income' : 'expense', accountChoices);
   const itemDraft = createItemDraft(draft);
   const itemForm = useItemForm({
     ...itemDraft,
     title: itemDraft.title || t(`calendar.kinds.${itemDraft.kind}`),
-    accountId: draft.currency && findAccountInCurrency(draft.currency, accountChoices)?.id,
+    accountId: draft.currency && findCheckingAccount(draft.currency, accountChoices)?.id,
   });
 
   async function saveEntry(entry: VoiceEntry): Promise<void> {
@@ -82,7 +83,7 @@ export function DraftStep({
   }
 
   useImperativeHandle(ref, () => ({
-    save: () => (type === 'event' ? itemForm.submit(saveEvent) : entryForm.submit(type, saveEntry)),
+    save: () => (type === 'event' ? itemForm.submit(saveEvent) : entryForm.submit(saveEntry)),
   }));
 
   return (
@@ -94,7 +95,8 @@ export function DraftStep({
       >
         <Waveform height={32} />
         <Text variant="heading" align="center" numberOfLines={4}>
-          {t('voice.quote', { text: transcript.trim() })}
+          {t('voice.quote', { text: transcript.trim() })}{' '}
+          <Icon name="pencil" size={14} color="textSecondary" />
         </Text>
       </Touchable>
       {draft.warning && (

@@ -25,10 +25,12 @@ const SATURDAY = 6;
 const ISO_DATE = '{year}-{month_number}-{day_number}';
 
 /** Consumes a day with its month: "January 5th", "27/11", "1月5日". */
-export function consumeCalendarDate(utterance: Utterance): DateExpression {
+export function consumeCalendarDate(utterance: Utterance, country = 'US'): DateExpression {
   const { vocabulary } = utterance;
+  const dayFirstDate = country === 'US' ? undefined : vocabulary.dates.dayFirstDate;
   const match =
     consumeFirstMatch(utterance, ISO_DATE) ??
+    consumeFirstMatch(utterance, dayFirstDate ?? '') ??
     consumeFirstMatch(utterance, vocabulary.dates.calendarDate);
   if (!match) return {};
   return {

@@ -31,8 +31,8 @@ const FREQUENCY_BY_UNIT: Partial<Record<TimeUnit, Frequency>> = {
 };
 
 function readRepeatDays(slots: Slots, vocabulary: Vocabulary): Partial<Repeat> {
-  if (slots.day !== undefined && slots.secondDay !== undefined) {
-    const monthDays = new Set([Number(slots.day), Number(slots.secondDay)]);
+  if (slots.day !== undefined) {
+    const monthDays = new Set([Number(slots.day), Number(slots.secondDay ?? slots.day)]);
     return { monthDays: [...monthDays].sort((left, right) => left - right) };
   }
   const weekdays = [...new Set(readWeekdays(slots, vocabulary))];
@@ -61,7 +61,7 @@ function consumeFixedRepeat(utterance: Utterance, repeatByRule: RepeatByRule): R
   return null;
 }
 
-/** Consumes "every Friday", "monthly" and the like. A day of the month is left for the date. */
+/** Consumes "every Friday", "monthly" and the like. A separate day of the month is left for the date. */
 export function consumeRepeat(utterance: Utterance): Repeat | null {
   return (
     consumeFixedRepeat(utterance, SPECIAL_REPEATS) ??

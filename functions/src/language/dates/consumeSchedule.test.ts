@@ -55,6 +55,13 @@ test.each([
   expect(readSchedule(language, sentence).time.minuteOfDay).toBe(hour * 60 + minute);
 });
 
+test.each([
+  ['US', { monthNumber: 3, dayOfMonth: 4 }],
+  ['GB', { monthNumber: 4, dayOfMonth: 3 }],
+])('"3/4" in English follows the order of %s', (country, expected) => {
+  expect(consumeSchedule(createUtterance('on 3/4', 'en'), country).date).toMatchObject(expected);
+});
+
 test('a range starts in the half of the day that precedes its end', () => {
   expect(readSchedule('en', 'from 11 to 1 pm').time).toMatchObject({
     minuteOfDay: 660,
@@ -65,7 +72,7 @@ test('a range starts in the half of the day that precedes its end', () => {
 test.each([
   ['en', 'every other Friday', { frequency: 'weekly', interval: 2, weekdays: [5] }],
   ['en', 'on the 1st and 15th', { frequency: 'monthly', monthDays: [1, 15] }],
-  ['pt', 'todo dia cinco', { frequency: 'monthly' }],
+  ['pt', 'todo dia cinco', { frequency: 'monthly', monthDays: [5] }],
   ['pt', 'todo dia às 8', { frequency: 'daily' }],
   ['es', 'los martes y jueves', { frequency: 'weekly', weekdays: [2, 4] }],
   ['fr', 'tous les trois mois', { frequency: 'monthly', interval: 3 }],

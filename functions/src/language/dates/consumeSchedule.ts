@@ -30,10 +30,10 @@ function applyDuration(schedule: SpokenSchedule, { count, unit }: Duration): Spo
 }
 
 /** Each step takes numbers that a later one would misread, so the order matters. */
-export function consumeSchedule(utterance: Utterance): SpokenSchedule {
+export function consumeSchedule(utterance: Utterance, country?: string): SpokenSchedule {
   const dayPart = findDayPart(utterance);
   const repeat = consumeRepeat(utterance);
-  const calendarDate = consumeCalendarDate(utterance);
+  const calendarDate = consumeCalendarDate(utterance, country);
   const duration = consumeDuration(utterance);
   const time = consumeTime(utterance, dayPart);
   const dayOfMonth = calendarDate.dayOfMonth ?? consumeDayOfMonth(utterance);

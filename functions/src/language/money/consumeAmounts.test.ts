@@ -12,6 +12,7 @@ test.each([
   ['pt', 'R$ 1.899,00', 189_900, 'BRL'],
   ['es', 'seis euros con veinte', 620, 'EUR'],
   ['es', '1,299 euros', 129_900, 'EUR'],
+  ['es', 'un euro y medio', 150, 'EUR'],
   ['fr', '12€50', 1250, 'EUR'],
   ['de', 'drei Euro neunzig', 390, 'EUR'],
   ['it', 'tre e cinquanta euro', 350, 'EUR'],

@@ -10,6 +10,8 @@ export interface SpokenAmount extends Span {
   currency: string;
   /** It was said with decimals or cents, so it is not a quantity. */
   hasFraction: boolean;
+  /** It was two bare numbers, such as "twelve fifty", which can also mean 1,250. */
+  isPair: boolean;
 }
 
 const SHARED_AMOUNTS = `(?<![0-9])(?<![0-9] (?=[€£])){symbol} (?=[0-9]){amount},
@@ -22,7 +24,11 @@ const BARE_NUMBER = '(?<!@|[#/])(?=[0-9]){amount}(?!@|[°%:/])';
 /** Nobody says an amount with three decimals, so "1,299" and "1.299" are both thousands. */
 const AMBIGUOUS_SEPARATOR = /(?<=^[1-9][0-9]{0,2})[.,](?=[0-9]{3}$)/;
 
-function toAmountText({ amount = '0', cents, fraction }: Slots, currency: string): string {
+/** No sentence has more; a pasted list of numbers would only cost time. */
+const MAX_AMOUNT_COUNT = 40;
+
+function toAmountText({ amount = '0', cents, half, ...slots }: Slots, currency: string): string {
+  const fraction = half === undefined ? slots.fraction : '5';
   const digits = /^[0-9]/.test(amount) ? amount : '1';
   const isWhole = !/[.,][0-9]{1,2}$/.test(digits);
   const decimals = (fraction ?? '') + (cents?.padStart(fraction ? 1 : 2, '0') ?? '');
@@ -36,14 +42,15 @@ function toSpokenAmounts(
   { vocabulary }: Utterance,
   defaultCurrency: string,
 ): SpokenAmount[] {
-  return matches.flatMap(({ start, end, slots }) => {
+  return matches.slice(0, MAX_AMOUNT_COUNT).flatMap(({ start, end, slots }) => {
     const currency = slots.currency
       ? resolveCurrency(slots.currency, vocabulary, defaultCurrency)
       : defaultCurrency;
     const text = toAmountText(slots, currency);
     const amountMinor = parseAmountInput({ text, currency, locale: vocabulary.locale });
     const hasFraction = /[.,][0-9]{2}$/.test(text);
-    return amountMinor ? [{ start, end, amountMinor, currency, hasFraction }] : [];
+    const isPair = !slots.currency && slots.amount !== undefined && slots.cents !== undefined;
+    return amountMinor ? [{ start, end, amountMinor, currency, hasFraction, isPair }] : [];
   });
 }
 

@@ -53,7 +53,8 @@ function addAddend(
     remainder > 0 &&
     remainder < 10 &&
     atom.value >= 20;
-  if (atom.value >= addendLimit && !isTensAfterUnit) return null;
+  const isFraction = atom.kind === 'cardinal' && !Number.isInteger(atom.value) && atom.value < 1;
+  if (atom.value >= addendLimit && !isTensAfterUnit && !isFraction) return null;
   // Digits continue only a multiplier: "2 mil e 500", but not "twenty 5".
   if (atom.kind === 'digits' && remainder > 0) return null;
 

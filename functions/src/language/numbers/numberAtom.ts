@@ -29,6 +29,9 @@ function createLexicon(numbers: NumberVocabulary): NumberLexicon {
   for (const [value, forms] of Object.entries(numbers.multipliers)) {
     addSeries('multiplier', forms, Number(value));
   }
+  for (const [value, forms] of Object.entries(numbers.irregulars ?? {})) {
+    addSeries('cardinal', forms, Number(value));
+  }
   return lexicon;
 }
 

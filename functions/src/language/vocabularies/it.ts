@@ -32,7 +32,7 @@ export const ITALIAN: Vocabulary = {
     },
     amounts: `{amount} {currency} e {cents} (centesimi|cent), {amount} {currency} e {two_digits},
       {amount} virgola {fraction} {currency}, (?<!(il|alle) ){amount} e {two_digits} {currency},
-      {amount} di {currency}`,
+      {amount} di {currency}, {amount} {currency} e mezzo{half}`,
     bareAmounts: `{amount} e {two_digits}( centesimi)?, {cents} (centesimi|cent), {amount} virgola {fraction},
       (?=[0-9]){amount} {two_digits}`,
   },
@@ -116,7 +116,7 @@ export const ITALIAN: Vocabulary = {
     weekly:
       '(ogni|tutti i|tutte le) {weekdays}, (ogni|a|alla|tutte le) settiman[ae](?! (prossima|scorsa)), settimanal*',
     monthly:
-      '(ogni|al) mese(?! (prossimo|scorso)), tutti i mesi, mensil[ei], mensilmente, ogni(?= ({day}|fine mese))',
+      '(ogni|al) mese(?! (prossimo|scorso)), tutti i mesi, mensil[ei], mensilmente, ogni {day}( del mese)?, ogni(?= fine mese)',
     yearly: `(ogni |all'|l')anno(?! (prossimo|scorso)), tutti gli anni, annual*, annu[io]`,
     daily:
       'ogni (giorno|mattina|pomeriggio|sera), tutti i giorni, tutte le (mattine|sere), quotidianamente, al giorno',

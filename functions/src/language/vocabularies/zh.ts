@@ -34,7 +34,7 @@ export const CHINESE: Vocabulary = {
     },
     amounts: `{amount}{currency}{tenths}[毛角]({cents}分?)?钱?, {amount}{currency}0 {cents}分?,
       {amount}{currency}{tenths}(?![号日月点个杯张份斤件次人天年瓶本碗晚]), {amount}点{fraction}{currency},
-      {amount}[多来]{currency}`,
+      {amount}[多来]{currency}, {amount}{currency}半{half}`,
     bareAmounts: '{tenths}[毛角]({cents}分?)?钱?',
   },
   dates: {

@@ -12,6 +12,10 @@ export interface Cues {
   task: Patterns;
   /** Money that has gone out: "paid", "cost". */
   spent: Patterns;
+  /** "Was": a past amount, in either direction. */
+  amountedTo: Patterns;
+  /** "Came in": money in, unless it is said of a purchase or a bill. */
+  arrived: Patterns;
   /** Money that has come in: "got paid", "sent me". */
   received: Patterns;
   refund: Patterns;

@@ -3,7 +3,7 @@ import type { IntentVocabulary } from './intentVocabulary';
 export const ITALIAN_INTENTS: IntentVocabulary = {
   defaultCountry: 'IT',
   cues: {
-    reminder: `ricordami, ricordarmi, ricordamelo, ricorda(re|ti)?, avvisami, avvertimi, ((imposta|crea|aggiungi|metti(mi)?) )?(una? )?(promemoria|sveglia),
+    reminder: `ricordami, ricordarmi, ricordamelo, ricorda(re|ti)?, avvisami, svegliami, avvertimi, ((imposta|crea|aggiungi|metti(mi)?) )?(una? )?(promemoria|sveglia),
       non (farmi |devo )?(dimenticar|scordar)(e|mi|ti), fammi ricordare`,
     command: `(?<!@ )(segna(mi)?|metti(mi)?|aggiungi|inserisci), fissa(mi|re)?, prenota(mi|re)?, programma(re)?, organizza,
       (in|sul|nel|al|nell') (mio )?(calendario|agenda)`,
@@ -11,11 +11,13 @@ export const ITALIAN_INTENTS: IntentVocabulary = {
       anniversario, matrimonio, dentista, medico, dottor*, visita, parrucchier[ea], barbiere, lezione, corso, esame, allenamento, palestra,
       yoga, calcetto, veterinario, volo, vedo`,
     task: 'devo, bisogna, (?<!@ )(chiamare|comprare|prendere|ritirare|portare|mandare|rinnovare|disdire|annaffiare)',
-    spent: `(ho |abbiamo )?(speso|pagato|comprato|acquistato|ordinato|sborsato), (ho|abbiamo) (preso|fatto|messo|lasciato|dato|mandato),
+    spent: `(ho |abbiamo )?(speso|pagato|comprato|acquistato|ordinato|sborsato), (ho|abbiamo) (preso(?!…(stipendio|tredicesima|bonus|pensione))|fatto|messo|lasciato|dato|mandato),
       (mi )?(è |sono )?costat[oaie], mi sono (comprat|pres)[oa], (mi )?(è|sono) venut[oaie], (mi hanno )?addebitato, mangiato, pranzato,
       cenato, prelevato`,
-    received: `(ho )?(ricevuto|incassato|guadagnato|venduto|vinto), (mi )?(è|sono) (arrivat|entrat)[oaie], (mi hanno )?accreditat[oi],
-      mi (ha|hanno) (pagato|dato|mandato|versato|regalato|bonificato|girato|fatto un bonifico), (ho )?preso(?= (lo|…di) stipendio)`,
+    received: `(ho )?(ricevuto|incassato|guadagnato|venduto|vinto), (mi )?(è|sono) entrat[oaie], (mi hanno )?accreditat[oi],
+      mi (ha|hanno) (pagato|dato|mandato|versato|regalato|bonificato|girato|fatto un bonifico)`,
+    amountedTo: `era, erano, (è|sono) stat[oaie]`,
+    arrived: `(mi )?(è|sono) arrivat[oaie]`,
     refund: '(mi (ha|hanno) )?(rimbors*|restituito|ridato)',
     due: `scad(e|ono|enza), in scadenza, (da|devo|bisogna) pagare, (?<!@ )pagare, pago, si (rinnova|paga), rinnovo, addebito, viene addebitat[oa],
       mi (addebitano|scalano)`,
@@ -31,5 +33,5 @@ export const ITALIAN_INTENTS: IntentVocabulary = {
     'ehm?, allora, dunque, tipo, praticamente, appena, per (favore|piacere), in (tutto|totale), puoi',
   leadingWords: `io, ho, mi, c'è, il, l[oae]?, i, gli, un[oa]?, mi[oa], di, d, del(l[oae]?)?, dei, a, al(l[oae]?)?, ai, da, dal(l[oa]?)?, in,
     nel(l[oa]?)?, per, su, e, che, sono`,
-  trailingWords: `mi, il, l[oae]?, i, un[oa]?, di, del(l[oae]?)?, a, al(l[oae]?)?, da, in, per, e, che, sono, entro, circa, verso, sempre, costa`,
+  trailingWords: `mi, il, l[oae]?, i, un[oa]?, di, del(l[oae]?)?, a, al(l[oae]?)?, dal?, in, per, e, che, sono, entro, circa, verso, sempre, costa`,
 };

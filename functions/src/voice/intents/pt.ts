@@ -3,7 +3,7 @@ import type { IntentVocabulary } from './intentVocabulary';
 export const PORTUGUESE_INTENTS: IntentVocabulary = {
   defaultCountry: 'BR',
   cues: {
-    reminder: `(me )?lembr(a|e|ar)( me)?, (me )?avis[ae]( me)?, ((cri[ae]r?|coloca|bota|põe|adicionar?) )?(um )?(lembrete|alarme),
+    reminder: `(me )?lembr(a|e|ar)( me)?, (me )?avis[ae]( me)?, me acord[ae], ((cri[ae]r?|coloca|bota|põe|adicionar?) )?(um )?(lembrete|alarme),
       não (me deix[ae]|deixa eu|posso) esquecer, não esque(ce|ça|cer)`,
     command: `(vamos )?(marc(a|ar)|marque|agend(a|ar|e))( aí)?( pra mim)?, reserv(ar|e), (coloca|põe|bota|adiciona)…(agenda|calendário),
       n[ao] (minha |meu )?(agenda|calendário)`,
@@ -11,17 +11,19 @@ export const PORTUGUESE_INTENTS: IntentVocabulary = {
       casamento, dentista, médic[oa], exame, aula, prova, treino, academia, terapia, cabeleireiro, barbeiro, corte de cabelo,
       manicure, veterinário, voo, call, visita, churrasco`,
     task: '(eu )?(preciso|tenho (que|de)), (?<!@ )(ligar|comprar|tomar|buscar|pegar|levar|mandar|enviar|renovar|cancelar)',
-    spent: `gastei, gastamos, paguei, pagamos, comprei, compramos, custou, custaram, deu, saiu( por)?, ficou( em)?, foi, foram, torrei,
+    spent: `gastei, gastamos, paguei, pagamos, comprei, compramos, custou, custaram, saiu( por)?, torrei,
       botei, coloquei, pus, deixei, pedi, peguei, tomei, dei, mandei, transferi, fiz um pix, (me )?cobr(ou|aram), gasto de, despesa( de)?,
-      almocei, jantei, abasteci, saquei, doei, comi`,
-    received: `recebi, recebemos, ganhei, caiu, caíram, entrou, entraram, pingou, vendi, faturei, depositaram,
+      acabei de (pagar|gastar|comprar), almocei, jantei, abasteci, saquei, doei, comi`,
+    received: `recebi, recebemos, ganhei, caiu, caíram, entrou, entraram, pingou, acabei de (receber|ganhar|vender), vendi, faturei, depositaram,
       me (pagou|pagaram|mandou|mandaram|deu|deram|transferiu|passou|depositou|enviou|fez um pix)`,
+    amountedTo: `foi, foram, deu, ficou( em)?`,
+    arrived: `chegou, chegaram, veio`,
     refund: 'reembols*, estorn*, (me )?devolve(u|ram), devolução, cashback, de volta',
-    due: `vence(m|ndo|r)?, vencimento, (tenho (que|de)|preciso|vou|a|para|pra) pagar, (?<!@ )pagar, (eu )?pago, renova, debita,
+    due: `vence(m|ndo|r)?, vencimento, (te(nho|m|mos) (que|de)|preciso|vou|a|para|pra) pagar, (?<!@ )pagar, (eu )?pago, renova, debita,
       débito automático, (é |será )?(cobrad|debitad)[oa], cobra`,
     payday:
       '(eu )?(recebo|ganho), vou receber, (vai )?(cai|cair), entra, dia d[eo] pagamento, me paga',
-    bill: 'contas?, boletos?, faturas?, parcelas?, prestaç*, mensalidade',
+    bill: 'contas? d[aeo], plano de saúde, boletos?, faturas?, parcelas?, prestaç*, mensalidade',
     subscription: 'assinaturas?, assinei, assino',
     smallTalk:
       'qual, quanto, como, quem, onde, por que, olá, oi, alô, obrigad[oa], bom dia, boa (tarde|noite), testando, previsão, deixa pra lá',
