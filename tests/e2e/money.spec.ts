@@ -101,6 +101,19 @@ test('the trend and the period sheet change the period', async ({ app, page }) =
   await expect(page.getByTestId('spending-total')).toHaveText('$1,050.00');
 });
 
+test('a custom range spans the chosen days', async ({ app, page }) => {
+  await app.open(spendingOptions);
+  await app.navigate('Spending');
+
+  await page.getByRole('button', { name: 'Change the period' }).click();
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await page.getByRole('button', { name: /^From/ }).click();
+  await page.getByTestId('date-time-picker').fill('2027-02-20');
+  await page.getByRole('button', { name: 'Show spending' }).click();
+
+  await expect(page.getByTestId('spending-total')).toHaveText('$850.00');
+});
+
 test('Elite sees one net worth in the display currency that it picks', async ({ app, page }) => {
   await app.open({ user: { plan: 'elite' }, documents: { accounts } });
   await expect(page.getByTestId('net-worth-card')).toContainText('$4,100.00');

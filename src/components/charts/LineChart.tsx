@@ -55,6 +55,7 @@ export function LineChart({
     .onUpdate(({ x }) => setTouchedIndex(geometry.getIndex(x)))
     .onEnd(() => setTouchedIndex(undefined));
   const tap = Gesture.Tap()
+    .withTestId('line-chart-tap')
     .runOnJS(true)
     .onStart(({ x }) =>
       setTouchedIndex(geometry.getIndex(x) === selectedIndex ? undefined : geometry.getIndex(x)),
@@ -64,6 +65,7 @@ export function LineChart({
     <View accessible role="img" aria-label={summary} style={styles.chart}>
       <GestureDetector gesture={Gesture.Race(scrub, tap)} touchAction="pan-y">
         <View
+          testID="line-chart-plot"
           collapsable={false}
           style={{ height }}
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}

@@ -33,7 +33,7 @@ export function formatMoney(format: MoneyFormat): string {
   const { amountMinor, currency, locale, sign = 'auto', precision = 'exact' } = format;
   const exponent = getCurrencyExponent(currency);
   const fractionDigits = precision === 'whole' ? 0 : exponent;
-  // Rounded here because `Intl.NumberFormat` rounds half to even on iOS and Android.
+  // Rounded here, so that the result does not depend on the rounding mode of the platform.
   const magnitude =
     precision === 'whole'
       ? multiplyByRatio(Math.abs(amountMinor), createDecimalRatio(1, -exponent))

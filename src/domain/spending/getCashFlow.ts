@@ -14,7 +14,7 @@ export interface CashFlow {
 
 /** Returns the in-scope income and spending of `range`, up to today. */
 export function getCashFlow(source: SpendingSource, range: DayRange): CashFlow {
-  return sumCashFlow(source.converter, listMonthGroups(source, range));
+  return sumCashFlow(source.converter, listMonthGroups(source, range, 'coarse'));
 }
 
 /**

@@ -1,4 +1,4 @@
-import type { CategoryId } from '../categories/categoryIds';
+import { isSpendingCategory, type CategoryId } from '../categories/categoryIds';
 import type { Transaction } from '../transactions/transaction';
 
 /** The net amount of the transactions that agree in every other field of this type. */
@@ -7,9 +7,16 @@ export type TransactionGroup = Pick<
   'accountId' | 'currency' | 'category' | 'cardLast4' | 'isBusiness' | 'amountMinor'
 >;
 
-const groupsByArray = new WeakMap<readonly Transaction[], TransactionGroup[]>();
+/** Two levels of detail, both of which add up to the same transactions. */
+export interface TransactionGroups {
+  detailed: readonly TransactionGroup[];
+  /** Without cards, and with every spending category as `other`: enough for income and spending totals. */
+  coarse: readonly TransactionGroup[];
+}
 
-function computeGroups(transactions: readonly Transaction[]): TransactionGroup[] {
+const groupsByArray = new WeakMap<readonly Transaction[], TransactionGroups>();
+
+function mergeGroups(transactions: readonly TransactionGroup[]): TransactionGroup[] {
   const groups: TransactionGroup[] = [];
   // Nested lookups avoid building a key string for each row, which dominates without a JIT.
   const index = new Map<string, Partial<Record<CategoryId, TransactionGroup[]>>>();
@@ -44,13 +51,17 @@ function computeGroups(transactions: readonly Transaction[]): TransactionGroup[]
   return groups;
 }
 
+function toCoarseGroup(group: TransactionGroup): TransactionGroup {
+  const category = isSpendingCategory(group.category) ? 'other' : group.category;
+  return { ...group, category, cardLast4: undefined };
+}
+
 /** Groups the immutable array `transactions`. The result is cached for as long as the array lives. */
-export function groupTransactions(
-  transactions: readonly Transaction[],
-): readonly TransactionGroup[] {
+export function groupTransactions(transactions: readonly Transaction[]): TransactionGroups {
   let groups = groupsByArray.get(transactions);
   if (groups === undefined) {
-    groups = computeGroups(transactions);
+    const detailed = mergeGroups(transactions);
+    groups = { detailed, coarse: mergeGroups(detailed.map(toCoarseGroup)) };
     groupsByArray.set(transactions, groups);
   }
   return groups;

@@ -9,7 +9,11 @@ import {
 } from '../dates/day';
 import type { CurrencyConverter } from '../rates/createCurrencyConverter';
 import type { Transaction } from '../transactions/transaction';
-import { groupTransactions, type TransactionGroup } from './groupTransactions';
+import {
+  groupTransactions,
+  type TransactionGroup,
+  type TransactionGroups,
+} from './groupTransactions';
 import { isInScope, type MoneyScope } from './moneyScope';
 import { getElapsedRange } from './period';
 
@@ -38,15 +42,22 @@ export function filterByScope<Entry extends TransactionGroup>(
 }
 
 /** Lists the in-scope groups of each month of `range` up to today. Whole months come from a cache. */
-export function listMonthGroups(source: SpendingSource, range: DayRange): MonthGroups[] {
+export function listMonthGroups(
+  source: SpendingSource,
+  range: DayRange,
+  level: keyof TransactionGroups = 'detailed',
+): MonthGroups[] {
   const { start, end } = getElapsedRange(range, source.today);
+  const [firstMonth, lastMonth] = [getMonth(start), getMonth(end)];
   return Object.entries(source.transactionsByMonth)
-    .filter(([month]) => month >= getMonth(start) && month <= getMonth(end))
+    .filter(([month]) => month >= firstMonth && month <= lastMonth)
     .map(([month, transactions]) => {
-      const isWholeMonth = start <= getFirstDay(month) && end >= getLastDay(month);
-      const transactionsInRange = isWholeMonth
-        ? transactions
+      const isWholeMonth =
+        start <= getFirstDay(month) && (month < lastMonth || end === getLastDay(month));
+      // Grouping a part of a month would cost more than summing its rows once.
+      const groups = isWholeMonth
+        ? groupTransactions(transactions)[level]
         : transactions.filter(({ date }) => date >= start && date <= end);
-      return { month, groups: filterByScope(source, groupTransactions(transactionsInRange)) };
+      return { month, groups: filterByScope(source, groups) };
     });
 }

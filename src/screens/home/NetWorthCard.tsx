@@ -20,6 +20,8 @@ import { RADII, SPACING } from '../../theme/metrics';
 
 const SPARKLINE_MONTH_COUNT = 12;
 const SPARKLINE_WIDTH_RATIO = 0.25;
+/** A longer total takes the whole width of the card. */
+const MAX_LENGTH_BESIDE_SPARKLINE = 14;
 const MAX_SUBTOTAL_COUNT = 3;
 
 export function NetWorthCard(): ReactElement {
@@ -69,6 +71,9 @@ function Total({ source, total }: { source: NetWorthSource; total: BalanceSummar
   );
   const { totalMinor, currency, missingCurrencies } = total;
   const changeMinor = totalMinor - (values.at(-2) ?? totalMinor);
+  const hasSparkline =
+    values.some((value) => value !== totalMinor) &&
+    format.formatMoney(totalMinor, currency).length <= MAX_LENGTH_BESIDE_SPARKLINE;
 
   return (
     <View style={styles.total}>
@@ -89,16 +94,13 @@ function Total({ source, total }: { source: NetWorthSource; total: BalanceSummar
           </Text>
         )}
       </View>
-      {values.some((value) => value !== totalMinor) && (
-        <Sparkline values={values} width={sparklineWidth} />
-      )}
+      {hasSparkline && <Sparkline values={values} width={sparklineWidth} />}
     </View>
   );
 }
 
 function Subtotals({ subtotals }: { subtotals: readonly CurrencySubtotal[] }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const hiddenCount = subtotals.length - MAX_SUBTOTAL_COUNT;
   if (subtotals.length === 0) return <Text variant="title">{t('money.netWorth.emptyTitle')}</Text>;
 
@@ -107,7 +109,7 @@ function Subtotals({ subtotals }: { subtotals: readonly CurrencySubtotal[] }): R
       {subtotals.slice(0, MAX_SUBTOTAL_COUNT).map(({ currency, amountMinor }) => (
         <View key={currency} style={styles.line}>
           <MoneyText variant="title" amountMinor={amountMinor} currency={currency} />
-          <Text variant="secondary">{format.getCurrencyName(currency)}</Text>
+          <Text variant="secondary">{currency}</Text>
         </View>
       ))}
       {hiddenCount > 0 && (

@@ -61,7 +61,7 @@ export function BalanceSplit({ summary }: { summary: BalanceSummary }): ReactEle
             <ListRow
               key={code}
               glyph={isByCountry ? getCountryFlag(code) : getCurrencyFlag(code)}
-              title={isByCountry ? format.getCountryName(code) : format.getCurrencyName(code)}
+              title={isByCountry ? format.getCountryName(code) : code}
               subtitle={[countText, shareText].filter(Boolean).join(' · ')}
               value={
                 convertedMinor === null

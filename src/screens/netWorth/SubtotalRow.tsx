@@ -19,7 +19,7 @@ export function SubtotalRow({
   return (
     <ListRow
       glyph={getCurrencyFlag(currency)}
-      title={format.getCurrencyName(currency)}
+      title={currency}
       subtitle={t('money.netWorth.accountCount', { count: accountCount })}
       value={format.formatMoney(amountMinor, currency)}
       secondaryValue={convertedText}

@@ -26,6 +26,8 @@ interface SpendingSummaryCardProps extends PropsWithChildren {
 
 const DONUT_WIDTH_RATIO = 0.3;
 const MAX_DONUT_SIZE = 132;
+/** A longer total takes the whole width of the card, above the donut. */
+const MAX_LENGTH_BESIDE_DONUT = 13;
 const SUMMARY_ITEM_COUNT = 3;
 
 export function SpendingSummaryCard({
@@ -43,6 +45,8 @@ export function SpendingSummaryCard({
     MAX_DONUT_SIZE,
     Math.round(useWindowDimensions().width * DONUT_WIDTH_RATIO),
   );
+  const isStacked =
+    format.formatMoney(comparison.spentMinor, currency).length > MAX_LENGTH_BESIDE_DONUT;
   const periodText = formatPeriod(period, format);
   const previousPeriod = shiftPeriod(period, -1);
   const isPreviousWhole = comparison.previousRange.end === previousPeriod.end;
@@ -53,8 +57,8 @@ export function SpendingSummaryCard({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.overview}>
-        <View style={styles.figures}>
+      <View style={[styles.overview, !isStacked && styles.row]}>
+        <View style={isStacked ? styles.stackedFigures : styles.figures}>
           <View style={styles.chip}>
             <Chip
               label={format.capitalize(periodText)}
@@ -93,7 +97,9 @@ export function SpendingSummaryCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
-  overview: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  overview: { alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  stackedFigures: { alignSelf: 'stretch' },
   figures: { flex: 1 },
   chip: { alignItems: 'flex-start' },
 });
