@@ -139,6 +139,15 @@ describe('deleteFinancialAccount', () => {
     expect(await listUserDocuments(user.id, 'transactions')).toEqual([otherTransaction]);
   });
 
+  test('deletes the statements of the account', async () => {
+    const statements = [{ id: 'december', accountId: 'checking', status: 'parsed' }];
+    const user = await createTestUser({}, { accounts: [buildAccount()], statements });
+
+    await runCallable(deleteFinancialAccount, user.id, { accountId: 'checking' });
+
+    expect(await listUserDocuments(user.id, 'statements')).toEqual([]);
+  });
+
   test('finishes an interrupted deletion', async () => {
     const user = await createTestUser({}, { transactions: [buildTransaction()] });
     await getUserCollection(services.firestore, user.id, 'accounts')

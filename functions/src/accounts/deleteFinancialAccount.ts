@@ -1,12 +1,14 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { createTombstone, getUserCollection, lockActiveUser } from '../shared/userDocuments';
+import { deleteAccountStatements } from '../statements/workflow/deleteStatement';
+import { StatementStore } from '../statements/workflow/storedStatement';
 
 const PAGE_SIZE = 400;
 
 /**
- * Replaces the account and its transactions with tombstones. The account goes first, so that no
- * new transaction can be added to it. A repeated request continues where the last one stopped.
+ * Replaces the account, its transactions and its statements with tombstones. The account goes
+ * first, so that nothing new can be added to it. A repeated request resumes the deletion.
  */
 export async function deleteFinancialAccount(
   firestore: Firestore,
@@ -33,4 +35,6 @@ export async function deleteFinancialAccount(
     });
     deletedCount = page.size;
   } while (deletedCount === PAGE_SIZE);
+
+  await deleteAccountStatements(new StatementStore(firestore, userId), accountId);
 }

@@ -4,7 +4,7 @@ import { epochMsSchema, idSchema } from '../validation/fields';
 import { categoryIdSchema, type CategoryId } from './categoryIds';
 import { MAX_MERCHANT_KEY_LENGTH } from './getMerchantKey';
 
-/** A remembered merchant. Ids are random, because a deleted id cannot be created again. */
+/** A remembered merchant. Ids are random, so that a tombstone does not reveal the merchant. */
 export const categoryRuleSchema = z.object({
   id: idSchema,
   merchantKey: z.string().min(1).max(MAX_MERCHANT_KEY_LENGTH),
