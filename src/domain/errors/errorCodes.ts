@@ -59,6 +59,8 @@ export const ERROR_CODES = [
   'statements/interrupted',
   'statements/account-unavailable',
   'statements/import-in-progress',
+
+  'calendar/already-paid',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];
