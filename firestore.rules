@@ -21,6 +21,9 @@ service cloud.firestore {
     function isAmount(value) {
       return value is int && math.abs(value) <= 1000000000000000;
     }
+    function isPercent(value) {
+      return value is int && value >= 1 && value <= 100;
+    }
     function isEpochMs(value) {
       return value is int && value >= 0;
     }
@@ -262,8 +265,69 @@ service cloud.firestore {
         allow read: if isOwner();
       }
 
-      match /alerts/{alertId} {
+      match /budgets/{budgetId} {
+        function isValidBudget(budget) {
+          return hasFields(['category', 'monthlyLimitMinor', 'currency', 'alertAtPercent', 'createdAtMs'], [])
+            && budget.category == budgetId
+            && isCategory(budget.category) && !(budget.category in ['income', 'transfer'])
+            && isAmount(budget.monthlyLimitMinor) && budget.monthlyLimitMinor > 0
+            && isCurrency(budget.currency)
+            && isPercent(budget.alertAtPercent)
+            && isEpochMs(budget.createdAtMs);
+        }
+
         allow read: if isOwner();
+        allow create, update: if canWrite() && (isTombstone() || isValidBudget(getNewData()));
+      }
+
+      match /goals/{goalId} {
+        function isValidBaseline(baseline) {
+          return baseline.keys().hasOnly(['date', 'savedMinor'])
+            && isDay(baseline.date)
+            && isAmount(baseline.savedMinor) && baseline.savedMinor >= 0;
+        }
+        function isValidGoal(goal) {
+          return hasFields(['name', 'targetMinor', 'currency', 'manualProgressMinor', 'baseline', 'createdAtMs'],
+              ['deadline', 'accountId'])
+            && isTitle(goal.name)
+            && isAmount(goal.targetMinor) && goal.targetMinor > 0
+            && isCurrency(goal.currency)
+            && isAmount(goal.manualProgressMinor) && goal.manualProgressMinor >= 0
+            && isValidBaseline(goal.baseline)
+            && (!('deadline' in goal) || isDay(goal.deadline))
+            && isId(goal.get('accountId', 'none'))
+            && isEpochMs(goal.createdAtMs);
+        }
+
+        allow read: if isOwner();
+        allow create, update: if canWrite() && (isTombstone() || isValidGoal(getNewData()));
+      }
+
+      // An alert is never replaced or deleted, because its id is what keeps it from firing twice.
+      match /alerts/{alertId} {
+        function isValidBudgetAlert(alert) {
+          return hasFields(['kind', 'category', 'month', 'thresholdPercent', 'spentMinor', 'limitMinor', 'currency',
+              'createdAtMs'], [])
+            && alert.kind == 'budget'
+            && isCategory(alert.category)
+            && isDay(alert.month + '-01')
+            && isPercent(alert.thresholdPercent)
+            && alertId == alert.category + '_' + alert.month + '_' + string(alert.thresholdPercent)
+            && isAmount(alert.spentMinor)
+            && isAmount(alert.limitMinor) && alert.limitMinor > 0
+            && isCurrency(alert.currency)
+            && isEpochMs(alert.createdAtMs);
+        }
+        function isMarkerKept(field) {
+          return getNewData().get(field, false) in [true, resource.data.get(field, false)];
+        }
+
+        allow read: if isOwner();
+        allow create: if canWrite() && isValidBudgetAlert(getNewData());
+        allow update: if canWrite()
+          && changesOnly(['isRead', 'isRaised'])
+          && isMarkerKept('isRead')
+          && isMarkerKept('isRaised');
       }
 
       match /statements/{statementId} {

@@ -1,18 +1,40 @@
 import { z } from 'zod';
 
-import { epochMsSchema, idSchema } from '../validation/fields';
+import { thresholdPercentSchema } from '../budgets/budget';
+import { categoryIdSchema } from '../categories/categoryIds';
+import { monthSchema } from '../dates/day';
+import { amountMinorSchema, currencySchema, epochMsSchema, idSchema } from '../validation/fields';
 
-/** Written only by the server, through `PushSender`, in the user's language at that time. */
-export const serverAlertSchema = z.object({
+const alertBaseSchema = z.object({
   id: idSchema,
+  createdAtMs: epochMsSchema,
+  /** Set once the user has seen the alert in the list. */
+  isRead: z.boolean().optional(),
+  /** Set once a device has taken on its notification, so that no other device repeats it. */
+  isRaised: z.boolean().optional(),
+});
+
+/** Created only by the server, through `PushSender`, in the user's language at that time. */
+export const serverAlertSchema = alertBaseSchema.extend({
   kind: z.literal('server'),
   title: z.string(),
   body: z.string(),
   /** What the alert is about, which decides the screen that it opens. */
   topic: z.enum(['bank-connection']).optional(),
-  createdAtMs: epochMsSchema,
 });
 export type ServerAlert = z.infer<typeof serverAlertSchema>;
 
-export const alertSchema = z.discriminatedUnion('kind', [serverAlertSchema]);
+/** Created by the device that first sees a budget cross a threshold, with the figures of that moment. */
+export const budgetAlertSchema = alertBaseSchema.extend({
+  kind: z.literal('budget'),
+  category: categoryIdSchema,
+  month: monthSchema,
+  thresholdPercent: thresholdPercentSchema,
+  spentMinor: amountMinorSchema,
+  limitMinor: amountMinorSchema.positive(),
+  currency: currencySchema,
+});
+export type BudgetAlert = z.infer<typeof budgetAlertSchema>;
+
+export const alertSchema = z.discriminatedUnion('kind', [serverAlertSchema, budgetAlertSchema]);
 export type Alert = z.infer<typeof alertSchema>;

@@ -3,9 +3,11 @@ import type { z } from 'zod';
 import { accountSchema } from '../accounts/account';
 import { alertSchema } from '../alerts/alert';
 import { bankConnectionSchema } from '../banks/bankConnection';
+import { budgetSchema } from '../budgets/budget';
 import { calendarItemSchema } from '../calendar/calendarItem';
 import { categoryRuleSchema } from '../categories/categoryRule';
 import { dismissalSchema } from '../dismissals/dismissal';
+import { goalSchema } from '../goals/goal';
 import { statementSchema } from '../statements/statement';
 import { transactionSchema } from '../transactions/transaction';
 import { usageCounterSchema } from '../usage/usageCounter';
@@ -26,6 +28,8 @@ export const COLLECTION_SCHEMAS = {
   calendarItems: calendarItemSchema,
   bankConnections: bankConnectionSchema,
   alerts: alertSchema,
+  budgets: budgetSchema,
+  goals: goalSchema,
 };
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
