@@ -41,7 +41,7 @@ function listDescriptiveCells(cells: string[], columns: Column[]): string[] {
       columns.length > 1 &&
       roles.text === undefined &&
       (NON_DESCRIPTIVE_CELL.test(cell) || isCurrencyCode(cell));
-    return isPlaceholder(cell) || isFiltered ? [] : cell;
+    return isPlaceholder(cell) || isFiltered || /^(?:debit|credit)$/i.test(cell) ? [] : cell;
   });
 }
 

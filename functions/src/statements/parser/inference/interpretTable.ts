@@ -131,7 +131,12 @@ export function interpretTable(table: StatementTable, context: ParseContext): Pa
   );
   const reading = selectReading(
     { ...tableEntries, statedBalances: [...contextBalances, ...tableEntries.statedBalances] },
-    { layout, isLiability: context.isLiability, hintedConvention: hints?.signConvention },
+    {
+      layout,
+      isLiability: context.isLiability,
+      country: context.country,
+      hintedConvention: hints?.signConvention,
+    },
   );
   const rows = reading?.rows.filter(({ amountMinor }) => amountMinor !== 0) ?? [];
   if (!reading || rows.length === 0) throw new StatementParseError('no-rows');

@@ -15,6 +15,7 @@ export interface DateEvidence {
 
 const MONTH_FIRST_COUNTRIES = new Set('US CA PH PR GU AS VI MP FM MH PW'.split(' '));
 const YEAR_FIRST_COUNTRIES = new Set('CN JP KR TW MN HU SE LT'.split(' '));
+/** These have no usual order for a date that ends in its year. */
 const EAST_ASIAN_COUNTRIES = new Set('CN JP KR TW MN'.split(' '));
 const HEADER_PATTERNS: [DateOrder, RegExp][] = [
   ['ymd', /(?:yy|aa|jj)\W?mm\W?(?:dd|tt)/i],
@@ -28,7 +29,7 @@ const LEAP_YEAR = 2000;
 
 function listCountryOrders(country: string): DateOrder[] {
   if (MONTH_FIRST_COUNTRIES.has(country)) return ['mdy', 'dmy', 'ymd'];
-  if (EAST_ASIAN_COUNTRIES.has(country)) return ['ymd', 'mdy', 'dmy'];
+
   return YEAR_FIRST_COUNTRIES.has(country) ? ['ymd', 'dmy', 'mdy'] : ['dmy', 'mdy', 'ymd'];
 }
 
@@ -87,5 +88,7 @@ export function resolveDateOrder(
     !isSorted(epochDays) &&
     rowDates.every((date) => date[order]?.year !== undefined) &&
     orders.some((other) => isSorted(listEpochDays(rowDates, other)));
-  return { order, isDoubtful: isMixed || isOnlyOtherOrderSorted };
+  const isUnconventional =
+    EAST_ASIAN_COUNTRIES.has(country) && order !== 'ymd' && orders.length > 1;
+  return { order, isDoubtful: isMixed || isOnlyOtherOrderSorted || isUnconventional };
 }

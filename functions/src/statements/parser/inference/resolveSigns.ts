@@ -1,5 +1,7 @@
+import { isSpendingCategory } from '../../../../../src/domain/categories/categoryIds';
+import { suggestCategory } from '../../../../../src/domain/categories/suggestCategory';
 import type { SignConvention } from '../../../../../src/domain/statements/parseResult';
-import type { TableSection } from '../statementTable';
+import type { ParseContext, TableSection } from '../statementTable';
 import { type Direction, guessDirection } from '../vocabulary/directionTerms';
 import type { AmountPlan } from './amountPlans';
 import type { Entry } from './readEntries';
@@ -107,23 +109,38 @@ function guessFromMajority(entries: Entry[], wordLead: number): SignGuess {
   };
 }
 
+function namesMerchant({ description }: Entry, country: string): boolean {
+  const category = suggestCategory({ description, amountMinor: -1, country });
+  return category !== 'other' && isSpendingCategory(category);
+}
+
 /** Guesses the convention of the `entries` whose direction nothing states. */
 export function guessSignConvention(
   entries: Entry[],
   plan: AmountPlan,
-  isLiability: boolean,
+  { isLiability, country }: Pick<ParseContext, 'isLiability' | 'country'>,
 ): SignGuess {
   if (entries.length === 0) return { convention: 'positive-is-inflow', isDoubtful: false };
   const { forCount, againstCount } = countWordEvidence(entries, isLiability);
   if (isLiability || plan.terms.length > 1)
     return guessFromMajority(entries, forCount - againstCount);
 
-  const isDoubtful = entries.some(isNegative)
-    ? againstCount >= 2 && againstCount > 3 * forCount
-    : againstCount > 0 || (entries.length > MAX_SHORT_FILE_ROWS && forCount < entries.length / 2);
+  if (entries.some(isNegative)) {
+    const isInverted = againstCount >= 2 && againstCount > 3 * forCount;
+    return {
+      convention: isInverted ? 'positive-is-outflow' : 'positive-is-inflow',
+      isDoubtful: isInverted,
+    };
+  }
+  // Without any minus sign, the rows are deposits only if their words say so or the file is too short to tell.
+  const looksLikeDeposits = forCount >= Math.min(entries.length, SAMPLE_ENTRY_COUNT) / 2;
+  const isDoubtful =
+    againstCount > 0 ||
+    (!looksLikeDeposits &&
+      (entries.length > MAX_SHORT_FILE_ROWS ||
+        entries.some((entry) => namesMerchant(entry, country))));
   return {
-    convention:
-      isDoubtful && againstCount > forCount ? 'positive-is-outflow' : 'positive-is-inflow',
+    convention: isDoubtful && !looksLikeDeposits ? 'positive-is-outflow' : 'positive-is-inflow',
     isDoubtful,
   };
 }

@@ -32,6 +32,7 @@ export interface Reading {
 export interface ReadingOptions {
   layout: Layout;
   isLiability: boolean;
+  country: string;
   hintedConvention?: SignConvention;
 }
 
@@ -79,7 +80,7 @@ function* generateReadings(
     const guess = guessSignConvention(
       unsettledEntries.length > 0 ? [...unsettledEntries, ...headedPurchases] : [],
       layout.plan,
-      isLiability,
+      options,
     );
     const likely = hintedConvention ?? guess.convention;
     const opposite = likely === 'positive-is-inflow' ? 'positive-is-outflow' : 'positive-is-inflow';

@@ -16,7 +16,7 @@ const MAX_WORD_GAP = 0.7;
 const MAX_SIGN_GAP = 1.1;
 /** Labels such as 摘要 are spread over their column. */
 const MAX_IDEOGRAPH_GAP = 2.2;
-const MAX_MARKER_GAP = 4;
+const MAX_FINAL_SIGN_GAP = 4;
 
 function mergeWords(fragments: TextFragment[]): PdfCell[] {
   const cells: PdfCell[] = [];
@@ -48,8 +48,8 @@ function mergeAmountAffixes(cells: PdfCell[], fontSize: number): PdfCell[] {
     const previous = merged.at(-1);
     const gap = previous ? (cell.left - previous.right) / fontSize : Infinity;
     const isSuffix = /^[-+€]$/.test(cell.text)
-      ? gap <= (cell === cells.at(-1) ? MAX_MARKER_GAP : MAX_SIGN_GAP)
-      : /^\(?(?:CR|DR|DB|OD|[CDSH])\)?\.?$/i.test(cell.text) && gap <= MAX_MARKER_GAP;
+      ? gap <= (cell === cells.at(-1) ? MAX_FINAL_SIGN_GAP : MAX_SIGN_GAP)
+      : /^\(?(?:CR|DR|DB|OD|[CDSH])\)?\.?$/i.test(cell.text);
     const isPrefix =
       previous &&
       gap <= MAX_SIGN_GAP &&

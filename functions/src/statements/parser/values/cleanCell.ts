@@ -14,7 +14,7 @@ export function cleanCell(rawCell: string): string {
     cell = cell
       .normalize('NFKC')
       .replace(/[\u2e80-\u2ef3]/g, (radical) => CHARACTERS[RADICALS.indexOf(radical)] ?? radical)
-      .replace(/\p{Cf}/gu, '')
+      .replace(/(?!\p{Join_Control})\p{Cf}/gu, '')
       .replace(/\p{Cc}/gu, ' ')
       .replace(/[\u2010-\u2015\u2212]/g, '-')
       .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));

@@ -19,8 +19,12 @@ const PAYMENT_INDICATOR = compileTerms(
 const CARD_PURCHASE_INDICATOR = compileTerms('card payment, credit card');
 
 const INFLOW_DESCRIPTION = compileTerms(`
-  salary, payroll, wages, refund*, reversal, cashback, rebate, deposit, dividend, interest paid, interest earned, received, transfer from, payment from, gehalt, lohn, gutschrift*, *erstattung,
-  salaire, remboursement, recu, nomina, devolucion, recibid*, abono, salario, recebid*, estorno, reembolso, rendimento*, stipendio, rimborso, accredito, salaris, 給与, 返金, 利息, 工资, 退款`);
+  salary, payroll, wages, refund*, reversal, cashback, rebate, deposit, dividend, received, transfer from, payment from, gehalt, lohn, gutschrift*, *erstattung,
+  salaire, remboursement, recu, nomina, devolucion, recibid*, abono, salario, recebid*, estorno, reembolso, rendimento*, stipendio, rimborso, accredito, salaris, 給与, 返金, 工资, 退款`);
+
+const INTEREST_DESCRIPTION = compileTerms(
+  'interest, *zinsen, interets, intereses, juros, interessi, rente, ranta, 利息',
+);
 
 const REPAYMENT_DESCRIPTION = compileTerms(`
   thank you, thankyou, payment thank, autopay, auto pay, automatic payment, online payment, internet payment, mobile payment, direct debit payment, =payment, repayment, merci, gracias, su pago,
@@ -57,7 +61,12 @@ export function parseDirectionCell(cell: string, isLiability: boolean): Directio
 export function guessDirection(description: string, isLiability: boolean): Direction | undefined {
   const label = foldLabel(description);
   if (isLiability && REPAYMENT_DESCRIPTION.test(label)) return 1;
-  return selectDirection(INFLOW_DESCRIPTION.test(label), OUTFLOW_DESCRIPTION.test(label));
+  // A card charges the interest that a bank account pays.
+  if (isLiability && INTEREST_DESCRIPTION.test(label)) return -1;
+  return selectDirection(
+    INFLOW_DESCRIPTION.test(label) || INTEREST_DESCRIPTION.test(label),
+    OUTFLOW_DESCRIPTION.test(label),
+  );
 }
 
 export function isPendingCell(cell: string): boolean {
