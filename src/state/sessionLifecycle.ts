@@ -72,9 +72,11 @@ async function switchUser(authUser: AuthUser | null): Promise<void> {
   const current = useSessionStore.getState().authUser;
   if (authUser && authUser.id === current?.id) return;
 
-  const { storage } = getServices();
+  const { notifications, storage } = getServices();
   if (current || !authUser) await closeSession();
   if (!authUser) return storage.removeItem(SIGNED_IN_USER_KEY);
+  // Reminders outlive an expired sign-in, and must not reach whoever signs in next.
+  await notifications.cancelAll().catch(logError);
   await openSession(authUser);
   await storage.setItem(SIGNED_IN_USER_KEY, JSON.stringify(authUser));
 }
