@@ -69,5 +69,6 @@ export function buildTitle(
   }
 
   const title = fragments.join(' ').slice(0, MAX_TITLE_LENGTH);
-  return title.charAt(0).toUpperCase() + title.slice(1);
+  // A name such as "iCloud" keeps its spelling.
+  return title.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
 }

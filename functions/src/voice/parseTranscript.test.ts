@@ -84,6 +84,10 @@ describe('transactions', () => {
     expect(parse('12 eggs for 4.20')).toMatchObject({ amountMinor: -420 });
   });
 
+  test('a price for each item is multiplied', () => {
+    expect(parse('bought 3 coffees, 4 dollars each').amountMinor).toBe(-1200);
+  });
+
   test('a corrected amount replaces the first one', () => {
     expect(parse('thirty dollars no wait twenty dollars for the taxi')).toMatchObject({
       amountMinor: -2000,

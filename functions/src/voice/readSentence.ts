@@ -1,13 +1,15 @@
 import type { CategoryId } from '../../../src/domain/categories/categoryIds';
 import type { Language } from '../../../src/domain/users/user';
+import { MAX_AMOUNT_MINOR } from '../../../src/domain/validation/fields';
 import { consumeSchedule, type SpokenSchedule } from '../language/dates/consumeSchedule';
 import { findCategories } from '../language/findCategories';
-import { findKeywords, type KeywordMatch } from '../language/matchPatterns';
+import { findKeywords, findMatches, type KeywordMatch } from '../language/matchPatterns';
 import {
   consumeAmounts,
   findBareAmounts,
   type SpokenAmount,
 } from '../language/money/consumeAmounts';
+import { readInteger } from '../language/readSlots';
 import { createUtterance, type Utterance } from '../language/utterance';
 import { getIntentVocabulary } from './intents/getIntentVocabulary';
 import type { Cue, IntentVocabulary } from './intents/intentVocabulary';
@@ -35,10 +37,10 @@ export interface Sentence {
   hasSeveralAmounts: boolean;
 }
 
-/** Prefers an amount with cents to a whole number, which may be a quantity, and then the largest. */
-function selectBareAmount(amounts: SpokenAmount[]): SpokenAmount | undefined {
-  const fractionalAmounts = amounts.filter(({ hasFraction }) => hasFraction);
-  return selectLargestAmount(fractionalAmounts.length > 0 ? fractionalAmounts : amounts);
+/** Returns undefined when the product is above the largest amount that can be stored. */
+function multiplyAmount(amount: SpokenAmount, factor: number): SpokenAmount | undefined {
+  const amountMinor = amount.amountMinor * factor;
+  return amountMinor <= MAX_AMOUNT_MINOR ? { ...amount, amountMinor } : undefined;
 }
 
 function selectLargestAmount(amounts: SpokenAmount[]): SpokenAmount | undefined {
@@ -52,6 +54,37 @@ function dropCorrectedAmounts(amounts: SpokenAmount[], cues: KeywordMatch<Cue>[]
   return laterAmounts.length > 0 ? laterAmounts : amounts;
 }
 
+/** Returns the 3 of "3 coffees, 4 dollars each". */
+function findItemCount(utterance: Utterance, cues: KeywordMatch<Cue>[]): number {
+  if (!cues.some(({ key }) => key === 'unitPrice')) return 1;
+  return readInteger(findMatches(utterance, '(?=[0-9]){count}')[0]?.slots.count) || 1;
+}
+
+type AmountFields = Pick<Sentence, 'amount' | 'isAmountBare' | 'hasSeveralAmounts'>;
+
+function readNamedAmount(amounts: SpokenAmount[], itemCount: number): AmountFields {
+  const amount = selectLargestAmount(amounts);
+  return {
+    amount: amount && multiplyAmount(amount, itemCount),
+    isAmountBare: false,
+    hasSeveralAmounts: amounts.length > 1,
+  };
+}
+
+/** An amount with cents comes before a whole number, which may be a quantity. */
+function readBareAmount(amounts: SpokenAmount[], category: CategoryId | undefined): AmountFields {
+  const fractionalAmounts = amounts.filter(({ hasFraction }) => hasFraction);
+  const candidates = fractionalAmounts.length > 0 ? fractionalAmounts : amounts;
+  const amount = selectLargestAmount(candidates);
+  // "Rent is fourteen fifty" is 1,450.
+  const isInHundreds = amount?.isPair === true && category === 'housing';
+  return {
+    amount: isInHundreds ? multiplyAmount(amount, 100) : amount,
+    isAmountBare: true,
+    hasSeveralAmounts: candidates.length > 1,
+  };
+}
+
 export function readSentence(input: SentenceInput): Sentence {
   const { transcript, language, defaultCurrency } = input;
   const utterance = createUtterance(transcript, language);
@@ -60,27 +93,16 @@ export function readSentence(input: SentenceInput): Sentence {
   const namedAmounts = consumeAmounts(utterance, defaultCurrency);
   const schedule = consumeSchedule(utterance, country);
   const cues = findKeywords<Cue>(utterance, intents.cues);
-
-  const isAmountBare = namedAmounts.length === 0;
-  const amounts = dropCorrectedAmounts(
-    isAmountBare ? findBareAmounts(utterance, defaultCurrency) : namedAmounts,
-    cues,
-  );
   const categories = findCategories(utterance);
-  const amount = isAmountBare ? selectBareAmount(amounts) : selectLargestAmount(amounts);
-  // "Rent is fourteen fifty" is 1,450.
-  const isInHundreds = amount?.isPair === true && categories[0] === 'housing';
-  return {
-    utterance,
-    intents,
-    country,
-    cues,
-    categories,
-    schedule,
-    amount: isInHundreds ? { ...amount, amountMinor: amount.amountMinor * 100 } : amount,
-    isAmountBare,
-    hasSeveralAmounts: amounts.filter(({ hasFraction }) => hasFraction || !isAmountBare).length > 1,
-  };
+
+  const amountFields =
+    namedAmounts.length > 0
+      ? readNamedAmount(dropCorrectedAmounts(namedAmounts, cues), findItemCount(utterance, cues))
+      : readBareAmount(
+          dropCorrectedAmounts(findBareAmounts(utterance, defaultCurrency), cues),
+          categories[0],
+        );
+  return { utterance, intents, country, cues, categories, schedule, ...amountFields };
 }
 
 /** Whether the sentence reports money that has already moved. */

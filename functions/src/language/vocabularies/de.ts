@@ -147,7 +147,7 @@ export const GERMAN: Vocabulary = {
     interval: 'alle {count} {unit}',
     weekly: `(jeden|immer( am)?) {weekdays}(s|morgen|vormittag|nachmittag|abend)?, {weekdays}s,
       (jede|pro|die|einmal die) woche, wöchentlich*`,
-    monthly: `(eines )?(jeden|jedes|pro) monats?, monatlich*, im monat, mtl.?,
+    monthly: `(eines )?(jeden|jedes|pro) monats?, monatlich*, im monat, mtl.?, zum(?= monats(ersten|anfang)),
       (immer|jeweils)(?= (am|zum) ({day}|monats*)), jeden(?= {day}(?!.? {weekday}))`,
     yearly: '(jedes|pro|im|einmal im) jahr, jährlich*',
     daily: 'jeden (tag|morgen|mittag|abend), jede nacht, täglich*, pro tag',

@@ -128,7 +128,7 @@ export const SPANISH: Vocabulary = {
     weekly: `(todos los|cada|los) {weekdays}s?, (cada|por|a la) semana(?! (que|pasada|próxima)),
       todas las semanas, semanal(es|mente)?`,
     monthly: `(cada|por|al) mes(?! (que|pasado|próximo)), todos los meses, mensual(es|mente)?,
-      (todos )?los(?= días {day}(?! de la)), cada (día )?{day}(?! de la), todos(?= los {day}), cada(?= fin de mes)`,
+      (todos )?los(?= días {day}(?! de la)), cada (día )?{day}(?! de la), todos(?= los ({day}|(primeros|finales|fines) de mes)), cada(?= fin de mes)`,
     yearly: '(cada|por|al) año, todos los años, anual(es|mente)?',
     daily:
       'todos los días, cada (día|mañana|tarde|noche), a diario, diariamente, todas las (mañanas|tardes|noches)',

@@ -23,6 +23,7 @@ export const GERMAN_INTENTS: IntentVocabulary = {
     subscription: '*abos?, abonn*, mitgliedschaft',
     smallTalk:
       'wie, was, wer, wo, warum, wetter, hallo, danke, guten (morgen|tag|abend), test, vergiss es',
+    unitPrice: `je, (pro|das) stück`,
     correction: 'nein, nee, ich meine, sorry, quatsch',
   },
   fillers:

@@ -23,11 +23,12 @@ export const SPANISH_INTENTS: IntentVocabulary = {
     due: `vencen?, vencimiento, (tengo que|hay que|debo|voy a|toca|a|por) pagar, (?<!@ )pagar, (?<!(un|el|de) )pago, se (paga|renueva|cobra|carga),
       me (cobran|cargan|pasan), fecha límite`,
     payday:
-      '(?<!(un|el) )cobro, cobraré, voy a cobrar, gano, recibo(?! del?), me (pagan|ingresan|depositan|llega|entra), día de (pago|cobro|paga)',
+      '(?<!(un|el) )cobro, cobraré, voy a (cobrar|recibir), me van? a (pagar|ingresar|depositar), me (pagará|ingresará)n?, gano, recibo(?! del?), me (pagan|ingresan|depositan|llega|entra), día de (pago|cobro|paga)',
     bill: 'facturas?, (el )?recibo del?, cuotas?, letra, mensualidad, tarjeta de crédito',
     subscription: 'suscri*, subscri*, membresía',
     smallTalk:
       'qué (tal|hora|tiempo|día|es), cuál, cuánto, cómo, quién, dónde, hola, gracias, buen[oa]s (días|tardes|noches), probando, olvídalo',
+    unitPrice: `cada (una|1)`,
     correction: 'no, digo, perdón, mejor dicho, en realidad',
   },
   fillers:

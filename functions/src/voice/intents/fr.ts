@@ -22,11 +22,12 @@ export const FRENCH_INTENTS: IntentVocabulary = {
     due: `(est )?à (payer|régler), (je dois|faut|vais) (payer|régler), (?<!@ )payer, je pa[iy]e, échéance, (est |sera )?prélevée?s?, prélèvement,
       (est )?(due|exigible), se renouvelle, date limite`,
     payday:
-      'je (touche|reçois|gagne|perçois), (je suis|serai) payée?, tombe, arrive, (est )?versée?, jour de pa[iy]e',
+      'je (touche|reçois|gagne|perçois), (je suis|serai) payée?, (je )?vais (recevoir|toucher|être payée?), recevrai, toucherai, tombe, arrive, (est )?versée?, jour de pa[iy]e',
     bill: 'factures?, mensualités?, crédit, cotisation',
     subscription: 'abonnements?, abo, abonnée?',
     smallTalk:
       'quel(le)?, combien, comment, pourquoi, bonjour, bonsoir, salut, allô, merci, météo, test, ça va, laisse tomber',
+    unitPrice: `chacune?, (la )?pièce`,
     correction: 'non, enfin, pardon, plutôt, je veux dire',
   },
   fillers: `euh, ben, bah, alors, bon, du coup, genre, voilà, s'il (te|vous) plaît, veuillez, en tout, au total, peux-tu, tu peux`,

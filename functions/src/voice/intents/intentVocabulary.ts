@@ -27,6 +27,8 @@ export interface Cues {
   subscription: Patterns;
   /** Marks a question or a greeting, which is no entry. */
   smallTalk: Patterns;
+  /** "Each": the amount is the price of one of several items. */
+  unitPrice: Patterns;
   /** "No wait": the amount after it replaces the one before. */
   correction: Patterns;
 }

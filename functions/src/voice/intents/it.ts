@@ -22,11 +22,12 @@ export const ITALIAN_INTENTS: IntentVocabulary = {
     due: `scad(e|ono|enza), in scadenza, (da|devo|bisogna) pagare, (?<!@ )pagare, pago, si (rinnova|paga), rinnovo, addebito, viene addebitat[oa],
       mi (addebitano|scalano)`,
     payday:
-      'prendo, ricevo, guadagno, mi (pagano|accreditano), (mi )?(arriva|entra), giorno di paga',
+      'prendo, ricevo, riceverò, prenderò, mi pagher(à|anno), mi arriverà, guadagno, mi (pagano|accreditano), (mi )?(arriva|entra), giorno di paga',
     bill: 'bollett[ae], fattur[ae], rat[ae], canone',
     subscription: 'abbonament[oi], abbonat[oa], iscrizione',
     smallTalk:
       'che (tempo|ore|giorno), qual[ei]?, quanto, come, chi, dove, perché, ciao, grazie, buongiorno, buonasera, prova, lascia (stare|perdere)',
+    unitPrice: `l'(1|una), ciascun[oa], cadaun[oa]`,
     correction: 'no, anzi, cioè, scusa, volevo dire',
   },
   fillers:

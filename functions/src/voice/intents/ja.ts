@@ -23,6 +23,7 @@ export const JAPANESE_INTENTS: IntentVocabulary = {
     subscription: 'サブスク(リプション)?, 月額, [月年]会費, 定期購読, プレミアム',
     smallTalk:
       '天気, いくら, 何時, なんだっけ, どう, どこ, こんにちは, こんばんは, おはよう, ありがとう, もしもし, テストです',
+    unitPrice: `ずつ`,
     correction: 'じゃなくて, ではなく, いや, 違う, 間違え',
   },
   fillers:

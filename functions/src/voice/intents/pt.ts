@@ -16,17 +16,18 @@ export const PORTUGUESE_INTENTS: IntentVocabulary = {
       acabei de (pagar|gastar|comprar), almocei, jantei, abasteci, saquei, doei, comi`,
     received: `recebi, recebemos, ganhei, caiu, caíram, entrou, entraram, pingou, acabei de (receber|ganhar|vender), vendi, faturei, depositaram,
       me (pagou|pagaram|mandou|mandaram|deu|deram|transferiu|passou|depositou|enviou|fez um pix)`,
-    amountedTo: `foi, foram, deu, ficou( em)?`,
+    amountedTo: `foi, foram, deu, deram, ficou( em)?`,
     arrived: `chegou, chegaram, veio`,
     refund: 'reembols*, estorn*, (me )?devolve(u|ram), devolução, cashback, de volta',
     due: `vence(m|ndo|r)?, vencimento, (te(nho|m|mos) (que|de)|preciso|vou|a|para|pra) pagar, (?<!@ )pagar, (eu )?pago, renova, debita,
       débito automático, (é |será )?(cobrad|debitad)[oa], cobra`,
     payday:
-      '(eu )?(recebo|ganho), vou receber, (vai )?(cai|cair), entra, dia d[eo] pagamento, me paga',
+      '(eu )?(recebo|ganho), vou (receber|ganhar), (vai|vão) me pagar, (vai )?(cai|cair), entra, dia d[eo] pagamento, me paga',
     bill: 'contas? d[aeo], plano de saúde, boletos?, faturas?, parcelas?, prestaç*, mensalidade',
     subscription: 'assinaturas?, assinei, assino',
     smallTalk:
       'qual, quanto, como, quem, onde, por que, olá, oi, alô, obrigad[oa], bom dia, boa (tarde|noite), testando, previsão, deixa pra lá',
+    unitPrice: `cada( uma?)?`,
     correction: 'não, quer dizer, aliás, na verdade, ops, digo',
   },
   fillers:

@@ -21,6 +21,7 @@ export const CHINESE_INTENTS: IntentVocabulary = {
     bill: '账单, 信用卡, 花呗, 贷款?, 分期, 月供',
     subscription: '会员, 订阅, (自动)?续[费订], 包[月年]',
     smallTalk: '天气, 多少, 怎么, 什么, 几点, 你好, 谢谢, 喂, 测试, 算了, 哈哈',
+    unitPrice: `单价`,
     correction: '不对, 不是, 说错了, 应该是',
   },
   fillers:
