@@ -15,6 +15,7 @@ import { startLanguageSync } from './state/languageSync';
 import { registerServices } from './state/serviceRegistry';
 import { startSession } from './state/sessionLifecycle';
 import { useSessionStore } from './state/sessionStore';
+import { SESSION_TASKS } from './state/sessionTasks';
 import { FONT_ASSETS } from './theme/fonts';
 
 void preventAutoHideAsync();
@@ -33,7 +34,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
     );
     // The language is synced first, because session tasks translate notifications when they start.
     const stopLanguageSync = startLanguageSync();
-    const stopSession = startSession();
+    const stopSession = startSession(SESSION_TASKS);
     return () => {
       stopSession();
       stopLanguageSync();

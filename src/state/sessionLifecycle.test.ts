@@ -16,8 +16,6 @@ import { signOut } from './sessionActions';
 import { startSession } from './sessionLifecycle';
 import { useSessionStore } from './sessionStore';
 
-jest.mock('./sessionTasks', () => ({ SESSION_TASKS: [] }));
-
 const AUTH_USER = { id: TEST_USER.id, email: TEST_USER.email };
 const OFFLINE_SERVER = new Proxy(
   {},
@@ -30,7 +28,7 @@ let reportAuthUser;
 let notifications;
 
 /** Restarts the app on the same storage. Firebase Auth reports nothing until `reportAuthUser`. */
-async function launchApp(remoteDatabase) {
+async function launchApp(remoteDatabase, tasks = []) {
   await stopApp();
   useSessionStore.setState({ status: 'restoring' });
   registerServices({
@@ -48,7 +46,7 @@ async function launchApp(remoteDatabase) {
     logger: { logError: jest.fn() },
     createId: randomUUID,
   });
-  stopSession = startSession();
+  stopSession = startSession(tasks);
   await jest.advanceTimersByTimeAsync(100);
 }
 
@@ -83,6 +81,18 @@ test('a signed-in user opens the app offline without waiting for Firebase Auth',
   await queueOfflineEdit();
 
   expect(useSessionStore.getState().status).toBe('ready');
+});
+
+test('a session task that throws does not stop the next one', async () => {
+  const startNextTask = jest.fn(() => () => undefined);
+  const startFailingTask = () => {
+    throw new Error('The task failed');
+  };
+  await launchApp(createTestServer(), [startFailingTask, startNextTask]);
+
+  await changeAuthUser(AUTH_USER);
+
+  expect(startNextTask).toHaveBeenCalledWith(AUTH_USER.id);
 });
 
 test('a user without a user document goes to onboarding', async () => {

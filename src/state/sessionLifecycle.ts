@@ -9,17 +9,29 @@ import { useDataStore } from './dataStore';
 import { startDeviceMonitor } from './deviceStore';
 import { getServices } from './serviceRegistry';
 import { useSessionStore } from './sessionStore';
-import { SESSION_TASKS } from './sessionTasks';
+import type { SessionTask } from './sessionTasks';
 
 /** Firebase Auth waits for the network before it restores a sign-in, so the app keeps its own note. */
 const SIGNED_IN_USER_KEY = 'kalends/signed-in-user';
 const authUserSchema = z.object({ id: z.string(), email: z.string() });
 
 const transitionRunner = new SerialRunner();
+let sessionTasks: readonly SessionTask[] = [];
 let stopTasks: (() => void)[] = [];
 
 function logError(error: unknown): void {
   getServices().logger.logError(error);
+}
+
+/** A task that throws must not keep the others, or sync, from starting. */
+function startTasks(userId: string): void {
+  for (const startTask of sessionTasks) {
+    try {
+      stopTasks.push(startTask(userId));
+    } catch (error) {
+      logError(error);
+    }
+  }
 }
 
 /** Derives the status of a session whose data is open. */
@@ -30,7 +42,7 @@ function updateStatus(): void {
   const { user, hasPulled } = useDataStore.getState();
   if (user) {
     useSessionStore.setState({ status: 'ready', error: null });
-    stopTasks = SESSION_TASKS.map((startTask) => startTask(authUser.id));
+    startTasks(authUser.id);
   } else if (hasPulled && status !== 'onboarding') {
     useSessionStore.setState({ status: 'onboarding', error: null });
   }
@@ -82,7 +94,8 @@ async function switchUser(authUser: AuthUser | null): Promise<void> {
 }
 
 /** Follows the sign-in state until the returned function is called. `App` calls this once. */
-export function startSession(): () => void {
+export function startSession(tasks: readonly SessionTask[]): () => void {
+  sessionTasks = tasks;
   const { auth, storage } = getServices();
   const stopDeviceMonitor = startDeviceMonitor();
   const unsubscribeFromData = useDataStore.subscribe(updateStatus);
