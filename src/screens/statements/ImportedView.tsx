@@ -79,7 +79,7 @@ export function ImportedView({
         />
       </ListGroup>
       <SuggestedTransfers />
-      {!account.isArchived && (
+      {!account.isArchived && account.source !== 'live' && (
         <Button
           variant="secondary"
           icon="arrow-undo-outline"

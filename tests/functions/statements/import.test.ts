@@ -166,6 +166,16 @@ describe('undoing an import', () => {
     expect(await client.list('transactions')).toEqual([LUNCH]);
   });
 
+  test('is refused once the account is connected to a bank', async () => {
+    const client = await createStatementClient();
+    const imported = await client.importFile(TWO_COFFEES);
+    await client.getReference('accounts', 'checking').update({ source: 'live' });
+
+    await expect(client.call('undoImport', imported)).rejects.toMatchObject({
+      details: { code: 'statements/account-unavailable' },
+    });
+  });
+
   test('lets the file import again', async () => {
     const client = await createStatementClient();
     await client.call('undoImport', await client.importFile(TWO_COFFEES));

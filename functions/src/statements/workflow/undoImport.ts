@@ -77,7 +77,10 @@ export async function undoImport(
   statementId: string,
   nowMs: number,
 ): Promise<void> {
-  if (!hasImportedRows(await store.getStatement(statementId))) return;
+  const statement = await store.getStatement(statementId);
+  if (!hasImportedRows(statement)) return;
+  // A bank that is attached later skips the rows that the account has, so they would be lost.
+  await store.getWritableAccount(statement.accountId);
 
   const getLockFields = (): Partial<StoredStatement> => ({ status: 'undoing' });
   await withStatementLock(store, { statementId, nowMs, getLockFields }, async (locked) => {
