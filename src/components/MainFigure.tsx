@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatMoneySegments } from '../domain/money/formatMoney';
 import { useFormat } from '../hooks/useFormat';
 import type { MoneyOptions } from '../i18n/createFormat';
 import type { ColorName } from '../theme/colors';
@@ -27,21 +26,23 @@ export function MainFigure({
   currency,
   sign,
   precision,
+  isAlwaysVisible,
   size = 38,
   color,
   align,
   hasCountUp = false,
 }: MainFigureProps): ReactElement {
-  const { locale } = useFormat();
+  const format = useFormat();
   const [availableWidth, setAvailableWidth] = useState(0);
   const displayedMinor = useCountUp(amountMinor, hasCountUp);
 
-  const options = { currency, locale, sign, precision };
-  const displayed = formatMoneySegments({ ...options, amountMinor: displayedMinor });
-  const { leadingText, fractionText, trailingText } = formatMoneySegments({
-    ...options,
+  const options = { sign, precision, isAlwaysVisible };
+  const displayed = format.formatMoneySegments(displayedMinor, currency, options);
+  const { leadingText, fractionText, trailingText } = format.formatMoneySegments(
     amountMinor,
-  });
+    currency,
+    options,
+  );
   const glyphCount =
     leadingText.length + fractionText.length * FRACTION_SCALE + trailingText.length;
   const fontSize = Math.min(

@@ -15,6 +15,7 @@ export function MoneyText({
   currency,
   sign,
   precision,
+  isAlwaysVisible,
   ...textProps
 }: MoneyTextProps): ReactElement {
   const format = useFormat();
@@ -22,7 +23,7 @@ export function MoneyText({
 
   return (
     <Text variant="label" isTabular {...textProps} color={textProps.color ?? defaultColor}>
-      {format.formatMoney(amountMinor, currency, { sign, precision })}
+      {format.formatMoney(amountMinor, currency, { sign, precision, isAlwaysVisible })}
     </Text>
   );
 }

@@ -1,5 +1,11 @@
 import type { Day } from '../domain/dates/day';
-import { formatAmountInput, formatMoney, type MoneyFormat } from '../domain/money/formatMoney';
+import {
+  formatAmountInput,
+  formatMoney,
+  formatMoneySegments,
+  type MoneyFormat,
+  type MoneySegments,
+} from '../domain/money/formatMoney';
 import { getNumberFormat } from '../domain/money/getNumberFormat';
 import { parseAmountInput } from '../domain/money/parseAmountInput';
 import type { Language } from '../domain/users/user';
@@ -7,9 +13,13 @@ import { createDateFormat, type DateFormat } from './createDateFormat';
 import { formatCompactMoney } from './formatCompactMoney';
 import { getFirstDayOfWeek } from './getFirstDayOfWeek';
 import { getLocale } from './languages';
+import { formatMaskedMoney, maskNumbers } from './maskAmounts';
 import { getCountryName, getCurrencyName } from './regionNames';
 
-export type MoneyOptions = Pick<MoneyFormat, 'sign' | 'precision'>;
+export interface MoneyOptions extends Pick<MoneyFormat, 'sign' | 'precision'> {
+  /** Ignores `areAmountsHidden`. For editors, invoices and other text that needs the real amount. */
+  isAlwaysVisible?: boolean;
+}
 
 export interface FormatOptions {
   language: Language;
@@ -18,6 +28,7 @@ export interface FormatOptions {
   timeZone: string;
   /** Overrides the convention of `country`. */
   firstDayOfWeek?: number;
+  areAmountsHidden?: boolean;
 }
 
 export interface Format extends DateFormat {
@@ -26,7 +37,10 @@ export interface Format extends DateFormat {
   /** 0 is Sunday. */
   firstDayOfWeek: number;
   formatMoney(amountMinor: number, currency: string, options?: MoneyOptions): string;
+  formatMoneySegments(amountMinor: number, currency: string, options?: MoneyOptions): MoneySegments;
   formatCompactMoney(amountMinor: number, currency: string): string;
+  /** Applies `areAmountsHidden` to stored text that may contain amounts. */
+  maskAmountsInText(text: string): string;
   /** Returns the initial text of an amount field. */
   formatAmountInput(amountMinor: number, currency: string): string;
   /** Returns signed minor units, or null when `text` is not an amount in `currency`. */
@@ -44,8 +58,11 @@ export function createFormat({
   today,
   timeZone,
   firstDayOfWeek,
+  areAmountsHidden = false,
 }: FormatOptions): Format {
   const locale = getLocale(language, country);
+  const isMasked = (options?: MoneyOptions): boolean =>
+    areAmountsHidden && !options?.isAlwaysVisible;
 
   return {
     ...createDateFormat({ language, locale, today, timeZone }),
@@ -53,9 +70,18 @@ export function createFormat({
     locale,
     firstDayOfWeek: firstDayOfWeek ?? getFirstDayOfWeek(country),
     formatMoney: (amountMinor, currency, options) =>
-      formatMoney({ amountMinor, currency, locale, ...options }),
+      isMasked(options)
+        ? formatMaskedMoney(currency, locale)
+        : formatMoney({ amountMinor, currency, locale, ...options }),
+    formatMoneySegments: (amountMinor, currency, options) =>
+      isMasked(options)
+        ? { leadingText: formatMaskedMoney(currency, locale), fractionText: '', trailingText: '' }
+        : formatMoneySegments({ amountMinor, currency, locale, ...options }),
     formatCompactMoney: (amountMinor, currency) =>
-      formatCompactMoney({ amountMinor, currency, locale }, language),
+      isMasked()
+        ? formatMaskedMoney(currency, locale)
+        : formatCompactMoney({ amountMinor, currency, locale }, language),
+    maskAmountsInText: (text) => (isMasked() ? maskNumbers(text) : text),
     formatAmountInput: (amountMinor, currency) =>
       formatAmountInput({ amountMinor, currency, locale }),
     parseAmount: (text, currency) => parseAmountInput({ text, currency, locale }),

@@ -9,7 +9,7 @@ import { useDeviceStore } from './deviceStore';
 let cachedOptions: FormatOptions | undefined;
 let cachedFormat: Format | undefined;
 
-/** Returns the user's formatters: the same object until the language, region, zone or day changes. */
+/** Returns the user's formatters: the same object until one of its options changes. */
 export function getFormat(): Format {
   const { user } = useDataStore.getState();
   const { today, timeZone } = useDeviceStore.getState();
@@ -17,6 +17,7 @@ export function getFormat(): Format {
     language: matchLanguage([i18n.language]),
     country: user?.homeCountry,
     firstDayOfWeek: user?.firstDayOfWeek,
+    areAmountsHidden: user?.areAmountsHidden,
     today,
     timeZone,
   };

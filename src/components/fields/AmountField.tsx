@@ -45,7 +45,10 @@ export function AmountField({
 
   const { label, value } = inputProps;
   const amountMinor = format.parseAmount(value, currency);
-  const echoText = amountMinor === null ? undefined : format.formatMoney(amountMinor, currency);
+  const echoText =
+    amountMinor === null
+      ? undefined
+      : format.formatMoney(amountMinor, currency, { isAlwaysVisible: true });
   const isInvalid = amountMinor === null && value.trim() !== '' && !isFocused;
   const example = format.formatAmountInput(1250, currency);
   const errorText = error ?? (isInvalid ? t('common.amount.invalid', { example }) : undefined);
