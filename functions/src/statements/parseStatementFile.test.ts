@@ -1,3 +1,5 @@
+import { deflateSync } from 'node:zlib';
+
 import { encode } from 'iconv-lite';
 
 import {
@@ -63,6 +65,15 @@ test.each(['utf8', 'utf16le', 'windows-1252'])('decodes %s', async (encoding) =>
 
 test('a PDF without text is a scan', async () => {
   expect(await parseFixture(await typesetPdf(''))).toMatchObject({ errorCode: 'scanned-pdf' });
+});
+
+test('a PDF whose content inflates past the limit is refused', async () => {
+  const pdf = Buffer.concat([
+    Buffer.from('%PDF-1.7\nstream\n'),
+    deflateSync(Buffer.alloc(51 * 1024 * 1024)),
+  ]);
+
+  expect(await parseFixture(pdf)).toMatchObject({ errorCode: 'file-too-large' });
 });
 
 test('a PDF with one page too many is refused', async () => {

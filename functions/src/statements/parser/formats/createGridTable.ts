@@ -12,6 +12,9 @@ import { mergeDateParts } from './mergeDateParts';
 /** Allows a continuation line for each row, and title lines. */
 export const MAX_GRID_ROWS = 2 * MAX_STATEMENT_ROWS + 200;
 
+/** Bounds the search for the header and the first row in a file that is not a statement. */
+const MAX_EXAMINED_ROWS = 1000;
+
 interface GridBlock {
   headerCells: string[];
   rows: string[][];
@@ -28,23 +31,33 @@ export function isDataRow(cells: string[]): boolean {
 }
 
 function hasValues(cells: string[]): boolean {
-  return cells.some((cell) => parseAmountCell(cell) ?? parseDateCell(cell));
+  return cells.some(parseAmountCell) || cells.some((cell) => parseDateCell(cell));
 }
 
 function countFilledCells(cells: string[]): number {
   return cells.filter(Boolean).length;
 }
 
+function hasOnlyText(cells: string[]): boolean {
+  return countFilledCells(cells) >= 2 && !hasValues(cells);
+}
+
 function isKnownHeader(cells: string[]): boolean {
-  if (countFilledCells(cells) < 2 || hasValues(cells)) return false;
   const roles = cells.map(classifyHeader);
   return roles.some(isRowDateHeader) && roles.some(isAmountHeader);
 }
 
 function splitAtKnownHeaders(grid: string[][]): GridBlock[] {
   const blocks: GridBlock[] = [{ headerCells: [], rows: [], heading: [] }];
+  const isHeaderByText = new Map<string, boolean>();
+  const isHeader = (cells: string[]): boolean => {
+    const text = cells.join('\t');
+    if (!isHeaderByText.has(text) && isHeaderByText.size < MAX_EXAMINED_ROWS && hasOnlyText(cells))
+      isHeaderByText.set(text, isKnownHeader(cells));
+    return isHeaderByText.get(text) ?? false;
+  };
   grid.forEach((cells, rowIndex) => {
-    if (isKnownHeader(cells))
+    if (isHeader(cells))
       blocks.push({ headerCells: cells, rows: [], heading: grid[rowIndex - 1] ?? [] });
     else blocks.at(-1)?.rows.push(cells);
   });
@@ -53,8 +66,9 @@ function splitAtKnownHeaders(grid: string[][]): GridBlock[] {
 
 /** Without known header words, the table starts at the first full data row, under a row of text if there is one. */
 function splitAtFirstDataRow(grid: string[][]): GridBlock[] {
-  const typicalCount = getMedian(grid.filter(isDataRow).map(countFilledCells)) ?? 0;
-  const startIndex = grid.findIndex(
+  const firstRows = grid.slice(0, MAX_EXAMINED_ROWS);
+  const typicalCount = getMedian(firstRows.filter(isDataRow).map(countFilledCells)) ?? 0;
+  const startIndex = firstRows.findIndex(
     (cells) =>
       isDataRow(cells) &&
       countFilledCells(cells) > typicalCount / 2 &&

@@ -3,11 +3,17 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { MAX_STATEMENT_COLUMNS } from '../../../../../src/domain/statements/parseResult';
 import { StatementParseError } from '../StatementParseError';
 import { cleanCell } from '../values/cleanCell';
+import { getMedian } from '../values/getMedian';
 import { isDataRow, MAX_GRID_ROWS } from './createGridTable';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LINE_COUNT = 80;
 const MAX_LINE_LENGTH = 10_000;
+
+interface Dialect {
+  delimiter: string;
+  typicalCellCount: number;
+}
 
 function splitLines(text: string): string[] {
   const lines: string[] = [];
@@ -19,9 +25,15 @@ function splitLines(text: string): string[] {
 }
 
 /** Undefined when a quotation mark is never closed. */
-function parseRecords(lines: string[], delimiter: string): string[][] | undefined {
+function parseRecords(
+  lines: string[],
+  { delimiter, typicalCellCount }: Dialect,
+): string[][] | undefined {
+  // csv-parse builds an Error for each record whose length differs from the first one's, which is slow.
+  const firstLine = delimiter.repeat(typicalCellCount - 1);
   try {
-    return parse(lines.join('\n'), {
+    return parse([firstLine, ...lines].join('\n'), {
+      from: 2,
       delimiter,
       relax_column_count: true,
       relax_quotes: true,
@@ -41,31 +53,33 @@ function containsDataRow(cell: string, delimiter: string): boolean {
   );
 }
 
-function parseGrid(lines: string[], delimiter: string): string[][] | undefined {
-  let records = parseRecords(lines, delimiter);
+function parseGrid(lines: string[], dialect: Dialect): string[][] | undefined {
+  let records = parseRecords(lines, dialect);
   if (
     !records ||
     records.some((cells) =>
-      cells.some((cell) => cell.includes('\n') && containsDataRow(cell, delimiter)),
+      cells.some((cell) => cell.includes('\n') && containsDataRow(cell, dialect.delimiter)),
     )
   ) {
     const balancedLines = lines.map((line) =>
       line.split('"').length % 2 === 0 ? line.replaceAll('"', '') : line,
     );
-    records = parseRecords(balancedLines, delimiter);
+    records = parseRecords(balancedLines, dialect);
   }
   return records?.map((cells) => cells.slice(0, MAX_STATEMENT_COLUMNS).map(cleanCell));
 }
 
 /** The delimiter that yields the most rows with a date and an amount; then the one that yields the most cells. */
-function detectDelimiter(lines: string[]): string {
+function detectDialect(lines: string[]): Dialect {
   const sampleLines = lines.slice(0, SAMPLE_LINE_COUNT);
   const candidates = DELIMITERS.map((delimiter) => {
     const grid = sampleLines.some((line) => line.includes(delimiter))
-      ? (parseGrid(sampleLines, delimiter) ?? [])
+      ? (parseGrid(sampleLines, { delimiter, typicalCellCount: 1 }) ?? [])
       : [];
+    const typicalCellCount = getMedian(grid.map(({ length }) => length)) ?? 1;
     return {
       delimiter,
+      typicalCellCount,
       dataRowCount: grid.filter(isDataRow).length,
       cellCount: grid.flat().length,
     };
@@ -73,12 +87,12 @@ function detectDelimiter(lines: string[]): string {
   candidates.sort(
     (left, right) => right.dataRowCount - left.dataRowCount || right.cellCount - left.cellCount,
   );
-  return candidates[0]?.delimiter ?? ',';
+  return candidates[0] ?? { delimiter: ',', typicalCellCount: 1 };
 }
 
 export function readDelimitedText(text: string): string[][] {
   const lines = splitLines(text);
-  const grid = parseGrid(lines, detectDelimiter(lines));
+  const grid = parseGrid(lines, detectDialect(lines));
   if (!grid) throw new StatementParseError('corrupt-file');
   return grid;
 }

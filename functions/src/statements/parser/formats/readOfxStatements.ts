@@ -40,7 +40,7 @@ function decodeValue(rawValue: string): string {
 
 /**
  * Scans OFX 1 (SGML) and OFX 2 (XML) alike, because banks close elements in every possible way.
- * ofx-js is not used: it rejects CDATA and empty elements, and takes exponential time on a long tag name.
+ * The ofx-js package is no alternative: it rejects CDATA and empty elements, and takes exponential time on a long tag name.
  */
 export function readOfxStatements(text: string): OfxStatement[] {
   if (!/<\/(?:OFX|BANKTRANLIST)>/i.test(text)) throw new StatementParseError('corrupt-file');

@@ -130,7 +130,7 @@ export function listLabelledPlans(
   ];
 }
 
-/** Number columns without a known header, less the row numbers, identifiers and copies among them. */
+/** Number columns without a known header, less the row numbers and identifiers among them. */
 export function listUnlabelledMoneyColumns(columns: Column[]): Column[] {
   const numberColumns = columns.filter(
     ({ kind, roles }) => kind === 'number' && roles.money === undefined,
@@ -148,11 +148,7 @@ export function listUnlabelledMoneyColumns(columns: Column[]): Column[] {
     : numberColumns;
   return moneyColumns
     .filter((column) => !isIdentifier(column) && !isCounter(column))
-    .filter(
-      (column, index, all) =>
-        all.findIndex(({ sampleCells }) => sampleCells.join() === column.sampleCells.join()) ===
-        index,
-    )
+
     .slice(0, MAX_CANDIDATE_COLUMNS);
 }
 

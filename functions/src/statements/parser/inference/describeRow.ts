@@ -10,7 +10,7 @@ type Instalment = ParsedTransaction['instalment'];
 
 /** A number, an IBAN, an identifier or a short code. */
 const NON_DESCRIPTIVE_CELL =
-  /^(?:\P{L}*|[A-Z]{2}\d\d[\dA-Z ]{11,}|(?=(?:\D*\d){5})[\w-]+|[A-Z]{1,2})$/u;
+  /^(?:\P{L}*|[A-Z]{2}\d\d[\dA-Z ]{11,}|(?=(?:\D*\d){5})[\w-]+|[A-Za-z]{1,2})$/u;
 const LABELLED_INSTALMENT =
   /\b(?:parcela|parc|cuota|instal?lment|rata|mensualidad)\.? ?(\d{1,2}) ?(?:\/|de|of|di) ?(\d{1,2})\b/i;
 const BARE_INSTALMENT = /(?:^|[^\d/])(\d{1,2}) ?(?:\/|de) ?(\d{1,2})\)?$/;
@@ -18,6 +18,7 @@ const CARD_IN_DESCRIPTION = /\b(?:card|carte|karte) [x*]*(\d{4})$/i;
 
 /** Joins the parts, leaving out each one that another part contains. */
 export function joinDescriptionParts(parts: string[]): string {
+  if (parts.length === 1 && (parts[0]?.length ?? 0) <= MAX_TITLE_LENGTH) return parts.join('');
   const lowerCaseParts = parts.map((part) => part.toLowerCase());
   const isRedundant = (part: string, index: number): boolean =>
     lowerCaseParts.some((other, otherIndex) =>

@@ -52,7 +52,7 @@ function isDirectionColumn(
       : (parseDirectionCell(cell, isLiability) ?? []),
   );
   if (new Set(directions).size === 2)
-    return directions.length >= cells.length * MIN_DIRECTION_SHARE;
+    return roles.text === 'direction' || directions.length >= cells.length * MIN_DIRECTION_SHARE;
   // "-" alone is a placeholder, and "Credit" on every row of a card statement is the kind of card.
   const isUninformative =
     cells[0] === '-' || (isLiability && directions[0] === 1 && cells.length === rows.length);

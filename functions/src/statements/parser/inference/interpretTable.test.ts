@@ -119,6 +119,27 @@ describe('balance check', () => {
     });
   });
 
+  test('follows a running balance that is printed before each row', async () => {
+    const csv = `${HEADER},Balance\n2026-03-03,A,-1.00,100.00\n2026-03-04,B,-2.00,99.00\n2026-03-05,C,-4.00,97.00`;
+
+    expect(await requireParsed(csv)).toMatchObject({
+      closingBalanceMinor: 9300,
+      balanceCheck: { status: 'matched' },
+    });
+  });
+
+  test('leaves out a dated balance with an unusual label when the rows add up to it', async () => {
+    const csv = `${HEADER}\n2026-03-01,Opening balance,10.00\n2026-03-03,A,-1.00\n2026-03-31,Balance held with us,9.00`;
+
+    expect(await parseRows(csv)).toEqual(['2026-03-03 -100 A']);
+  });
+
+  test('prefers the booked balance to the available one', async () => {
+    const csv = `${HEADER},Balance,Available balance\n2026-03-03,A,-1.00,99.00,89.00\n2026-03-04,B,-2.00,97.00,87.00`;
+
+    expect((await requireParsed(csv)).closingBalanceMinor).toBe(9700);
+  });
+
   test('does not subtract a fee that the balance shows to be included', async () => {
     const csv = `${HEADER},Fee,Balance\n2026-03-03,A,-1.00,0,99.00\n2026-03-04,B,-10.00,0.50,89.00`;
 
@@ -168,6 +189,16 @@ describe('rows', () => {
   test('reads a quoted description that spans lines', async () => {
     expect(await parseRows(`${HEADER}\n2026-03-03,"Bakery\nLeeds",-1.00`)).toEqual([
       '2026-03-03 -100 Bakery Leeds',
+    ]);
+  });
+
+  test('reads a batch payment once when undated rows itemize it', async () => {
+    const csv =
+      'Date,Text,Debit,Credit,Item amount\n2026-03-03,Batch,30.00,,\n,Gas,,,10.00\n,Power,,,20.00\n2026-03-04,Acme,,50.00,';
+
+    expect(await parseRows(csv)).toEqual([
+      '2026-03-03 -3000 Batch Gas Power',
+      '2026-03-04 5000 Acme',
     ]);
   });
 

@@ -123,7 +123,13 @@ export function interpretTable(table: StatementTable, context: ParseContext): Pa
   const { fileCurrency, isForeignRow } = checkCurrency(columns, layout, context.currency);
   const dates = readTableDates(table, layout, context, hints?.dateOrder);
 
-  const tableEntries = readEntries({ table, layout, isForeignRow, ...dates }, context);
+  const tableEntries = readEntries({
+    table,
+    layout,
+    isForeignRow,
+    isLiability: context.isLiability,
+    ...dates,
+  });
   if (tableEntries.entries.length > MAX_STATEMENT_ROWS)
     throw new StatementParseError('too-many-rows');
   const contextBalances = table.contextLines.flatMap((line) =>

@@ -40,5 +40,8 @@ export function listEntrySets(allEntries: Entry[]): Entry[][] {
     entries.length < allEntries.length
       ? [allEntries.filter(({ dateSource }) => dateSource !== 'suspect')]
       : [];
-  return [...distinctSets, ...singleAdditions, ...withExcluded];
+  const withoutBalances = printed.some(({ resemblesBalance }) => resemblesBalance)
+    ? distinctSets.map((entrySet) => entrySet.filter(({ resemblesBalance }) => !resemblesBalance))
+    : [];
+  return [...distinctSets, ...withoutBalances, ...singleAdditions, ...withExcluded];
 }

@@ -1,23 +1,13 @@
-import {
-  joinCells,
-  type ParseContext,
-  type StatementTable,
-  type TableRow,
-} from '../statementTable';
-import { type DateReadings, findDatesInText } from '../values/dateCell';
-import {
-  type Direction,
-  isPendingCell,
-  isUnbookedStatus,
-  parseDirectionCell,
-} from '../vocabulary/directionTerms';
-import { findSummaryLabel, type SummaryLabel } from '../vocabulary/summaryLabels';
-import { readRowAmount, type RowAmount } from './amountPlans';
-import { joinDescriptionParts, readDescription } from './describeRow';
-import type { Layout } from './inferLayout';
-import type { DateResolver } from './resolveDates';
+import { joinCells, type TableRow } from '../statementTable';
+import { findDatesInText } from '../values/dateCell';
+import { type Direction, parseDirectionCell } from '../vocabulary/directionTerms';
+import type { SummaryLabel } from '../vocabulary/summaryLabels';
+import type { RowAmount } from './amountPlans';
+import { joinDescriptionParts } from './describeRow';
+import { type EntrySource, isPendingRow, readRowContent, type RowContent } from './readRowContent';
 import {
   createStatedBalance,
+  findStatedBalances,
   parseBalanceCell,
   type PrintedBalance,
   type StatedBalance,
@@ -30,6 +20,8 @@ export interface Entry extends RowAmount {
   /** `carried` takes the date of the row above. `suspect` does too, but reads like a total or follows one. */
   dateSource: 'printed' | 'carried' | 'suspect';
   description: string;
+  /** True for a dated row whose description contains a balance label among other words. */
+  resemblesBalance: boolean;
   /** From the direction column: undefined for an empty cell. */
   statedDirection?: Direction | 'unknown';
   feeMinor: number;
@@ -45,40 +37,6 @@ export interface TableEntries {
   pendingRowCount: number;
 }
 
-export interface EntrySource {
-  table: StatementTable;
-  layout: Layout;
-  rowDates: (DateReadings | undefined)[];
-  resolveDate: DateResolver;
-  isForeignRow: (cells: string[], amount: RowAmount) => boolean;
-}
-
-function isPendingRow(
-  { cells, section }: TableRow,
-  { dateColumns, statusColumns }: Layout,
-): boolean {
-  return (
-    section.kind === 'pending' ||
-    statusColumns.some(({ index }) => isUnbookedStatus(cells[index] ?? '')) ||
-    dateColumns.some(
-      ({ index }) => /^\D+$/.test(cells[index] ?? '') && isPendingCell(cells[index] ?? ''),
-    )
-  );
-}
-
-/** A summary without a date or a description puts its label in any column. */
-function findRowLabel(
-  cells: string[],
-  description: string,
-  isDated: boolean,
-): SummaryLabel | undefined {
-  const texts = cells.filter((cell) => /\p{L}/u.test(cell));
-  if (!isDated) return findSummaryLabel(texts.join(' '));
-  return description === ''
-    ? texts.map(findSummaryLabel).find((label) => label?.isExact)
-    : findSummaryLabel(description);
-}
-
 function readStatedBalance(
   cells: string[],
   label: SummaryLabel,
@@ -89,7 +47,7 @@ function readStatedBalance(
   const indexes = [balanceColumn?.index ?? -1, ...plan.terms.map(({ column }) => column.index)];
   const index = indexes.find((candidate) => parseBalanceCell(cells[candidate], numberFormat)) ?? -1;
   const balance = parseBalanceCell(cells[index], numberFormat);
-  if (!balance) return [];
+  if (!balance) return findStatedBalances(joinCells(cells), numberFormat, resolveDate);
   const isMarkedDebit =
     directionColumn && parseDirectionCell(cells[directionColumn.index] ?? '', false) === -1;
   const isOverdrawn =
@@ -116,27 +74,37 @@ function isAmountSplit(cells: string[], { table, layout }: EntrySource): boolean
   );
 }
 
-function readRowDetails(
-  cells: string[],
-  layout: Layout,
-  isLiability: boolean,
-): Pick<Entry, 'statedDirection' | 'feeMinor' | 'balance'> {
-  const { directionColumn, feeColumn, balanceColumn, numberFormat } = layout;
-  const directionCell = directionColumn && cells[directionColumn.index];
+/** The fields are listed one by one, because objects that are built by spreading are several times slower to read. */
+function createEntry(
+  content: RowContent,
+  amount: RowAmount,
+  date: Pick<Entry, 'epochDay' | 'dateSource'>,
+  { layout, isLiability }: EntrySource,
+): Entry {
+  const directionCell = layout.directionColumn && content.row.cells[layout.directionColumn.index];
   return {
+    row: content.row,
+    epochDay: date.epochDay,
+    dateSource: date.dateSource,
+    description: content.description,
+    resemblesBalance:
+      date.dateSource === 'printed' &&
+      content.label !== undefined &&
+      content.label.kind !== 'total',
+    amountMinor: amount.amountMinor,
+    marker: amount.marker,
+    hasPlusSign: amount.hasPlusSign,
     statedDirection: directionCell
       ? (parseDirectionCell(directionCell, isLiability) ?? 'unknown')
       : undefined,
-    feeMinor: Math.abs(
-      (feeColumn && parseBalanceCell(cells[feeColumn.index], numberFormat)?.amountMinor) ?? 0,
-    ),
-    balance: balanceColumn && parseBalanceCell(cells[balanceColumn.index], numberFormat),
+    feeMinor: content.feeMinor,
+    balance: content.balance,
   };
 }
 
 /** Sorts the table's rows into entries, stated balances, pending rows, continuation lines and unreadable rows. */
-export function readEntries(source: EntrySource, { isLiability }: ParseContext): TableEntries {
-  const { table, layout, rowDates, resolveDate, isForeignRow } = source;
+export function readEntries(source: EntrySource): TableEntries {
+  const { table, layout, isForeignRow } = source;
   const result: TableEntries = {
     entries: [],
     statedBalances: [],
@@ -150,26 +118,20 @@ export function readEntries(source: EntrySource, { isLiability }: ParseContext):
 
   table.rows.forEach((row, rowIndex) => {
     const { cells } = row;
+    const content = readRowContent(row, rowIndex, source);
+    const { printedDay, hasDateText, description, amount, label } = content;
+    const isDated = printedDay !== undefined;
     const continuedEntry = previousEntry;
     previousEntry = undefined;
-
-    const printedDay = resolveDate(rowDates[rowIndex]);
-    const hasDateText = layout.dateColumns.some(({ index }) => cells[index]);
-    const description = readDescription(cells, layout);
-    const details = readRowDetails(cells, layout, isLiability);
-    let amount = readRowAmount(cells, layout.plan, layout.numberFormat);
-    if (amount === 'empty' && details.feeMinor > 0) amount = { amountMinor: 0, hasPlusSign: false };
-    const label = findRowLabel(cells, description, printedDay !== undefined);
     carriedDay = printedDay ?? carriedDay;
-    isAfterTotal &&= printedDay === undefined;
+    isAfterTotal &&= !isDated;
 
-    if (label && (label.isExact || printedDay === undefined || amount === 'empty')) {
+    if (label && (label.isExact || !isDated || amount === 'empty')) {
       result.statedBalances.push(...readStatedBalance(cells, label, printedDay, source));
       isAfterTotal ||=
-        label.isExact &&
-        printedDay === undefined &&
-        (label.kind === 'closing' || label.kind === 'total');
-      if (label.isExact || hasDateText || typeof amount === 'string') return;
+        label.isExact && !isDated && (label.kind === 'closing' || label.kind === 'total');
+      const isContinuation = !label.isExact && amount === 'empty' && !content.balance;
+      if (label.isExact || hasDateText || (typeof amount === 'string' && !isContinuation)) return;
     }
     if (amount === 'empty') {
       if (continuedEntry && !hasDateText) {
@@ -177,33 +139,38 @@ export function readEntries(source: EntrySource, { isLiability }: ParseContext):
           continuedEntry.description,
           description,
         ]);
-        continuedEntry.balance ??= details.balance;
+        continuedEntry.balance ??= content.balance;
         previousEntry = continuedEntry;
-      } else if (printedDay !== undefined && description !== '' && !isPendingRow(row, layout)) {
+      } else if (isDated && description !== '' && !isPendingRow(content, layout)) {
         result.unreadableLines.push(joinCells(cells));
       }
-    } else if (isPendingRow(row, layout)) {
+    } else if (isPendingRow(content, layout)) {
       result.pendingRowCount += 1;
     } else if (
       amount === 'unreadable' ||
+      (hasDateText && !isDated) ||
       isAmountSplit(cells, source) ||
-      isForeignRow(cells, amount) ||
-      (hasDateText && printedDay === undefined)
+      isForeignRow(cells, amount)
     ) {
       if (/\d/.test(cells.join(''))) result.unreadableLines.push(joinCells(cells));
     } else if (carriedDay === undefined) {
       if (!label) result.undatedLines.push(joinCells(cells));
     } else {
       const undatedSource = label || isAfterTotal ? 'suspect' : 'carried';
-      previousEntry = {
-        ...amount,
-        ...details,
-        row,
-        description,
-        epochDay: carriedDay,
-        dateSource: printedDay === undefined ? undatedSource : 'printed',
-      };
+      previousEntry = createEntry(
+        content,
+        amount,
+        { epochDay: carriedDay, dateSource: isDated ? 'printed' : undatedSource },
+        source,
+      );
       result.entries.push(previousEntry);
+      // Undated and interim, this balance can only serve as proof; it is never reported on its own.
+      if (previousEntry.resemblesBalance)
+        result.statedBalances.push({
+          kind: 'interim',
+          amountMinor: amount.amountMinor,
+          isDirected: false,
+        });
     }
   });
   return result;

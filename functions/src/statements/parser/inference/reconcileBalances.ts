@@ -74,6 +74,17 @@ function followChain(
   return chain && { ...chain, closingMinor: chain.closingMinor + sumMinor };
 }
 
+/** Converts a running balance that is printed as it was before each row. */
+function advanceBalances(rows: SignedEntry[]): SignedEntry[] {
+  return rows.map(({ entry, amountMinor }) => {
+    const balance = entry.balance && {
+      ...entry.balance,
+      amountMinor: entry.balance.amountMinor + amountMinor,
+    };
+    return { entry: { ...entry, balance }, amountMinor };
+  });
+}
+
 /** Files list the oldest or the newest row first, and some order the rows of one day the other way. */
 function findBestChain(
   rows: SignedEntry[],
@@ -84,11 +95,19 @@ function findBestChain(
   const likelyOrder = isNewestFirst ? rows.toReversed() : rows;
   const latestBalance = likelyOrder.findLast(({ entry }) => entry.balance)?.entry.balance;
   if (!latestBalance) return undefined;
+  const [likelySign = 1] = listBalanceSigns(latestBalance, isLiability);
+  const likelyChain = followChain(likelyOrder, opening, likelySign);
+  if (likelyChain?.matchedCount === likelyChain?.stepCount) return likelyChain;
+
   const orders = [likelyOrder, likelyOrder.toReversed()];
   const sortedOrders = orders.map((order) =>
     [...order].sort((left, right) => left.entry.epochDay - right.entry.epochDay),
   );
-  const chains = [likelyOrder, ...sortedOrders].flatMap((order) =>
+  const chains = [
+    likelyOrder,
+    ...sortedOrders,
+    ...(likelyChain?.matchedCount === 0 ? [advanceBalances(likelyOrder)] : []),
+  ].flatMap((order) =>
     listBalanceSigns(latestBalance, isLiability).flatMap(
       (balanceSign) => followChain(order, opening, balanceSign) ?? [],
     ),

@@ -1,5 +1,7 @@
 import type { TableRow } from '../statementTable';
-import { hasFraction, type NumberFormat } from '../values/amountCell';
+import { hasFraction, type NumberFormat, parseAmountCell } from '../values/amountCell';
+import { AVAILABLE_HEADER } from '../vocabulary/headerTerms';
+import { foldLabel } from '../vocabulary/terms';
 import {
   type AmountPlan,
   createSinglePlan,
@@ -112,6 +114,16 @@ function findEvidentCandidate(candidates: Candidate[]): Candidate | undefined {
     .find((matches) => matches.length === 1)?.[0];
 }
 
+function listBalanceColumns(columns: Column[]): Column[] {
+  const balanceColumns = columns.filter(
+    ({ kind, roles }) => kind === 'number' && roles.money === 'balance',
+  );
+  const bookedColumns = balanceColumns.filter(
+    ({ header }) => !AVAILABLE_HEADER.test(foldLabel(header)),
+  );
+  return bookedColumns.length > 0 ? bookedColumns : balanceColumns;
+}
+
 /** `rows` are consecutive rows of the table. Undefined when no column holds amounts. */
 export function selectMoneyColumns(
   columns: Column[],
@@ -119,16 +131,26 @@ export function selectMoneyColumns(
   format: NumberFormat,
   currency: string,
 ): MoneyColumns | undefined {
+  // Undated rows can itemize a dated one in a column of their own, so they do not count for coverage.
+  const datedRows = rows.map(
+    ({ cells }) =>
+      columns.some(({ kind, index }) => kind === 'date' && cells[index]) &&
+      cells.some(parseAmountCell),
+  );
+  const countedRows = datedRows.includes(true) ? datedRows : rows.map(() => true);
   const createCandidate = (plan: AmountPlan): Candidate => {
     const amounts = readAmounts(rows, plan, format);
-    return { plan, amounts, nonZeroCount: amounts.filter(Boolean).length };
+    return {
+      plan,
+      amounts,
+      nonZeroCount: amounts.filter((amountMinor, index) => amountMinor && countedRows[index])
+        .length,
+    };
   };
   const unlabelledColumns = listUnlabelledMoneyColumns(columns);
   const labelled = listLabelledPlans(columns, rows, currency).map(createCandidate);
   const unlabelled = listUnlabelledPlans(unlabelledColumns, rows).map(createCandidate);
-  const balanceColumns = columns.filter(
-    ({ kind, roles }) => kind === 'number' && roles.money === 'balance',
-  );
+  const balanceColumns = listBalanceColumns(columns);
 
   const [likely, ...otherLikely] = keepWidestCoverage(labelled);
   const provable = likely ? [likely, ...otherLikely, ...unlabelled] : unlabelled;
@@ -148,7 +170,13 @@ export function selectMoneyColumns(
       balanceColumn,
       certainty: hasRival(likely, otherLikely, currency) ? 'guess' : 'likely',
     };
-  const widest = keepWidestCoverage(unlabelled);
+  const joinCountedAmounts = ({ amounts }: Candidate): string =>
+    amounts.filter((_, index) => countedRows[index]).join();
+  const widest = keepWidestCoverage(unlabelled).filter(
+    (candidate, index, all) =>
+      all.findIndex((other) => joinCountedAmounts(other) === joinCountedAmounts(candidate)) ===
+      index,
+  );
   const evident = findEvidentCandidate(widest);
   const plan = (evident ?? widest[0])?.plan;
   return plan && { plan, balanceColumn, certainty: evident ? 'likely' : 'guess' };

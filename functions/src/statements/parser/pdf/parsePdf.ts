@@ -2,6 +2,7 @@ import type { ParsedStatement } from '../../../../../src/domain/statements/parse
 import { interpretTable } from '../inference/interpretTable';
 import { StatementParseError } from '../StatementParseError';
 import type { ParseContext } from '../statementTable';
+import { assertStreamSizes } from './assertStreamSizes';
 import { createPdfTable } from './createPdfTable';
 import { readPdfLines } from './readPdfLines';
 
@@ -13,6 +14,7 @@ export async function parsePdf(
   password: string | undefined,
   context: ParseContext,
 ): Promise<ParsedStatement> {
+  assertStreamSizes(bytes);
   const lines = await readPdfLines(bytes, password);
   const table = createPdfTable(lines);
   if (table) return interpretTable(table, context);

@@ -18,6 +18,7 @@ const CODES_BY_MARK: Record<string, string> = {
   円: 'JPY',
   RMB: 'CNY',
   人民币: 'CNY',
+  人民币元: 'CNY',
   美元: 'USD',
 };
 

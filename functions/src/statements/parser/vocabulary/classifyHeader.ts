@@ -61,6 +61,8 @@ function getTextRole(label: string): TextRole | undefined {
   if (terms.DESCRIPTION_HEADER.test(label)) return 'description';
   if (terms.PAYEE_ACCOUNT_NAME_HEADER.test(label)) return 'payee';
   if (terms.STATUS_HEADER.test(label)) return 'status';
+  // A reference can be an identifier or the payee's name; its cells decide.
+  if (terms.REFERENCE_HEADER.test(label)) return undefined;
   if (terms.IDENTIFIER_HEADER.test(label) || terms.OTHER_TEXT_HEADER.test(label)) return 'ignored';
   if (terms.PAYEE_HEADER.test(label)) return 'payee';
   return terms.TYPE_HEADER.test(label) ? 'type' : undefined;

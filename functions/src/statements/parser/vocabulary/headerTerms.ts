@@ -47,7 +47,7 @@ export const AMOUNT_HEADER = compileTerms(`
 
 /** Marks the amount that the account was charged, among several amount columns. */
 export const BILLED_HEADER = compileTerms(`
-  billed, billing, net, netto, liquido, settle*, charged, account, compte, rachunku, uctu, счета, платежа, חיוב, 记账, 入账, 入帳, 清算`);
+  billed, billing, net, netto, liquido, settle*, charged, account, compte, rachunku, uctu, счета, платежа, חיוב, 记账, 入账, 入帳, 清算, 结算`);
 
 export const FOREIGN_HEADER = compileTerms(`
   foreign, orig*, local, fx, fremd*, ursprung*, estrangeir*, extranjer*, etranger*, ester*, exchange, oorspronkelijk*, 現地, 外貨, 海外, 外币, 外幣, 原币, 해외`);
@@ -65,6 +65,15 @@ export const IDENTIFIER_HEADER = compileTerms(`
   =check, =cheque, chq, doc, docto, dcto, documento, identifi*, *azonosito, *szam, *szama, cislo, *symbol, serial, seq*, folio, mcc, sic, номер, אסמכתא,
   番号, 序号, 序號, 账号, 帳號, 卡号, 卡號, 单号, 流水, 번호`);
 
+export const REFERENCE_HEADER = compileTerms(
+  `ref, ref1, ref2, ref3, reference, referencia, referenz, referens, riferimento`,
+);
+
+/** A balance that is net of holds, and so may differ from the booked one. */
+export const AVAILABLE_HEADER = compileTerms(
+  `available, disponivel, disponible, disponibile, verfugbar*`,
+);
+
 export const OTHER_NUMBER_HEADER = compileTerms(`
   rate, *kurs*, koers, taux, cambio, cotacao, tasa, limit*, available credit, points, pontos, puntos, miles, rewards, cashback, cash back, daily cash, quantity, qty, units, shares,
   price, time, hora, heure, uhrzeit, zip, postal, minimum, minimo, due, tax, vat, レート, 回数, 繰越, 汇率, 匯率, ポイント`);
@@ -80,10 +89,10 @@ export const STATUS_HEADER = compileTerms(
 );
 
 export const CURRENCY_HEADER = compileTerms(`
-  currency, ccy, curr, *wahrung*, devise, divisa, moneda, moeda, =valuta, munt*, waluta, mena, deviza*, valuutta, валюта, para birimi, 通貨, 币种, 幣別, 货币, 통화`);
+  currency, ccy, curr, *wahrung*, devise, divisa, moneda, moeda, =valuta, munt*, waluta, mena, deviza*, valuutta, валюта, para birimi, 通貨, 币种, 币别, 幣別, 货币, 통화`);
 
 export const CARD_HEADER = compileTerms(`
-  =card, card no, card number, card last*, last 4*, kartennummer, =karte, =carte, numero de carte, =cartao, final do cartao, =tarjeta, =carta, kortnummer, номер карты, カード番号, 卡号, 卡號`);
+  =card, card no, card number, card last*, last 4*, kartennummer, =karte, =carte, numero de carte, =cartao, final do cartao, =tarjeta, =carta, kortnummer, номер карты, カード番号, 末四位, 卡号, 卡號`);
 
 export const INSTALMENT_HEADER = compileTerms(
   `parcela*, cuota*, instalment*, installment*, taksit`,
@@ -108,4 +117,4 @@ export const DESCRIPTION_HEADER = compileTerms(`
 /** Text that does not describe the transaction. */
 export const OTHER_TEXT_HEADER = compileTerms(`
   *categor*, *kategor*, branche, emoji, address, adresse, city, country, land, pais, product, account, rachunek, konto*, *inhaber*, holder, cardholder, member, purchased by, user*, felhasznalo*,
-  nome no cartao, titular, branch, agencia, oficina, sucursal, channel, receipt, tags, labels, time, zone, 利用者, 国家, 钞汇, 渠道, 银行, 分类`);
+  nome no cartao, titular, branch, agencia, oficina, sucursal, channel, receipt, tags, labels, time, zone, 利用者, カテゴリ, 国家, 钞汇, 渠道, 银行, 分类`);

@@ -33,7 +33,7 @@ const QUALIFIERS = compileTerms(
   purchases, fees, charges, interest, checks, transactions, activity, am, vom, per, zum, auf, von, der, seite, blatt, auszug, nr, um, uhr, soll, haben, umsatze, au, du, des, le, en,
   crediteur, debiteur, comptable, operations, mouvements, periode, compte, al, a, de, do, da, del, em, no, dia, periodo, conta, cuenta, corrente, disponivel, disponible,
   bloqueado, cta, apl, entradas, saidas, creditos, debitos, compras, lancamentos, pagamentos, cargos, abonos, movimientos, contabile, disponibile, entrate, uscite,
-  movimenti, op, на, периода, r, s, eur, euro, euros, usd, gbp, chf, brl, cad, aud, 円, 元`,
+  movimenti, iniziale, finale, inicial, final, initial, anterior, vostro, vs, favore, credito, debito, parcial, aplic, aut, automaticas, op, на, периода, r, s, eur, euro, euros, usd, gbp, chf, brl, cad, aud, 円, 元`,
   'g',
 );
 
@@ -42,6 +42,11 @@ const SUMMARY_PATTERNS: [SummaryKind, RegExp][] = [
   ['closing', compileTerms(CLOSING_TERMS)],
   ['interim', compileTerms(INTERIM_TERMS)],
   ['total', compileTerms(TOTAL_TERMS)],
+];
+/** Words that place a balance when they are not next to the word for it, as in "Saldo contabile finale". */
+const BOUNDARY_WORDS: [SummaryKind, RegExp][] = [
+  ['opening', compileTerms('opening, beginning, initial, inicial, iniziale, anterior')],
+  ['closing', compileTerms('closing, ending, final, finale')],
 ];
 const ANY_SUMMARY = compileTerms(
   [OPENING_TERMS, CLOSING_TERMS, INTERIM_TERMS, TOTAL_TERMS].join(','),
@@ -72,8 +77,12 @@ function removeDateWords(label: string): string {
 export function findSummaryLabel(text: string): SummaryLabel | undefined {
   if (text.length > MAX_LABEL_LENGTH) return undefined;
   const label = foldLabel(text);
-  const kind = SUMMARY_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0];
-  if (kind === undefined) return undefined;
+  if (label.search(ANY_SUMMARY) === -1) return undefined;
+  const termKind = SUMMARY_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0];
+  if (termKind === undefined) return undefined;
+  const kind =
+    (termKind === 'interim' && BOUNDARY_WORDS.find(([, pattern]) => pattern.test(label))?.[0]) ||
+    termKind;
   const remainder = removeDateWords(label.replace(ANY_SUMMARY, ' ').replace(QUALIFIERS, ' '));
   return {
     kind,
