@@ -45,7 +45,11 @@ function renderApp(authUser: AuthUser | null) {
     connectivity: { subscribe: () => () => undefined },
     createId: () => 'device',
     logger: consoleLogger,
-    locale: { getLanguageTags: () => ['pt-BR'], getTimeZone: () => 'UTC' },
+    locale: {
+      getLanguageTags: () => ['pt-BR'],
+      getTimeZone: () => 'UTC',
+      uses24HourClock: () => null,
+    },
     notifications: {
       setChannelNames: async () => undefined,
       getPermission: async () => 'granted',

@@ -45,6 +45,8 @@ export interface DateFormatOptions {
   locale: string;
   today: Day;
   timeZone: string;
+  /** Overrides the convention of `locale`. */
+  uses24HourClock?: boolean;
 }
 
 export interface DateFormat {
@@ -75,7 +77,9 @@ export function createDateFormat({
   locale,
   today,
   timeZone,
+  uses24HourClock,
 }: DateFormatOptions): DateFormat {
+  const hourCycle = uses24HourClock === undefined ? undefined : uses24HourClock ? 'h23' : 'h12';
   // Lists format the same days repeatedly, and each Intl call crosses into native code on Hermes.
   const textCache = new Map<string, string>();
 
@@ -118,7 +122,7 @@ export function createDateFormat({
   }
 
   function formatTime(time: string): string {
-    return formatDateTime(SUNDAY, { hour: 'numeric', minute: '2-digit' }, time);
+    return formatDateTime(SUNDAY, { hour: 'numeric', minute: '2-digit', hourCycle }, time);
   }
 
   function formatInstant(epochMs: number): string {
@@ -138,7 +142,7 @@ export function createDateFormat({
     formatWeekday: (weekday, width = 'short') =>
       formatDateTime(addDays(SUNDAY, weekday), { weekday: width }),
     formatHour: (hour) =>
-      formatDateTime(SUNDAY, { hour: 'numeric' }, `${String(hour).padStart(2, '0')}:00`),
+      formatDateTime(SUNDAY, { hour: 'numeric', hourCycle }, `${String(hour).padStart(2, '0')}:00`),
     capitalize: (text) => text.charAt(0).toUpperCase() + text.slice(1),
   };
 }

@@ -92,3 +92,16 @@ test.each([
     ).toBe(expected);
   },
 );
+
+test.each([
+  ['en', 'US', true, '00:05'],
+  ['en', 'US', undefined, '12:05 AM'],
+  ['en', 'GB', false, '12:05 am'],
+])(
+  'in %s-%s with uses24HourClock %s, five past midnight is %s',
+  (language, country, uses24HourClock, expected) => {
+    const format = buildFormat({ language, country, uses24HourClock });
+
+    expect(normalizeSpaces(format.formatTime('00:05'))).toBe(expected);
+  },
+);

@@ -28,6 +28,8 @@ export interface FormatOptions {
   timeZone: string;
   /** Overrides the convention of `country`. */
   firstDayOfWeek?: number;
+  /** Overrides the convention of `language` and `country`. */
+  uses24HourClock?: boolean;
   areAmountsHidden?: boolean;
 }
 
@@ -58,6 +60,7 @@ export function createFormat({
   today,
   timeZone,
   firstDayOfWeek,
+  uses24HourClock,
   areAmountsHidden = false,
 }: FormatOptions): Format {
   const locale = getLocale(language, country);
@@ -65,7 +68,7 @@ export function createFormat({
     areAmountsHidden && !options?.isAlwaysVisible;
 
   return {
-    ...createDateFormat({ language, locale, today, timeZone }),
+    ...createDateFormat({ language, locale, today, timeZone, uses24HourClock }),
     language,
     locale,
     firstDayOfWeek: firstDayOfWeek ?? getFirstDayOfWeek(country),

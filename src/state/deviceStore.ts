@@ -13,6 +13,8 @@ export interface DeviceState {
   today: Day;
   /** The zone that the user fixed in Settings, or else the device's. */
   timeZone: string;
+  /** The system's setting; absent when it reports none. */
+  uses24HourClock?: boolean;
 }
 
 export const useDeviceStore = create<DeviceState>(() => ({
@@ -32,10 +34,11 @@ function getTimeZone(): string {
   return candidates.find((timeZone) => timeZone && isSupportedTimeZone(timeZone)) ?? 'UTC';
 }
 
-function readTime(): Pick<DeviceState, 'nowMs' | 'today' | 'timeZone'> {
+function readTime(): Pick<DeviceState, 'nowMs' | 'today' | 'timeZone' | 'uses24HourClock'> {
   const nowMs = getServices().clock.getNowMs();
   const timeZone = getTimeZone();
-  return { nowMs, today: getLocalDay(nowMs, timeZone), timeZone };
+  const uses24HourClock = getServices().locale.uses24HourClock() ?? undefined;
+  return { nowMs, today: getLocalDay(nowMs, timeZone), timeZone, uses24HourClock };
 }
 
 /** Keeps `useDeviceStore` current until the returned function is called. */

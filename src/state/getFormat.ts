@@ -12,7 +12,7 @@ let cachedFormat: Format | undefined;
 /** Returns the user's formatters: the same object until one of its options changes. */
 export function getFormat(): Format {
   const { user } = useDataStore.getState();
-  const { today, timeZone } = useDeviceStore.getState();
+  const { today, timeZone, uses24HourClock } = useDeviceStore.getState();
   const options: FormatOptions = {
     language: matchLanguage([i18n.language]),
     country: user?.homeCountry,
@@ -20,6 +20,7 @@ export function getFormat(): Format {
     areAmountsHidden: user?.areAmountsHidden,
     today,
     timeZone,
+    uses24HourClock,
   };
 
   if (!cachedFormat || !shallow(options, cachedOptions)) {

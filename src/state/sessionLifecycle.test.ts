@@ -42,7 +42,7 @@ async function launchApp(remoteDatabase, tasks = []) {
     appState: { subscribe: () => () => undefined },
     connectivity: { subscribe: () => () => undefined },
     clock: { getNowMs: () => Date.now(), subscribe: () => () => undefined },
-    locale: { getTimeZone: () => 'America/New_York' },
+    locale: { getTimeZone: () => 'America/New_York', uses24HourClock: () => null },
     logger: { logError: jest.fn() },
     createId: randomUUID,
   });

@@ -11,7 +11,7 @@ export interface DateTimePickerProps {
   /** Called when the selection is complete or cancelled. The parent then unmounts the picker. */
   onClose: () => void;
   accessibilityLabel: string;
-  /** BCP 47 tag. Android always uses the system locale. */
+  /** BCP 47 tag. Android, and the time mode, always use the system locale. */
   locale?: string;
   colorScheme?: 'light' | 'dark';
   accentColor?: string;
@@ -52,7 +52,8 @@ export function PhoneDateTimePicker(props: DateTimePickerProps): ReactElement {
       onValueChange={handleValueChange}
       onDismiss={handleDismiss}
       accessibilityLabel={props.accessibilityLabel}
-      locale={props.locale}
+      // On iOS an explicit locale would override the system's 12 or 24-hour setting.
+      locale={mode === 'date' ? props.locale : undefined}
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
     />
