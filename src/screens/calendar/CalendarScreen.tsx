@@ -47,6 +47,11 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): 
     navigation.setParams({ day: day === today ? undefined : day });
   }
 
+  function openDay(day: Day): void {
+    selectDay(day);
+    setView('day');
+  }
+
   function movePeriod(periodCount: number): void {
     selectDay(shiftPeriod(view, selectedDay, periodCount, today));
   }
@@ -104,7 +109,12 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): 
         </View>
       </View>
       <PeriodSwipe onSwipe={movePeriod} style={styles.fill}>
-        <ViewComponent days={days} selectedDay={selectedDay} onSelect={selectDay} />
+        <ViewComponent
+          days={days}
+          selectedDay={selectedDay}
+          onSelect={selectDay}
+          onOpenDay={openDay}
+        />
       </PeriodSwipe>
     </Screen>
   );

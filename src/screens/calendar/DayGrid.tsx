@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { DAYS_PER_WEEK } from '../../domain/calendar/calendarPeriod';
@@ -21,10 +21,11 @@ export interface DaySelectionProps {
 interface DayGridProps extends DaySelectionProps {
   /** Days outside it are muted. */
   month?: Month;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A row of weekday initials above one row per week. */
-export function DayGrid({ days, selectedDay, month, onSelect }: DayGridProps): ReactElement {
+export function DayGrid({ days, selectedDay, month, style, onSelect }: DayGridProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const weeks = Array.from({ length: days.length / DAYS_PER_WEEK }, (_, index) =>
@@ -32,7 +33,7 @@ export function DayGrid({ days, selectedDay, month, onSelect }: DayGridProps): R
   );
 
   return (
-    <View role="radiogroup" aria-label={t('calendar.editor.date')} style={styles.grid}>
+    <View role="radiogroup" aria-label={t('calendar.editor.date')} style={[styles.grid, style]}>
       <View aria-hidden style={[styles.week, styles.weekdays]}>
         {listWeekdays(format).map((weekday) => (
           <Text

@@ -25,7 +25,7 @@ export function DayView(props: DaySelectionProps): ReactElement {
       <View style={styles.divider}>
         <Divider />
       </View>
-      {calendarDay && <TimeGrid key={calendarDay.day} {...calendarDay} />}
+      {calendarDay && <TimeGrid key={calendarDay.day} days={[calendarDay]} />}
     </>
   );
 }

@@ -14,7 +14,15 @@ import { SPACING } from '../../theme/metrics';
 import { createStyles, useTheme } from '../../theme/theme';
 import { getMinuteOffset, HOUR_HEIGHT } from './timeGridMetrics';
 
-export function TimeBlockCard({ block }: { block: TimeBlock }): ReactElement {
+interface TimeBlockCardProps {
+  block: TimeBlock;
+  /** True in a column of the week, which has room only for the title. */
+  isCompact: boolean;
+}
+
+const COMPACT_LINE_HEIGHT = 16;
+
+export function TimeBlockCard({ block, isCompact }: TimeBlockCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -26,6 +34,11 @@ export function TimeBlockCard({ block }: { block: TimeBlock }): ReactElement {
   const color = colors[KIND_APPEARANCE[content.kind].color];
   const timeText = describeTime(occurrence, t, format);
   const height = getMinuteOffset(endMinute - startMinute);
+  const dayText = isCompact && format.formatDay(occurrence.day, 'long');
+  const labelParts = [content.title, t(`calendar.kinds.${content.kind}`), timeText, dayText];
+  const regularLineCount = height >= HOUR_HEIGHT ? 2 : 1;
+  // A title that shares its column with another would wrap after every letter.
+  const compactLineCount = columnCount > 1 ? 1 : Math.floor(height / COMPACT_LINE_HEIGHT);
   const position: ViewStyle = {
     top: getMinuteOffset(startMinute),
     height,
@@ -35,28 +48,38 @@ export function TimeBlockCard({ block }: { block: TimeBlock }): ReactElement {
 
   return (
     <Touchable
-      aria-label={[content.title, t(`calendar.kinds.${content.kind}`), timeText].join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('ItemEditor', { itemId, originalDay })}
       style={[styles.block, position]}
     >
       <View style={styles.backing}>
-        <View style={[styles.card, { backgroundColor: getTint(color, 0.14), borderColor: color }]}>
+        <View
+          style={[
+            styles.card,
+            isCompact && styles.compactCard,
+            { backgroundColor: getTint(color, 0.14), borderColor: color },
+          ]}
+        >
           <Text
-            variant="secondaryStrong"
-            numberOfLines={height >= HOUR_HEIGHT ? 2 : 1}
+            variant={isCompact ? 'caption' : 'secondaryStrong'}
+            color="text"
+            numberOfLines={isCompact ? compactLineCount : regularLineCount}
+            ellipsizeMode={isCompact ? 'clip' : 'tail'}
             maxFontSizeMultiplier={1.3}
           >
             {content.title}
           </Text>
-          <Text
-            variant="caption"
-            color="text"
-            weight={400}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {timeText}
-          </Text>
+          {!isCompact && (
+            <Text
+              variant="caption"
+              color="text"
+              weight={400}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {timeText}
+            </Text>
+          )}
         </View>
       </View>
     </Touchable>
@@ -73,4 +96,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
+  compactCard: { borderLeftWidth: 2, paddingLeft: 2, paddingRight: 0 },
 }));

@@ -1,48 +1,51 @@
 import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useContentPadding } from '../../components/layout/Screen';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import {
-  addMinutes,
-  getMinuteOfDay,
-  getTimePart,
-  MINUTES_PER_HOUR,
-} from '../../domain/calendar/dayOrTime';
+import { getMinuteOfDay, MINUTES_PER_HOUR } from '../../domain/calendar/dayOrTime';
 import { layOutDay } from '../../domain/calendar/layOutDay';
 import { getLocalDateTime } from '../../domain/dates/timeZone';
 import type { CalendarDay } from '../../hooks/calendar/useCalendarDays';
 import { useFormat } from '../../hooks/useFormat';
 import { useDeviceStore } from '../../state/deviceStore';
-import { RADII, SPACING } from '../../theme/metrics';
-import { createStyles } from '../../theme/theme';
+import { SPACING } from '../../theme/metrics';
+import { HourSlots } from './HourSlots';
+import { NowLine } from './NowLine';
 import { TimeBlockCard } from './TimeBlockCard';
-import { getMinuteOffset, HOUR_HEIGHT, MIN_BLOCK_MINUTES } from './timeGridMetrics';
-import { useAddItem } from './useAddItem';
+import { HOUR_HEIGHT, HOUR_LABEL_WIDTH, HOURS, MIN_BLOCK_MINUTES } from './timeGridMetrics';
 
-const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+interface TimeGridProps {
+  /** One column each. */
+  days: CalendarDay[];
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
 const DEFAULT_FOCUS_MINUTE = 9 * MINUTES_PER_HOUR;
-const LABEL_WIDTH = 52;
-const NOW_DOT_SIZE = 10;
 
-/** Opens scrolled to the current time, or else to the day's first item. */
-export function TimeGrid({ day, occurrences }: CalendarDay): ReactElement {
-  const { t } = useTranslation();
+/** Opens scrolled to the current time when it shows today, or else to the earliest item. */
+export function TimeGrid({ days, contentStyle }: TimeGridProps): ReactElement {
   const format = useFormat();
-  const styles = useStyles();
   const paddingStyle = useContentPadding();
-  const addItem = useAddItem();
   const scrollRef = useRef<ScrollView>(null);
-  const nowMinute = useDeviceStore(({ today, nowMs, timeZone }) =>
-    day === today ? getMinuteOfDay(getLocalDateTime(nowMs, timeZone)) : undefined,
-  );
-  const blocks = layOutDay(occurrences, day, MIN_BLOCK_MINUTES);
+  const today = useDeviceStore((state) => state.today);
+  const isCompact = days.length > 1;
+  const columns = days.map(({ day, occurrences }) => ({
+    day,
+    blocks: layOutDay(occurrences, day, MIN_BLOCK_MINUTES),
+  }));
+
+  function getFocusMinute(): number {
+    const { nowMs, timeZone } = useDeviceStore.getState();
+    if (days.some(({ day }) => day === today)) {
+      return getMinuteOfDay(getLocalDateTime(nowMs, timeZone));
+    }
+    const startMinutes = columns.flatMap(({ blocks }) => blocks[0]?.startMinute ?? []);
+    return startMinutes.length > 0 ? Math.min(...startMinutes) : DEFAULT_FOCUS_MINUTE;
+  }
 
   function scrollToFocus(): void {
-    const focusMinute = nowMinute ?? blocks[0]?.startMinute ?? DEFAULT_FOCUS_MINUTE;
-    const hour = Math.max(0, Math.floor(focusMinute / MINUTES_PER_HOUR) - 1);
+    const hour = Math.max(0, Math.floor(getFocusMinute() / MINUTES_PER_HOUR) - 1);
     scrollRef.current?.scrollTo({ y: hour * HOUR_HEIGHT, animated: false });
   }
 
@@ -51,63 +54,31 @@ export function TimeGrid({ day, occurrences }: CalendarDay): ReactElement {
       ref={scrollRef}
       showsVerticalScrollIndicator={false}
       onContentSizeChange={scrollToFocus}
-      contentContainerStyle={[styles.content, paddingStyle]}
+      contentContainerStyle={[styles.content, paddingStyle, contentStyle]}
     >
-      <View>
-        {HOURS.map((hour) => {
-          const start = addMinutes(`${day}T00:00`, hour * MINUTES_PER_HOUR);
-          return (
-            <View key={hour} style={styles.hour}>
-              <Text aria-hidden variant="caption" maxFontSizeMultiplier={1.2} style={styles.label}>
-                {format.formatHour(hour)}
-              </Text>
-              <Touchable
-                aria-label={t('calendar.addEventAt', {
-                  time: format.formatTime(getTimePart(start)),
-                })}
-                onPress={() => addItem(start)}
-                onLongPress={() => addItem(start)}
-                style={styles.slot}
-              />
-            </View>
-          );
-        })}
-        <View style={[StyleSheet.absoluteFill, styles.blocks]}>
-          {blocks.map((block) => (
-            <TimeBlockCard key={block.occurrence.key} block={block} />
-          ))}
-          {nowMinute !== undefined && (
-            <View testID="now-line" style={[styles.now, { top: getMinuteOffset(nowMinute) }]}>
-              <View style={styles.nowDot} />
-              <View style={styles.nowLine} />
-            </View>
-          )}
-        </View>
+      <View aria-hidden style={styles.labels}>
+        {HOURS.map((hour) => (
+          <Text key={hour} variant="caption" maxFontSizeMultiplier={1.2} style={styles.label}>
+            {format.formatHour(hour)}
+          </Text>
+        ))}
       </View>
+      {columns.map(({ day, blocks }) => (
+        <View key={day} style={styles.column}>
+          <HourSlots day={day} isCompact={isCompact} />
+          {blocks.map((block) => (
+            <TimeBlockCard key={block.occurrence.key} block={block} isCompact={isCompact} />
+          ))}
+          {day === today && <NowLine />}
+        </View>
+      ))}
     </ScrollView>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  content: { paddingTop: SPACING.lg },
-  hour: { flexDirection: 'row', height: HOUR_HEIGHT },
-  label: { width: LABEL_WIDTH, marginTop: -SPACING.sm },
-  slot: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
-  blocks: { marginLeft: LABEL_WIDTH, pointerEvents: 'box-none' },
-  now: {
-    position: 'absolute',
-    left: -NOW_DOT_SIZE / 2,
-    right: 0,
-    marginTop: -NOW_DOT_SIZE / 2,
-    flexDirection: 'row',
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  nowDot: {
-    width: NOW_DOT_SIZE,
-    height: NOW_DOT_SIZE,
-    borderRadius: RADII.full,
-    backgroundColor: colors.negative,
-  },
-  nowLine: { flex: 1, height: 2, backgroundColor: colors.negative },
-}));
+const styles = StyleSheet.create({
+  content: { flexDirection: 'row', paddingTop: SPACING.lg },
+  labels: { width: HOUR_LABEL_WIDTH, marginTop: -SPACING.sm },
+  label: { height: HOUR_HEIGHT },
+  column: { flex: 1 },
+});

@@ -1,59 +1,56 @@
-import { type ReactElement, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useContentPadding } from '../../components/layout/Screen';
-import { useRefreshControl } from '../../components/layout/useRefreshControl';
-import { Section } from '../../components/lists/Section';
+import { Divider } from '../../components/lists/Divider';
 import type { Day } from '../../domain/dates/day';
-import { useFormat } from '../../hooks/useFormat';
-import { pullChanges } from '../../state/dataActions';
 import { SPACING } from '../../theme/metrics';
-import { DayAgenda } from './DayAgenda';
+import { AllDayCell } from './AllDayCell';
 import { DayGrid, type DaySelectionProps } from './DayGrid';
+import { TimeGrid } from './TimeGrid';
+import { HOUR_LABEL_WIDTH } from './timeGridMetrics';
 
-/** A strip of the week above its agenda: every day that has items, and the selected day. */
-export function WeekView({ days, selectedDay, onSelect }: DaySelectionProps): ReactElement {
-  const format = useFormat();
-  const paddingStyle = useContentPadding();
-  const refreshControl = useRefreshControl(pullChanges);
-  const scrollRef = useRef<ScrollView>(null);
-  const sectionOffsetsRef = useRef(new Map<Day, number>());
+interface WeekViewProps extends DaySelectionProps {
+  /** Shows `day` in the day view. */
+  onOpenDay: (day: Day) => void;
+}
 
-  function selectDay(day: Day): void {
-    onSelect(day);
-    scrollRef.current?.scrollTo({ y: sectionOffsetsRef.current.get(day) ?? 0 });
-  }
+/** Seven columns of all-day items above a time grid. A press on the selected day opens it. */
+export function WeekView({ days, selectedDay, onSelect, onOpenDay }: WeekViewProps): ReactElement {
+  const allDayCells = days.map(({ day, occurrences }) => ({
+    day,
+    occurrences: occurrences.filter(({ content }) => content.allDay),
+  }));
 
   return (
     <>
-      <View style={styles.strip}>
-        <DayGrid days={days} selectedDay={selectedDay} onSelect={selectDay} />
+      <View style={styles.header}>
+        <DayGrid
+          days={days}
+          selectedDay={selectedDay}
+          onSelect={(day) => (day === selectedDay ? onOpenDay(day) : onSelect(day))}
+          style={styles.strip}
+        />
+        {allDayCells.some(({ occurrences }) => occurrences.length > 0) && (
+          <View style={styles.allDay}>
+            {allDayCells.map((cell) => (
+              <AllDayCell key={cell.day} {...cell} onOpenDay={onOpenDay} />
+            ))}
+          </View>
+        )}
       </View>
-      <ScrollView
-        key={days[0]?.day}
-        ref={scrollRef}
-        showsVerticalScrollIndicator={false}
-        refreshControl={refreshControl}
-        contentContainerStyle={paddingStyle}
-      >
-        {days.map((calendarDay) => {
-          const { day, occurrences } = calendarDay;
-          return (
-            <View
-              key={day}
-              onLayout={(event) => sectionOffsetsRef.current.set(day, event.nativeEvent.layout.y)}
-            >
-              {(occurrences.length > 0 || day === selectedDay) && (
-                <Section title={format.capitalize(format.formatDay(day, 'long'))}>
-                  <DayAgenda {...calendarDay} />
-                </Section>
-              )}
-            </View>
-          );
-        })}
-      </ScrollView>
+      <Divider />
+      <TimeGrid key={days[0]?.day} days={days} contentStyle={styles.grid} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ strip: { paddingHorizontal: SPACING.gutter } });
+const styles = StyleSheet.create({
+  header: {
+    gap: SPACING.xs,
+    paddingLeft: SPACING.xs + HOUR_LABEL_WIDTH,
+    paddingBottom: SPACING.sm,
+  },
+  strip: { marginHorizontal: 0 },
+  allDay: { flexDirection: 'row' },
+  grid: { paddingLeft: SPACING.xs, paddingRight: 0 },
+});
