@@ -14,7 +14,7 @@ import { listSeries } from './series';
 export type PaymentStatus = 'paid' | 'overdue' | 'due' | 'untracked';
 
 /** A series counts from its creation; a single bill counts whenever it is due. */
-function isTracked({ item, day }: Occurrence): boolean {
+export function isTracked({ item, day }: Occurrence): boolean {
   return item.rrule === undefined || day >= item.createdDate;
 }
 

@@ -45,3 +45,8 @@ export type Transaction = z.infer<typeof transactionSchema>;
 export function isUserEntered(transaction: Pick<Transaction, 'source'>): boolean {
   return transaction.source === 'manual' || transaction.source === 'voice';
 }
+
+/** Whether a statement or bank connection reported the transaction. */
+export function isImported(transaction: Pick<Transaction, 'source' | 'importId'>): boolean {
+  return transaction.importId !== undefined || !isUserEntered(transaction);
+}
