@@ -1,11 +1,14 @@
 import { AccountDetailScreen } from '../screens/accounts/AccountDetailScreen';
 import { AccountsScreen } from '../screens/accounts/AccountsScreen';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { BankAccountsScreen } from '../screens/banks/BankAccountsScreen';
 import { BankConnectionsScreen } from '../screens/banks/BankConnectionsScreen';
 import { BankConsentScreen } from '../screens/banks/BankConsentScreen';
 import { ConnectBankScreen } from '../screens/banks/ConnectBankScreen';
+import { BudgetsScreen } from '../screens/budgets/BudgetsScreen';
 import { RememberedMerchantsScreen } from '../screens/categories/RememberedMerchantsScreen';
 import { ConverterScreen } from '../screens/converter/ConverterScreen';
+import { GoalsScreen } from '../screens/goals/GoalsScreen';
 import { NetWorthScreen } from '../screens/netWorth/NetWorthScreen';
 import { SpendingScreen } from '../screens/spending/SpendingScreen';
 import { StatementReviewScreen } from '../screens/statements/StatementReviewScreen';
@@ -28,6 +31,9 @@ export const PUSHED_SCREENS: ScreenList = {
   Spending: SpendingScreen,
   NetWorth: NetWorthScreen,
   Converter: ConverterScreen,
+  Budgets: BudgetsScreen,
+  Goals: GoalsScreen,
+  Alerts: AlertsScreen,
   ConnectBank: ConnectBankScreen,
   BankConsent: BankConsentScreen,
   BankAccounts: BankAccountsScreen,

@@ -3,6 +3,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { Institution } from '../domain/banks/bankCallables';
 import type { ItemContent } from '../domain/calendar/calendarItem';
 import type { OccurrenceRef } from '../domain/calendar/occurrences';
+import type { CategoryId } from '../domain/categories/categoryIds';
 import type { Day } from '../domain/dates/day';
 import type { TransactionFilter } from '../domain/transactions/filterTransactions';
 
@@ -20,6 +21,13 @@ export type RouteParams = {
   Spending: undefined;
   NetWorth: undefined;
   Converter: undefined;
+
+  Budgets: undefined;
+  /** Edits the budget of `category`, or else creates one. */
+  BudgetEditor: { category?: CategoryId } | undefined;
+  Goals: undefined;
+  GoalEditor: { goalId?: string } | undefined;
+  Alerts: undefined;
 
   Accounts: undefined;
   AccountDetail: { accountId: string };

@@ -1,3 +1,4 @@
+import { startAlertMonitor } from './alerts/alertMonitor';
 import { startPullSchedule } from './pullSchedule';
 import { startRateSchedule } from './rates/rateSchedule';
 import { startNotificationScheduler } from './reminders/notificationScheduler';
@@ -15,4 +16,5 @@ export const SESSION_TASKS: SessionTask[] = [
   startRateSchedule,
   startMonthTotals,
   startNotificationScheduler,
+  startAlertMonitor,
 ];

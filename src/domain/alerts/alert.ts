@@ -10,8 +10,6 @@ const alertBaseSchema = z.object({
   createdAtMs: epochMsSchema,
   /** Set once the user has seen the alert in the list. */
   isRead: z.boolean().optional(),
-  /** Set once a device has taken on its notification, so that no other device repeats it. */
-  isRaised: z.boolean().optional(),
 });
 
 /** Created only by the server, through `PushSender`, in the user's language at that time. */
@@ -21,6 +19,8 @@ export const serverAlertSchema = alertBaseSchema.extend({
   body: z.string(),
   /** What the alert is about, which decides the screen that it opens. */
   topic: z.enum(['bank-connection']).optional(),
+  /** Set once a device has shown its notification, so that no other device repeats it. */
+  isRaised: z.boolean().optional(),
 });
 export type ServerAlert = z.infer<typeof serverAlertSchema>;
 

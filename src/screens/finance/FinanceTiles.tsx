@@ -9,7 +9,9 @@ import { useConverterPair } from '../../hooks/rates/useConverterPair';
 import { useMonthSpending } from '../../hooks/spending/useMonthSpending';
 import { useAreFiguresReady } from '../../hooks/useAreFiguresReady';
 import { useFormat } from '../../hooks/useFormat';
+import { BudgetsTile } from './BudgetsTile';
 import { FinanceTile } from './FinanceTile';
+import { GoalsTile } from './GoalsTile';
 
 export function FinanceTiles(): ReactElement {
   const { t } = useTranslation();
@@ -48,6 +50,8 @@ export function FinanceTiles(): ReactElement {
         detail={areFiguresReady ? getNetWorthDetail() : undefined}
         onPress={() => navigation.navigate('NetWorth')}
       />
+      <BudgetsTile />
+      <GoalsTile />
       <FinanceTile
         icon="swap-horizontal-outline"
         label={t('money.converter.title')}

@@ -5,6 +5,7 @@ import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
+import { AlertsMenuRow } from '../alerts/AlertsMenuRow';
 import { confirmSignOut } from '../auth/confirmSignOut';
 import type { ScreenProps } from '../routes';
 import { useSyncSummary } from '../sync/useSyncSummary';
@@ -17,6 +18,9 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {
   return (
     <Screen header={<TabHeader overline={t('menu.overline')} title={t('common.tabs.Menu')} />}>
       <UserCard />
+      <ListGroup>
+        <AlertsMenuRow />
+      </ListGroup>
       <ListGroup>
         <ListRow
           icon={syncSummary.icon}

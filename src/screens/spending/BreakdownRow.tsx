@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
 import { rowStyles } from '../../components/lists/rowStyles';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -10,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../hooks/useFormat';
 import { SPACING } from '../../theme/metrics';
 import type { BreakdownItem } from './useBreakdownItems';
+import type { BudgetBadge } from './useBudgetBadges';
 
 interface BreakdownRowProps {
   item: BreakdownItem;
@@ -18,6 +20,7 @@ interface BreakdownRowProps {
   share: number;
   /** The amount that fills the bar. */
   maxSpentMinor: number;
+  badge?: BudgetBadge;
   onPress: () => void;
 }
 
@@ -26,6 +29,7 @@ export function BreakdownRow({
   currency,
   share,
   maxSpentMinor,
+  badge,
   onPress,
 }: BreakdownRowProps): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +41,7 @@ export function BreakdownRow({
 
   return (
     <Touchable
-      aria-label={[title, subtitle, amountText, shareText].filter(Boolean).join(', ')}
+      aria-label={[title, subtitle, amountText, shareText, badge?.label].filter(Boolean).join(', ')}
       onPress={onPress}
       style={rowStyles.row}
     >
@@ -47,6 +51,7 @@ export function BreakdownRow({
           <Text variant="label" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
+          {badge && <Badge {...badge} />}
           <Text variant="label" isTabular>
             {amountText}
           </Text>
@@ -71,10 +76,11 @@ const styles = StyleSheet.create({
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   barLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: 2 },
   bar: { flex: 1 },
   share: { minWidth: 38 },

@@ -15,6 +15,7 @@ import { BreakdownRow } from './BreakdownRow';
 import { SpendingSummaryCard } from './SpendingSummaryCard';
 import { SpendingTrend } from './SpendingTrend';
 import { type Dimension, useBreakdownItems } from './useBreakdownItems';
+import { useBudgetBadges } from './useBudgetBadges';
 
 interface SpendingContentProps {
   period: Period;
@@ -36,6 +37,7 @@ export function SpendingContent({
   const source = useSpendingSource(scope);
   const comparison = useMemo(() => compareSpending(source, period), [source, period]);
   const items = useBreakdownItems(source, period, dimension);
+  const budgetBadges = useBudgetBadges(period, scope);
   const percentages = allocatePercentages(items.map((item) => item.spentMinor));
   const { currency } = source.converter;
 
@@ -68,6 +70,7 @@ export function SpendingContent({
               currency={currency}
               share={(percentages[index] ?? 0) / 100}
               maxSpentMinor={items[0]?.spentMinor ?? 0}
+              badge={dimension === 'category' ? budgetBadges[item.key] : undefined}
               onPress={() => openTransactions(item.filter)}
             />
           ))}
