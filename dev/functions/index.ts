@@ -3,6 +3,7 @@ import { createFunctions } from '../../functions/src/createFunctions';
 import { createCoreServices } from '../../functions/src/shared/serverServices';
 import { loadSpeechRecognizer } from '../../functions/src/voice/createHttpSpeechRecognizer';
 import { createLocalBankGateway } from '../banks/createLocalBankGateway';
+import { localBillingGateway } from '../billing/localBillingGateway';
 import { createScriptedRecognizer } from '../speech/createScriptedRecognizer';
 import { BANK_CONTROL_URL } from '../stack/addresses';
 import { createRecordingPushSender } from './createRecordingPushSender';
@@ -14,6 +15,7 @@ module.exports = createFunctions({
   ...coreServices,
   pushSender: createRecordingPushSender(createAlertPushSender(coreServices)),
   banks: createLocalBankGateway(BANK_CONTROL_URL),
+  billing: localBillingGateway,
   rateSource: fixedRateSource,
   speechRecognizer: createScriptedRecognizer(loadSpeechRecognizer(process.env)),
 });

@@ -12,6 +12,7 @@ export const PORTS = {
   functions: firebaseConfig.emulators.functions.port,
   /** The local banks' control API. The banks themselves use the next three ports. */
   banks: 9410,
+  checkout: 9420,
 };
 
 export const APP_URL = `http://localhost:${PORTS.app}`;

@@ -1,5 +1,7 @@
 import { spawnLocalBanks } from '../banks/spawnLocalBanks';
+import { startLocalCheckout } from '../billing/startLocalCheckout';
 import { PORTS } from './addresses';
+import { expireLocalPlans } from './expireLocalPlans';
 import { refreshFixedRates } from './refreshFixedRates';
 import { syncLocalBanks } from './syncLocalBanks';
 
@@ -20,10 +22,16 @@ export interface PeriodicJob {
 
 export const LOCAL_SERVERS: LocalServer[] = [
   { name: 'local banks', port: PORTS.banks, start: () => spawnLocalBanks(PORTS.banks) },
+  {
+    name: 'local checkout',
+    port: PORTS.checkout,
+    start: (host) => startLocalCheckout(PORTS.checkout, host),
+  },
 ];
 
 export const PERIODIC_JOBS: PeriodicJob[] = [
   { name: 'fxRefresh', intervalMs: 15 * 60_000, run: refreshFixedRates },
   // Hourly, so that it never syncs the connections of a test run.
   { name: 'bankScheduledSync', intervalMs: 60 * 60_000, run: syncLocalBanks },
+  { name: 'billingLapse', intervalMs: 60 * 60_000, run: expireLocalPlans },
 ];

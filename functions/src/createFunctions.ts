@@ -1,5 +1,6 @@
 import { createAccountFunctions } from './accounts/createAccountFunctions';
 import { createBankFunctions } from './banks/createBankFunctions';
+import { createBillingFunctions } from './billing/createBillingFunctions';
 import { createRateFunctions } from './rates/createRateFunctions';
 import type { ServerServices } from './shared/serverServices';
 import { createStatementFunctions } from './statements/createStatementFunctions';
@@ -17,5 +18,6 @@ export function createFunctions(services: ServerServices): Record<string, unknow
     ...createRateFunctions(services),
     ...createVoiceFunctions(services),
     ...createBankFunctions(services),
+    ...createBillingFunctions(services),
   };
 }

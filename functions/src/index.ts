@@ -1,5 +1,6 @@
 import { createAlertPushSender } from './alerts/createAlertPushSender';
 import { createBankGateway } from './banks/bankServices';
+import { createBillingGateway } from './billing/createBillingGateway';
 import { createFunctions } from './createFunctions';
 import { createHttpRateSource } from './rates/createHttpRateSource';
 import { createCoreServices } from './shared/serverServices';
@@ -11,6 +12,7 @@ module.exports = createFunctions({
   ...coreServices,
   pushSender: createAlertPushSender(coreServices),
   banks: createBankGateway(),
+  billing: createBillingGateway(process.env),
   rateSource: process.env.RATE_FEED_URL
     ? createHttpRateSource(process.env.RATE_FEED_URL)
     : undefined,

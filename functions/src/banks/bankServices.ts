@@ -1,6 +1,7 @@
 import { BANK_RETURN_LINK } from '../../../src/domain/banks/bankCallables';
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { PushSender } from '../alerts/pushSender';
+import { parseSecretConfiguration } from '../shared/parseSecretConfiguration';
 import type { CoreServices } from '../shared/serverServices';
 import {
   bankConfigurationSchema,
@@ -28,14 +29,8 @@ export interface BankServices extends CoreServices {
   pushSender: PushSender;
 }
 
-/** `{}` means no banks, because a deployment needs the secret to exist. */
 export function parseBankConfiguration(json: string | undefined): BankConfiguration | undefined {
-  if (!json || json.trim() === '{}') return undefined;
-  const { data, error } = bankConfigurationSchema.safeParse(JSON.parse(json));
-  if (data) return data;
-  // `logError` logs the code; it names the fields without their values.
-  const code = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; ');
-  throw Object.assign(new Error(`${SECRET_NAME} is invalid: ${code}`), { code });
+  return parseSecretConfiguration(SECRET_NAME, bankConfigurationSchema, json);
 }
 
 export function createBankGateway(): BankGateway {

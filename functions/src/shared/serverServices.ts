@@ -3,6 +3,7 @@ import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
 import type { BankServices } from '../banks/bankServices';
+import type { BillingServices } from '../billing/billingProvider';
 import type { RateServices } from '../rates/rateSource';
 import type { VoiceServices } from '../voice/speechRecognizer';
 
@@ -14,7 +15,11 @@ export interface CoreServices {
 }
 
 /** What an entry point hands to `createFunctions`. */
-export type ServerServices = CoreServices & BankServices & RateServices & VoiceServices;
+export type ServerServices = CoreServices &
+  BankServices &
+  BillingServices &
+  RateServices &
+  VoiceServices;
 
 export function createCoreServices(): CoreServices {
   if (getApps().length === 0) {

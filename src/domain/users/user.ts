@@ -36,6 +36,8 @@ export const userSchema = userPreferencesSchema.extend({
   authProvider: z.enum(['password', 'google']),
   plan: planIdSchema,
   planRenewsAtMs: epochMsSchema.optional(),
+  /** The plan ends at `planRenewsAtMs` instead of renewing. */
+  isPlanCanceled: z.boolean().optional(),
   createdAtMs: epochMsSchema,
   /** Set when deletion starts; rules and callables then refuse the user. */
   isDeleting: z.boolean().optional(),

@@ -1,0 +1,32 @@
+import type { BillingOffer, PlanSelection } from '../../../src/domain/plans/billingCallables';
+import type { User } from '../../../src/domain/users/user';
+import type { CoreServices } from '../shared/serverServices';
+
+export interface BillingLinkRequest extends PlanSelection {
+  user: User;
+  nowMs: number;
+}
+
+export interface WebhookRequest {
+  rawBody: Buffer;
+  headers: Record<string, string | string[] | undefined>;
+}
+
+export interface BillingProvider {
+  getOffer(user: User): BillingOffer;
+  createCheckoutUrl(request: BillingLinkRequest): string;
+  createManageUrl(request: BillingLinkRequest): string;
+  /** Returns the event's id, or `undefined` when the signature is invalid or expired. */
+  verifyWebhook(request: WebhookRequest): string | undefined;
+}
+
+export interface BillingGateway {
+  /** Returns `undefined` when the operator has configured no provider. */
+  loadProvider(): BillingProvider | undefined;
+  /** The `secrets` option of every function that calls `loadProvider`. */
+  secretNames: string[];
+}
+
+export interface BillingServices extends CoreServices {
+  billing: BillingGateway;
+}
