@@ -44,6 +44,16 @@ export function createSinglePlan(column: Column): AmountPlan {
   return { terms: [{ column, role: 'amount', factor: 1 }], isDirected: false };
 }
 
+/** Alone, a column named "Debit" or "Credit" can hold the signed amounts of both directions. */
+function createLonePlan(column: Column, role: 'debit' | 'credit'): AmountPlan {
+  const isSigned = column.sampleAmounts.some(
+    ({ sign, direction }) => sign === '-' || direction !== undefined,
+  );
+  return isSigned
+    ? createSinglePlan(column)
+    : { terms: [createDirectedTerm(column, role)], isDirected: true };
+}
+
 function createPairPlan(debit: Column, credit: Column, isDirected: boolean): AmountPlan {
   return {
     terms: [createDirectedTerm(debit, 'debit'), createDirectedTerm(credit, 'credit')],
@@ -125,8 +135,9 @@ export function listLabelledPlans(
   return [
     ...pairs.map(([debit, credit]) => createPairPlan(debit, credit, true)),
     ...amounts.map(createSinglePlan),
-    // Alone, a column named "Debit" or "Payment" can hold the signed amounts of both directions.
-    ...[...payments, ...debits, ...credits].map(createSinglePlan),
+    ...payments.map(createSinglePlan),
+    ...debits.map((column) => createLonePlan(column, 'debit')),
+    ...credits.map((column) => createLonePlan(column, 'credit')),
   ];
 }
 

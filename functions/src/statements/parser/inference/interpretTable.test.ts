@@ -89,6 +89,12 @@ describe('questions and hints', () => {
     ]);
   });
 
+  test('asks for the sign of a card file when a few words contradict the majority', async () => {
+    const csv = `${HEADER}${'\n2026-03-03,A,5.00'.repeat(7)}${'\n2026-03-04,Cafe,-7.00'.repeat(2)}`;
+
+    expect((await parseFixture(csv, { type: 'card' })).question.doubts).toEqual(['sign']);
+  });
+
   test('asks for the sign of a card file with as many positive as negative rows', async () => {
     const result = await parseFixture(`${HEADER}\n2026-03-03,A,5.00\n2026-03-04,B,-7.00`, {
       type: 'card',
@@ -199,6 +205,12 @@ describe('rows', () => {
     expect(await parseRows(csv)).toEqual([
       '2026-03-03 -3000 Batch Gas Power',
       '2026-03-04 5000 Acme',
+    ]);
+  });
+
+  test('a debit column without a credit column is money out', async () => {
+    expect(await parseRows('Date,Description,Debit\n2026-03-03,A,5.00')).toEqual([
+      '2026-03-03 -500 A',
     ]);
   });
 

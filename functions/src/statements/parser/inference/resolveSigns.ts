@@ -100,8 +100,8 @@ function guessFromMajority(entries: Entry[], wordLead: number): SignGuess {
   const negativeShare = entries.filter(isNegative).length / entries.length;
   const majorityLead =
     Math.max(negativeShare, 1 - negativeShare) >= MIN_MAJORITY_SHARE ? negativeShare - 0.5 : 0;
-  const isContradicted =
-    Math.abs(wordLead) === 1 && wordLead * majorityLead < 0 && entries.length > MAX_SHORT_FILE_ROWS;
+  // A few words do not outweigh the majority, but they make it doubtful.
+  const isContradicted = wordLead * majorityLead < 0 && Math.abs(wordLead) < entries.length / 3;
   const lead = isContradicted ? majorityLead : wordLead || majorityLead;
   return {
     convention: lead > 0 ? 'positive-is-inflow' : 'positive-is-outflow',
