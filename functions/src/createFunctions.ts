@@ -1,6 +1,8 @@
 import { createAccountFunctions } from './accounts/createAccountFunctions';
 import { createBankFunctions } from './banks/createBankFunctions';
 import { createBillingFunctions } from './billing/createBillingFunctions';
+import { createDeletionFunctions } from './deletion/createDeletionFunctions';
+import { createExportFunctions } from './export/createExportFunctions';
 import { createRateFunctions } from './rates/createRateFunctions';
 import type { ServerServices } from './shared/serverServices';
 import { createStatementFunctions } from './statements/createStatementFunctions';
@@ -18,6 +20,8 @@ export function createFunctions(services: ServerServices): Record<string, unknow
     ...createRateFunctions(services),
     ...createVoiceFunctions(services),
     ...createBankFunctions(services),
+    ...createExportFunctions(services),
+    ...createDeletionFunctions(services),
     ...createBillingFunctions(services),
   };
 }

@@ -61,6 +61,11 @@ export const ERROR_CODES = [
   'statements/import-in-progress',
 
   'calendar/already-paid',
+
+  'settings/export-too-large',
+  'settings/no-passcode',
+  'settings/unlock-failed',
+  'settings/unsupported-time-zone',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];
