@@ -228,6 +228,9 @@ service cloud.firestore {
             ? isCurrency(item.get('currency', 'USD'))
             : isAmount(item.amountMinor) && item.amountMinor > 0 && isCurrency(item.currency);
         }
+        function isSchedule(value) {
+          return value.keys().hasOnly(['start', 'rrule']) && isText(value.start, 16) && isText(value.get('rrule', ''), 200);
+        }
         function isOccurrenceMap(value) {
           return value is map && value.size() <= 5000;
         }
@@ -235,7 +238,8 @@ service cloud.firestore {
           return hasFields(
               ['kind', 'title', 'start', 'allDay', 'reminderOffsets', 'paidOccurrences', 'createdAtMs', 'createdDate'],
               ['end', 'timeZone', 'rrule', 'amountMinor', 'currency', 'accountId', 'category', 'note', 'isBusiness',
-                'merchantKey', 'payments', 'paymentRevisions', 'exceptions', 'seriesId', 'splitDate'])
+                'merchantKey', 'payments', 'paymentRevisions', 'exceptions', 'seriesId', 'splitDate',
+                'previousSchedule'])
             && item.kind in ['bill', 'subscription', 'payday', 'appointment', 'reminder']
             && isTitle(item.title)
             && hasValidSchedule(item)
@@ -252,6 +256,7 @@ service cloud.firestore {
             && isOccurrenceMap(item.get('exceptions', {}))
             && isId(item.get('seriesId', 'none'))
             && isDay(item.get('splitDate', item.createdDate))
+            && (!('previousSchedule' in item) || isSchedule(item.previousSchedule))
             && isBusinessFlagAllowed();
         }
 
