@@ -33,6 +33,9 @@ service cloud.firestore {
     function isCountry(value) {
       return value is string && value.matches('[A-Z]{2}');
     }
+    function isLanguage(value) {
+      return value in ['en', 'pt', 'es', 'fr', 'de', 'it', 'ja', 'zh'];
+    }
     function isCardLast4(value) {
       return value is string && value.matches('[0-9]{4}');
     }
@@ -98,7 +101,7 @@ service cloud.firestore {
       }
 
       function isValidPreferences(user) {
-        return user.language in ['en', 'pt', 'es', 'fr', 'de', 'it', 'ja', 'zh']
+        return isLanguage(user.language)
           && isCountry(user.homeCountry)
           && isCurrency(user.displayCurrency)
           && isTimeZone(user.timeZone)
@@ -333,6 +336,46 @@ service cloud.firestore {
           && changesOnly(['isRead', 'isRaised'])
           && isMarkerKept('isRead')
           && isMarkerKept('isRaised');
+      }
+
+      match /businessProfiles/{profileId} {
+        function isValidProfile(profile) {
+          return hasFields(['name', 'address', 'taxId', 'paymentDetails', 'termDays', 'firstNumber'], [])
+            && isTitle(profile.name)
+            && isText(profile.address, 500)
+            && isText(profile.taxId, 200)
+            && isText(profile.paymentDetails, 2000)
+            && profile.termDays is int && profile.termDays >= 0 && profile.termDays <= 365
+            && profile.firstNumber is int && profile.firstNumber >= 1 && profile.firstNumber <= 999999999;
+        }
+
+        allow read: if isOwner();
+        allow create, update: if canWrite() && hasBusinessPlan()
+          && profileId == 'profile'
+          && isValidProfile(getNewData());
+      }
+
+      // Only functions issue, pay and void an invoice. Issuing validates the lines.
+      match /invoices/{invoiceId} {
+        function isValidDraft(invoice) {
+          return hasFields(['status', 'clientName', 'clientDetails', 'lines', 'taxPercent', 'currency', 'issueDate',
+              'dueDate', 'note', 'language', 'createdAtMs'], [])
+            && invoice.status == 'draft'
+            && isTitle(invoice.clientName)
+            && isText(invoice.clientDetails, 500)
+            && invoice.lines is list && invoice.lines.size() <= 200
+            && invoice.taxPercent is number && invoice.taxPercent >= 0 && invoice.taxPercent <= 100
+            && isCurrency(invoice.currency)
+            && isDay(invoice.issueDate) && isDay(invoice.dueDate) && invoice.dueDate >= invoice.issueDate
+            && isText(invoice.note, 2000)
+            && isLanguage(invoice.language)
+            && isEpochMs(invoice.createdAtMs);
+        }
+
+        allow read: if isOwner();
+        allow create, update: if canWrite() && hasBusinessPlan()
+          && (isNewDocument() || resource.data.status == 'draft')
+          && (isTombstone() || isValidDraft(getNewData()));
       }
 
       match /statements/{statementId} {

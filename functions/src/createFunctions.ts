@@ -3,6 +3,7 @@ import { createBankFunctions } from './banks/createBankFunctions';
 import { createBillingFunctions } from './billing/createBillingFunctions';
 import { createDeletionFunctions } from './deletion/createDeletionFunctions';
 import { createExportFunctions } from './export/createExportFunctions';
+import { createInvoiceFunctions } from './invoices/createInvoiceFunctions';
 import { createRateFunctions } from './rates/createRateFunctions';
 import type { ServerServices } from './shared/serverServices';
 import { createStatementFunctions } from './statements/createStatementFunctions';
@@ -20,6 +21,7 @@ export function createFunctions(services: ServerServices): Record<string, unknow
     ...createRateFunctions(services),
     ...createVoiceFunctions(services),
     ...createBankFunctions(services),
+    ...createInvoiceFunctions(services),
     ...createExportFunctions(services),
     ...createDeletionFunctions(services),
     ...createBillingFunctions(services),

@@ -66,6 +66,15 @@ export const ERROR_CODES = [
   'settings/no-passcode',
   'settings/unlock-failed',
   'settings/unsupported-time-zone',
+
+  'business/draft-changed',
+  'business/nothing-to-bill',
+  'business/missing-profile',
+  'business/not-open',
+  'business/overpayment',
+  'business/payment-exists',
+  'business/too-many-payments',
+  'business/transaction-unavailable',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -79,11 +79,27 @@ function splitDigits(text: string, exponent: number, locale: string): DecimalDig
  */
 export function parseAmountInput({ text, currency, locale }: AmountInput): number | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
-  const signedText = removeCurrencySymbol(normalizeCharacters(text), currency, locale).trim();
+  const numberText = removeCurrencySymbol(normalizeCharacters(text), currency, locale);
+  return parseScaledInteger(numberText, getCurrencyExponent(currency), locale);
+}
+
+/** Parses a typed number that is not money, such as a quantity, by the rules of `parseAmountInput`. */
+export function parseDecimalInput(
+  text: string,
+  maxFractionDigits: number,
+  locale: string,
+): number | null {
+  if (text.length > MAX_TEXT_LENGTH) return null;
+  const scaledValue = parseScaledInteger(normalizeCharacters(text), maxFractionDigits, locale);
+  return scaledValue === null ? null : scaledValue / 10 ** maxFractionDigits;
+}
+
+/** Returns the number in `text` × 10^`exponent`, or null when that is not an integer. */
+function parseScaledInteger(text: string, exponent: number, locale: string): number | null {
+  const signedText = text.trim();
   const unsignedText = signedText.replace(/^[-+]\s*/, '');
   if (!/\d/.test(unsignedText)) return null;
 
-  const exponent = getCurrencyExponent(currency);
   const digits = splitDigits(unsignedText, exponent, locale);
   if (digits === null) return null;
   const fractionDigits = digits.fractionDigits.replace(/0+$/, '');

@@ -4,6 +4,8 @@ import { accountSchema } from '../accounts/account';
 import { alertSchema } from '../alerts/alert';
 import { bankConnectionSchema } from '../banks/bankConnection';
 import { budgetSchema } from '../budgets/budget';
+import { businessProfileSchema } from '../business/businessProfile';
+import { invoiceSchema } from '../business/invoice';
 import { calendarItemSchema } from '../calendar/calendarItem';
 import { categoryRuleSchema } from '../categories/categoryRule';
 import { dismissalSchema } from '../dismissals/dismissal';
@@ -30,6 +32,8 @@ export const COLLECTION_SCHEMAS = {
   alerts: alertSchema,
   budgets: budgetSchema,
   goals: goalSchema,
+  businessProfiles: businessProfileSchema,
+  invoices: invoiceSchema,
 };
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
