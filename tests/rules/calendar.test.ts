@@ -31,6 +31,7 @@ test.each([
       isBusiness: false,
       seriesId: 'first',
       splitDate: '2027-01-15',
+      previousSchedule: { start: '2027-01-10', rrule: 'FREQ=MONTHLY;BYMONTHDAY=10' },
       paidOccurrences: ['2027-01-15'],
       payments: { '2027-01-15': { paidAtMs: 1 } },
       paymentRevisions: { '2027-01-15': 1 },
@@ -87,6 +88,7 @@ test.each(['otherUser', 'signedOut'])('%s can neither read nor write', async (cl
 
 test.each([
   ['an unknown field', { owner: 'me' }],
+  ['a previous schedule without a start', { previousSchedule: { rrule: 'FREQ=DAILY' } }],
   ['an unknown kind', { kind: 'invoice' }],
   ['an empty title', { title: '' }],
   ['a title of 201 characters', { title: 'x'.repeat(201) }],

@@ -88,6 +88,8 @@ export const calendarItemSchema = itemContentSchema.extend({
   seriesId: idSchema.optional(),
   /** With `seriesId`: the day from which this item replaces the earlier items of the series. */
   splitDate: daySchema.optional(),
+  /** On an item that an edit moved to other days: the schedule that it replaced. */
+  previousSchedule: itemContentSchema.pick({ start: true, rrule: true }).optional(),
 });
 export type CalendarItem = z.infer<typeof calendarItemSchema>;
 

@@ -10,10 +10,9 @@ import {
   pickFields,
   TIMING_FIELDS,
 } from './itemDetails';
-import { clearPaid, setException, setPaid } from './occurrenceData';
+import { clearPaid, filterOccurrenceData, setException, setPaid } from './occurrenceData';
 import { isDeletedOccurrence } from './occurrences';
-import { isScheduledDay, listScheduledDays } from './schedule';
-import { filterOccurrenceData } from './series';
+import { findDayAtSameIndex, isScheduledDay } from './schedule';
 
 interface CarryInput {
   /** The items from the edited occurrence on, before and after the edit. */
@@ -38,12 +37,6 @@ function listSourceOccurrences(oldItems: CalendarItem[]): SourceOccurrence[] {
   );
 }
 
-/** Returns the day of the new schedule that has the same position as `day` in the old one. */
-function findDayAtSameIndex({ oldItems, newItems }: CarryInput, day: Day): Day | undefined {
-  const position = oldItems.flatMap((item) => listScheduledDays(item, { rangeEnd: day })).length;
-  return newItems.flatMap((item) => listScheduledDays(item, { limit: position }))[position - 1];
-}
-
 function findTargetDay(
   input: CarryInput,
   source: SourceOccurrence,
@@ -51,7 +44,7 @@ function findTargetDay(
 ): Day | undefined {
   if (input.newItems.some((item) => isScheduledDay(item, source.day))) return source.day;
   if (!source.isPaid && source.day !== input.editedDay) return undefined;
-  const targetDay = findDayAtSameIndex(input, source.day);
+  const targetDay = findDayAtSameIndex(input.oldItems, input.newItems, source.day);
   return sources.some(({ day }) => day === targetDay) ? undefined : targetDay;
 }
 
@@ -105,6 +98,7 @@ function createStandaloneItem({ item, day }: SourceOccurrence, id: string): Cale
     rrule: undefined,
     seriesId: undefined,
     splitDate: undefined,
+    previousSchedule: undefined,
     paymentRevisions: undefined,
   };
 }

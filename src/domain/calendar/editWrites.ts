@@ -12,10 +12,10 @@ import {
   pickFields,
   TIMING_FIELDS,
 } from './itemDetails';
-import { clearPaid, setException, setPaid } from './occurrenceData';
+import { clearPaid, filterOccurrenceData, setException, setPaid } from './occurrenceData';
 import type { OccurrenceRef } from './occurrences';
 import { getScheduleEnd, setRruleEnd, truncateSchedule } from './schedule';
-import { filterOccurrenceData, truncateItem } from './series';
+import { truncateItem } from './series';
 import { createSeriesWrites, type SeriesContext } from './seriesWrites';
 
 /** Which occurrences of a series a change applies to. It has no effect on a single item. */
@@ -67,6 +67,7 @@ function createContinuation(item: CalendarItem, input: EditInput): CalendarItem 
     rrule: item.rrule && setRruleEnd(item.rrule, item.start, getScheduleEnd(item)),
     seriesId: getSeriesId(item),
     splitDate: item.splitDate && item.splitDate > originalDay ? item.splitDate : originalDay,
+    previousSchedule: undefined,
     createdAtMs: Math.max(input.nowMs, item.createdAtMs + 1),
     isBusiness: item.isBusiness && !input.hasBusinessPlan ? undefined : item.isBusiness,
   };
@@ -111,7 +112,8 @@ function listEditedItems(
   if (changes.isDayChanged || changes.isPatternChanged) {
     // One new schedule replaces every later item of the series.
     const schedule = { ...pickFields(content, TIMING_FIELDS), rrule: content.rrule };
-    return [{ ...applyChanges(firstItem, content, changes), ...schedule }];
+    const previousSchedule = omitUndefined({ start: firstItem.start, rrule: firstItem.rrule });
+    return [{ ...applyChanges(firstItem, content, changes), ...schedule, previousSchedule }];
   }
   const items = [firstItem, ...laterItems].map((item) => applyChanges(item, content, changes));
   return changes.isEndChanged ? setSeriesEnd(items, getScheduleEnd(content)) : items;

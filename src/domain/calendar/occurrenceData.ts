@@ -45,3 +45,23 @@ export function clearPaid(item: CalendarItem, originalDay: Day): CalendarItem {
     paymentRevisions: setEntry(item.paymentRevisions, originalDay, revision),
   };
 }
+
+function filterEntries<Value>(
+  record: Record<Day, Value> | undefined,
+  isKept: (day: Day) => boolean,
+): Record<Day, Value> {
+  return Object.fromEntries(Object.entries(record ?? {}).filter(([day]) => isKept(day)));
+}
+
+/** Keeps the payments and exceptions of the original days that pass `isKept`. */
+export function filterOccurrenceData(
+  item: CalendarItem,
+  isKept: (day: Day) => boolean,
+): CalendarItem {
+  return {
+    ...item,
+    paidOccurrences: item.paidOccurrences.filter(isKept),
+    payments: filterEntries(item.payments, isKept),
+    exceptions: filterEntries(item.exceptions, isKept),
+  };
+}

@@ -33,6 +33,16 @@ export function findFirstScheduledDay(schedule: Schedule): Day | undefined {
   return listScheduledDays(schedule, { limit: 1 })[0];
 }
 
+/** Returns the day of `newSchedules` that has the index that `day` has in `oldSchedules`. */
+export function findDayAtSameIndex(
+  oldSchedules: readonly Schedule[],
+  newSchedules: readonly Schedule[],
+  day: Day,
+): Day | undefined {
+  const limit = oldSchedules.flatMap((old) => listScheduledDays(old, { rangeEnd: day })).length;
+  return newSchedules.flatMap((schedule) => listScheduledDays(schedule, { limit }))[limit - 1];
+}
+
 /** Returns the day after which the schedule has no occurrence, or undefined if it never ends. */
 export function getScheduleEnd(schedule: Schedule): Day | undefined {
   if (schedule.rrule === undefined) return getDayPart(schedule.start);

@@ -41,6 +41,38 @@ describe.each([
     expect(describeOccurrences(unpaidItems, '2027-02-28')[1]).toBe('2027-02-15 Flat 90000');
   });
 
+  test.each([
+    ['its first occurrence', JANUARY, '2027-01-20', ['2027-01-20 Rent 90000']],
+    ['the paid occurrence', FEBRUARY, '2027-02-20', ['2027-01-15 Rent 90000']],
+  ])('a payment survives a move of the series from %s', (_name, ref, start, expectedJanuary) => {
+    const moveSeries = listEditWrites(items, ref, 'future', { start });
+
+    expect(describeOccurrences(mergeWrites(payFebruary, moveSeries), '2027-03-31')).toEqual([
+      ...expectedJanuary,
+      '2027-02-15 Rent 90000 paid',
+      '2027-03-20 Rent 90000',
+    ]);
+  });
+
+  test('a payment that crossed a move can be cleared', () => {
+    const moveSeries = listEditWrites(items, JANUARY, 'future', { start: '2027-01-20' });
+    const mergedItems = mergeWrites(payFebruary, moveSeries);
+    const writes = createMarkUnpaidWrites(mergedItems, createRef('2027-02-20'));
+
+    expect(describeOccurrences(applyItemWrites(mergedItems, writes), '2027-02-28')).toEqual([
+      '2027-01-20 Rent 90000',
+      '2027-02-15 Rent 90000',
+    ]);
+  });
+
+  test('a payment of a deleted occurrence does not pay an earlier one', () => {
+    const deleteFromFebruary = createDeleteWrites(items, FEBRUARY, 'future');
+
+    expect(describeOccurrences(mergeWrites(payFebruary, deleteFromFebruary), '2027-03-31')).toEqual(
+      ['2027-01-15 Rent 90000'],
+    );
+  });
+
   test('two splits do not duplicate any occurrence', () => {
     const raiseFromMarch = listEditWrites(items, MARCH, 'future', { amountMinor: 95_000 });
 
@@ -58,4 +90,16 @@ describe.each([
       '2027-01-15 Rent 90000',
     ]);
   });
+});
+
+test('a single bill that is paid while another device moves it stays paid', () => {
+  const singleBill = [createBill({ rrule: undefined })];
+  const writes = [
+    ...createMarkPaidWrites({ items: singleBill, ref: JANUARY, nowMs: 1 }),
+    ...listEditWrites(singleBill, JANUARY, 'future', { start: '2027-01-20' }),
+  ];
+
+  expect(describeOccurrences(applyItemWrites(singleBill, writes), '2027-01-31')).toEqual([
+    '2027-01-20 Rent 90000 paid',
+  ]);
 });

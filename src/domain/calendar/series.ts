@@ -1,26 +1,8 @@
 import type { Day } from '../dates/day';
+import { adoptMovedPayments } from './adoptMovedPayments';
 import { type CalendarItem, getSeriesId } from './calendarItem';
+import { filterOccurrenceData } from './occurrenceData';
 import { getScheduleEnd, isScheduledDay, truncateSchedule } from './schedule';
-
-function filterEntries<Value>(
-  record: Record<Day, Value> | undefined,
-  isKept: (day: Day) => boolean,
-): Record<Day, Value> {
-  return Object.fromEntries(Object.entries(record ?? {}).filter(([day]) => isKept(day)));
-}
-
-/** Keeps the payments and exceptions of the original days that pass `isKept`. */
-export function filterOccurrenceData(
-  item: CalendarItem,
-  isKept: (day: Day) => boolean,
-): CalendarItem {
-  return {
-    ...item,
-    paidOccurrences: item.paidOccurrences.filter(isKept),
-    payments: filterEntries(item.payments, isKept),
-    exceptions: filterEntries(item.exceptions, isKept),
-  };
-}
 
 /** Returns `item` without its occurrences from `day` on, or undefined when none is left. */
 export function truncateItem(item: CalendarItem, day: Day): CalendarItem | undefined {
@@ -58,7 +40,7 @@ function addOccurrenceData(target: CalendarItem, source: CalendarItem): Calendar
  * edits a later occurrence, that data moves to the item that now has the occurrence.
  */
 export function resolveSeries(storedItems: readonly CalendarItem[]): CalendarItem[] {
-  if (storedItems.length < 2) return [...storedItems];
+  if (storedItems.length < 2) return adoptMovedPayments([...storedItems], storedItems);
 
   const sortedItems = [...storedItems].sort(compareSplitOrder);
   const resolvedItems: CalendarItem[] = [];
@@ -82,7 +64,7 @@ export function resolveSeries(storedItems: readonly CalendarItem[]): CalendarIte
     }
     resolvedItems.push(item);
   });
-  return resolvedItems;
+  return adoptMovedPayments(resolvedItems, storedItems);
 }
 
 /** Groups stored items by series; each group is resolved and in chronological order. */
