@@ -10,6 +10,7 @@ import { RememberedMerchantsScreen } from '../screens/categories/RememberedMerch
 import { ConverterScreen } from '../screens/converter/ConverterScreen';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
 import { NetWorthScreen } from '../screens/netWorth/NetWorthScreen';
+import { PlansScreen } from '../screens/plans/PlansScreen';
 import { SpendingScreen } from '../screens/spending/SpendingScreen';
 import { StatementReviewScreen } from '../screens/statements/StatementReviewScreen';
 import { StatementsScreen } from '../screens/statements/StatementsScreen';
@@ -38,4 +39,5 @@ export const PUSHED_SCREENS: ScreenList = {
   BankConsent: BankConsentScreen,
   BankAccounts: BankAccountsScreen,
   BankConnections: BankConnectionsScreen,
+  Plans: PlansScreen,
 };

@@ -5,6 +5,7 @@ import type { ItemContent } from '../domain/calendar/calendarItem';
 import type { OccurrenceRef } from '../domain/calendar/occurrences';
 import type { CategoryId } from '../domain/categories/categoryIds';
 import type { Day } from '../domain/dates/day';
+import type { PlanLimitName } from '../domain/plans/planLimits';
 import type { TransactionFilter } from '../domain/transactions/filterTransactions';
 
 /** The parameters of every tab root, pushed screen and sheet. Any of them can open any other. */
@@ -49,6 +50,9 @@ export type RouteParams = {
   BankConsent: { institution: Institution; connectionId?: string };
   BankAccounts: { connectionId: string };
   BankConnections: undefined;
+
+  /** With `limitName`, selects the lowest plan that raises that limit. */
+  Plans: { limitName?: PlanLimitName } | undefined;
 };
 
 export type RouteName = keyof RouteParams;

@@ -1,6 +1,8 @@
+import { findUpgrade } from '../../domain/plans/comparePlans';
 import { PLAN_LIMITS, type PlanLimitName } from '../../domain/plans/planLimits';
 import { i18n } from '../../i18n/i18n';
 import { useDataStore } from '../../state/dataStore';
+import { openRoute } from '../../state/navigationRef';
 import { getServices } from '../../state/serviceRegistry';
 import { askChoice } from './dialog';
 
@@ -8,17 +10,22 @@ export function isPlanLimitName(value: unknown): value is PlanLimitName {
   return typeof value === 'string' && Object.hasOwn(PLAN_LIMITS.free, value);
 }
 
-/** Explains which limit of the user's plan blocked an action. */
+/** Explains which limit blocked an action. Plans opens above the current form, which keeps its input. */
 export async function showUpgradePrompt(limitName: PlanLimitName): Promise<void> {
-  const limit = PLAN_LIMITS[useDataStore.getState().user?.plan ?? 'free'][limitName];
+  const plan = useDataStore.getState().user?.plan ?? 'free';
+  const limit = PLAN_LIMITS[plan][limitName];
+  const hasUpgrade = findUpgrade(plan, limitName) !== undefined;
   const textKey = limitName === 'connections' && limit === 0 ? 'noConnections' : limitName;
 
   getServices().haptics.play('warning');
-  await askChoice({
+  const choice = await askChoice({
     icon: 'sparkles-outline',
     title: i18n.t(`common.upgrade.${textKey}.title`),
     message: i18n.t(`common.upgrade.${textKey}.message`, { limit }),
-    choices: [],
-    cancelLabel: i18n.t('common.ok'),
+    choices: hasUpgrade
+      ? [{ value: 'plans', label: i18n.t('common.upgrade.seePlans'), variant: 'primary' }]
+      : [],
+    cancelLabel: i18n.t(hasUpgrade ? 'common.notNow' : 'common.ok'),
   });
+  if (choice) openRoute('Plans', { limitName });
 }

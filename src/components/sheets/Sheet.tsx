@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { useOverlay } from './overlayStore';
 import { SHEET_ANIMATION_MS, type SheetContentProps, SheetPanel } from './SheetPanel';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 export interface SheetVisibilityProps {
   isOpen: boolean;
@@ -12,12 +13,14 @@ export interface SheetVisibilityProps {
 
 /**
  * A sheet that local state opens above the current screen or editor. It renders through a portal,
- * so `children` do not receive contexts that the screen provides.
+ * so `children` do not receive contexts that the screen provides. It hides while another route
+ * covers its screen, and reopens afterwards.
  */
 export function Sheet({
-  isOpen,
+  isOpen: isRequested,
   ...panelProps
 }: SheetContentProps & SheetVisibilityProps): ReactElement | null {
+  const isOpen = useIsScreenFocused() && isRequested;
   const sheetId = useId();
   const isTopOverlay = useOverlay(isOpen);
   // `openCount` remounts the panel when it reopens during its closing animation.

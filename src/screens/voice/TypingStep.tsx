@@ -9,6 +9,7 @@ import { hasErrorCode, type AppError } from '../../domain/errors/AppError';
 import { MAX_TRANSCRIPT_LENGTH, type RecordedAudio } from '../../domain/voice/voiceCallables';
 import type { VoiceCapture } from '../../hooks/voice/useVoiceCapture';
 import { translateError } from '../../i18n/translateError';
+import { openRoute } from '../../state/navigationRef';
 import { getServices } from '../../state/serviceRegistry';
 import { Examples } from './Examples';
 
@@ -26,7 +27,10 @@ export function TypingStep({ capture, error, audio }: TypingStepProps): ReactEle
     if (audio)
       return { label: t('common.retry'), onPress: () => capture.retryTranscription(audio) };
     if (hasErrorCode(error, 'common/plan-limit')) {
-      return { label: t('common.upgrade.seePlans'), onPress: () => showError(error) };
+      return {
+        label: t('common.upgrade.seePlans'),
+        onPress: () => openRoute('Plans', { limitName: 'voice' }),
+      };
     }
     if (!hasErrorCode(error, 'voice/permission-denied')) return undefined;
     return {
