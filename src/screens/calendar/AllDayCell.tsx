@@ -53,6 +53,7 @@ export function AllDayCell({ day, occurrences, onOpenDay }: AllDayCellProps): Re
       {occurrences.slice(0, visibleCount).map((occurrence) => {
         const { key, content, isPaid } = occurrence;
         const isOverdue = getPaymentStatus(occurrence, today) === 'overdue';
+        const { amountMinor, currency } = content;
         const color = colors[isOverdue ? 'negative' : KIND_APPEARANCE[content.kind].color];
         return (
           <View
@@ -69,6 +70,17 @@ export function AllDayCell({ day, occurrences, onOpenDay }: AllDayCellProps): Re
             >
               {content.title}
             </Text>
+            {occurrences.length === 1 && amountMinor !== undefined && currency !== undefined && (
+              <Text
+                variant="caption"
+                color="text"
+                weight={700}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
+                {format.formatCompactMoney(amountMinor, currency)}
+              </Text>
+            )}
           </View>
         );
       })}

@@ -33,6 +33,7 @@ const useStyles = createStyles(({ colors }) => ({
     marginTop: -DOT_SIZE / 2,
     flexDirection: 'row',
     alignItems: 'center',
+    zIndex: 100,
     pointerEvents: 'none',
   },
   dot: {

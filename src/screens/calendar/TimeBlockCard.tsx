@@ -21,6 +21,7 @@ interface TimeBlockCardProps {
 }
 
 const COMPACT_LINE_HEIGHT = 16;
+const CASCADE_PERCENT = 40;
 
 export function TimeBlockCard({ block, isCompact }: TimeBlockCardProps): ReactElement {
   const { t } = useTranslation();
@@ -37,13 +38,15 @@ export function TimeBlockCard({ block, isCompact }: TimeBlockCardProps): ReactEl
   const dayText = isCompact && format.formatDay(occurrence.day, 'long');
   const labelParts = [content.title, t(`calendar.kinds.${content.kind}`), timeText, dayText];
   const regularLineCount = height >= HOUR_HEIGHT ? 2 : 1;
-  // A title that shares its column with another would wrap after every letter.
-  const compactLineCount = columnCount > 1 ? 1 : Math.floor(height / COMPACT_LINE_HEIGHT);
+  const compactLineCount = Math.floor(height / COMPACT_LINE_HEIGHT);
+  // A share of a compact column has no room for a title, so overlapping blocks cascade there.
+  const leftPercent = (columnIndex / columnCount) * (isCompact ? CASCADE_PERCENT : 100);
   const position: ViewStyle = {
     top: getMinuteOffset(startMinute),
     height,
-    left: `${(columnIndex / columnCount) * 100}%`,
-    width: `${100 / columnCount}%`,
+    left: `${leftPercent}%`,
+    width: `${isCompact ? 100 - leftPercent : 100 / columnCount}%`,
+    zIndex: columnIndex,
   };
 
   return (
@@ -52,7 +55,7 @@ export function TimeBlockCard({ block, isCompact }: TimeBlockCardProps): ReactEl
       onPress={() => navigation.navigate('ItemEditor', { itemId, originalDay })}
       style={[styles.block, position]}
     >
-      <View style={styles.backing}>
+      <View style={[styles.backing, isCompact && styles.compactBacking]}>
         <View
           style={[
             styles.card,
@@ -90,6 +93,7 @@ const useStyles = createStyles(({ colors }) => ({
   block: { position: 'absolute', padding: 1 },
   // The tint is translucent, so an opaque backing hides the hour lines behind it.
   backing: { flex: 1, borderRadius: 8, overflow: 'hidden', backgroundColor: colors.background },
+  compactBacking: { borderRadius: 6, borderTopWidth: 1, borderColor: colors.background },
   card: {
     flex: 1,
     borderLeftWidth: 3,

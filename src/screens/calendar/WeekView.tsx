@@ -48,9 +48,10 @@ const styles = StyleSheet.create({
   header: {
     gap: SPACING.xs,
     paddingLeft: SPACING.xs + HOUR_LABEL_WIDTH,
+    paddingRight: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
   strip: { marginHorizontal: 0 },
   allDay: { flexDirection: 'row' },
-  grid: { paddingLeft: SPACING.xs, paddingRight: 0 },
+  grid: { paddingHorizontal: SPACING.xs },
 });

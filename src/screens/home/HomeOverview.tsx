@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { SPACING } from '../../theme/metrics';
+import { DuplicatePaymentSection } from './DuplicatePaymentSection';
 import { MonthSpendingCard } from './MonthSpendingCard';
 import { NetWorthCard } from './NetWorthCard';
 import { NextBillsSection } from './NextBillsSection';
@@ -35,6 +36,7 @@ export function HomeOverview({ hasAccounts }: { hasAccounts: boolean }): ReactEl
           />
         </ListGroup>
       )}
+      <DuplicatePaymentSection />
       <TodaySection />
       <NextBillsSection />
     </>

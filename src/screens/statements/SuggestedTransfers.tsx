@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { showError, showUndoToast } from '../../components/feedback/toast';
-import { ListGroup } from '../../components/lists/ListGroup';
 import { Section } from '../../components/lists/Section';
 import { Text } from '../../components/Text';
-import { TransactionRow } from '../../components/transactions/TransactionRow';
+import { TransactionPairCard } from '../../components/transactions/TransactionPairCard';
 import { getTransferDismissalId, type TransferPair } from '../../domain/imports/transferPairs';
 import { useTransferPairs } from '../../hooks/statements/useTransferPairs';
 import { dismissSuggestion } from '../../state/dismissalActions';
@@ -40,36 +38,22 @@ export function SuggestedTransfers(): ReactElement | null {
       <View style={styles.pairs}>
         <Text variant="secondary">{t('statements.transfers.explanation')}</Text>
         {pairs.slice(0, VISIBLE_PAIR_COUNT).map((pair) => (
-          <ListGroup key={pair.outflow.id}>
-            <TransactionRow transaction={pair.outflow} />
-            <TransactionRow transaction={pair.inflow} />
-            <View style={styles.actions}>
-              <Button
-                size="small"
-                variant="secondary"
-                label={t('statements.transfers.dismiss')}
-                onPress={() => dismissPair(pair).catch(showError)}
-              />
-              <Button
-                size="small"
-                label={t('statements.transfers.link')}
-                onPress={() => linkPair(pair).catch(showError)}
-              />
-            </View>
-          </ListGroup>
+          <TransactionPairCard
+            key={pair.outflow.id}
+            transactions={[pair.outflow, pair.inflow]}
+            dismissAction={{
+              label: t('statements.transfers.dismiss'),
+              onPress: () => dismissPair(pair).catch(showError),
+            }}
+            acceptAction={{
+              label: t('statements.transfers.link'),
+              onPress: () => linkPair(pair).catch(showError),
+            }}
+          />
         ))}
       </View>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  pairs: { gap: SPACING.md },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: SPACING.sm,
-    padding: SPACING.md,
-  },
-});
+const styles = StyleSheet.create({ pairs: { gap: SPACING.md } });

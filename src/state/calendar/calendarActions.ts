@@ -1,6 +1,10 @@
 import type { CalendarItem, ItemContent } from '../../domain/calendar/calendarItem';
 import { createCalendarItem } from '../../domain/calendar/createCalendarItem';
 import {
+  createMergePaymentWrites,
+  type DuplicatePayment,
+} from '../../domain/calendar/duplicatePayments';
+import {
   createDeleteWrites,
   createEditWrites,
   type EditInput,
@@ -84,6 +88,11 @@ export async function recordPayment(
 ): Promise<UndoableChange> {
   const writes = createRecordPaymentWrites(createPaymentInput(occurrence), record);
   return commitUndoableWrites(occurrence.content.title, writes);
+}
+
+export async function mergeDuplicatePayment(duplicate: DuplicatePayment): Promise<UndoableChange> {
+  const writes = createMergePaymentWrites(listItems(), duplicate, getServices().clock.getNowMs());
+  return commitUndoableWrites(duplicate.recorded.description, writes);
 }
 
 /** Also deletes the transaction that was recorded for the payment, unless it is read-only. */
