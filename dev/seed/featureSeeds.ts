@@ -1,4 +1,5 @@
+import { createBudgetSeed, createGoalSeed } from './budgets';
 import { createCalendarSeed } from './calendar';
 import type { FeatureSeed } from './seedTypes';
 
-export const FEATURE_SEEDS: FeatureSeed[] = [createCalendarSeed];
+export const FEATURE_SEEDS: FeatureSeed[] = [createBudgetSeed, createGoalSeed, createCalendarSeed];

@@ -1,4 +1,5 @@
 import { buildAccount } from '../../src/domain/testing/ledgerBuilders';
+import { addLunch, saveSheet } from './support/budgetSteps';
 import { expect, test } from './support/fixtures';
 import { createSignUpEmail, signUp } from './support/signUp';
 import { DECEMBER_CSV, uploadStatement } from './support/statementSteps';
@@ -137,6 +138,34 @@ test('8. a denied microphone shows a message and a typed field that works', asyn
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
   await submitTranscript(page, 'coffee 4.50');
   await expect(page.getByRole('button', { name: 'Edit Coffee, $4.50' })).toBeVisible();
+});
+
+test('9. a food budget of 200 alerts once at 165, and not again below the limit', async ({
+  app,
+  page,
+}) => {
+  await app.open({ now: '2027-03-15T10:00', documents: { accounts: [buildAccount()] } });
+  await app.navigate('Alerts');
+  await page.getByRole('button', { name: 'Add budget' }).click();
+  await page.getByRole('button', { name: /^Category/ }).click();
+  await page.getByRole('radio', { name: 'Food' }).click();
+  await page.getByRole('textbox', { name: 'Monthly limit' }).fill('200');
+  await expect(page.getByRole('radio', { name: '80%' })).toBeChecked();
+  await saveSheet(page);
+
+  await addLunch(app, page, '100');
+  await addLunch(app, page, '65');
+  await expect
+    .poll(() => app.listFiredNotifications())
+    .toMatchObject([
+      { title: 'Food: 83% of budget', body: 'You’ve spent $165.00 of $200.00 in March.' },
+    ]);
+
+  await addLunch(app, page, '20');
+  await expect.poll(() => app.readDocuments('transactions')).toHaveLength(3);
+  await expect(page.getByTestId('alert-row')).toHaveCount(1);
+  expect(await app.readDocuments('alerts')).toHaveLength(1);
+  expect(await app.listFiredNotifications()).toHaveLength(1);
 });
 
 test('10. a Free user in the UK has no Connect bank option', async ({ app, page }) => {
