@@ -1,11 +1,13 @@
 /**
- * Writes the currency and country data that the app ships, because Hermes has no
- * `Intl.DisplayNames`. Run from the project root after updating `cldr-core` or `currency-codes`:
+ * Writes the currency, country and time zone data that the app ships, because Hermes has no
+ * `Intl.DisplayNames` or `Intl.supportedValuesOf`. Run from the project root after updating
+ * `cldr-core`, `currency-codes` or `@vvo/tzdb`:
  * `npx tsx scripts/generateRegionData.ts`, then format the output with Prettier.
  */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
+import { rawTimeZones } from '@vvo/tzdb';
 import currencyData from 'cldr-core/supplemental/currencyData.json';
 import { code as findIsoCurrency } from 'currency-codes';
 
@@ -85,6 +87,14 @@ writeJson(
       code,
       { exponent: getExponent(code), symbols: listSymbols(code) },
     ]),
+  ),
+);
+writeJson(
+  'src/domain/dates/generated/timeZoneCountries.json',
+  Object.fromEntries(
+    rawTimeZones
+      .filter(({ countryCode }) => countryCodes.includes(countryCode))
+      .map(({ name, countryCode }) => [name, countryCode]),
   ),
 );
 for (const language of LANGUAGES) {

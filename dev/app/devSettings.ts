@@ -1,3 +1,4 @@
+import type { AuthenticationOutcome } from '../../src/services/device/biometrics';
 import type { MicrophonePermission } from '../../src/services/device/microphone';
 import type {
   LocalNotification,
@@ -16,6 +17,8 @@ export interface DevSettings {
   isAirplaneMode: boolean;
   /** The account that the Google sign-in stand-in returns. */
   googleEmail: string;
+  /** What the biometrics stand-in reports. */
+  authenticationOutcome: AuthenticationOutcome;
   microphonePermission: MicrophonePermission;
   speechScript: SpeechScript;
   notificationPermission: NotificationPermission;
@@ -31,6 +34,7 @@ export const DEFAULT_DEV_SETTINGS: DevSettings = {
   clockOffsetMs: 0,
   isAirplaneMode: false,
   googleEmail: 'google@example.com',
+  authenticationOutcome: 'success',
   microphonePermission: 'undetermined',
   speechScript: { outcome: 'transcript', transcript: 'Spent 12 euros on lunch' },
   notificationPermission: 'undetermined',

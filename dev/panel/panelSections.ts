@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { AppLockSection } from './AppLockSection';
 import { BankSection } from './BankSection';
 import { ClockSection } from './ClockSection';
 import { LoginSection } from './LoginSection';
@@ -13,5 +14,6 @@ export const PANEL_SECTIONS: { title: string; Section: ComponentType }[] = [
   { title: 'Network', Section: NetworkSection },
   { title: 'Notifications', Section: NotificationSection },
   { title: 'Voice', Section: VoiceSection },
+  { title: 'App lock', Section: AppLockSection },
   { title: 'Local banks', Section: BankSection },
 ];

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { phoneAppState } from './device/appState';
+import { phoneAppSwitcher } from './device/appSwitcher';
+import { phoneBiometrics } from './device/biometrics';
 import { phoneBrowser } from './device/browser';
 import { systemClock } from './device/clock';
 import { createPhoneConnectivity } from './device/connectivity';
@@ -19,6 +21,8 @@ import type { DeviceServices } from './services';
 export function createPhoneServices(): DeviceServices {
   return {
     appState: phoneAppState,
+    appSwitcher: phoneAppSwitcher,
+    biometrics: phoneBiometrics,
     browser: phoneBrowser,
     clock: systemClock,
     connectivity: createPhoneConnectivity(),

@@ -1,4 +1,6 @@
 import type { AppStateMonitor } from './device/appState';
+import type { AppSwitcher } from './device/appSwitcher';
+import type { Biometrics } from './device/biometrics';
 import type { Browser } from './device/browser';
 import type { Clock } from './device/clock';
 import type { Connectivity } from './device/connectivity';
@@ -18,6 +20,8 @@ import type { KeyValueStorage } from './storage/keyValueStorage';
 /** The capabilities of the device on which the app runs. */
 export interface DeviceServices {
   appState: AppStateMonitor;
+  appSwitcher: AppSwitcher;
+  biometrics: Biometrics;
   browser: Browser;
   clock: Clock;
   connectivity: Connectivity;

@@ -8,6 +8,9 @@ export type RecentCodeList = 'recentCurrencies' | 'recentCountries';
 
 interface DisplayPreferences extends Record<RecentCodeList, string[]> {
   themePreference: ThemePreference;
+  isAppLockEnabled: boolean;
+  /** How long the app may stay in the background before it locks. */
+  appLockDelayMinutes: number;
 }
 
 const MAX_RECENT_COUNT = 4;
@@ -17,6 +20,8 @@ export const useDisplayPreferencesStore = create<DisplayPreferences>()(
   persist(
     (): DisplayPreferences => ({
       themePreference: 'system',
+      isAppLockEnabled: false,
+      appLockDelayMinutes: 0,
       recentCurrencies: [],
       recentCountries: [],
     }),

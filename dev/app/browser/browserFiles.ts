@@ -25,4 +25,6 @@ export const browserFiles: Files = {
     link.download = name;
     link.click();
   },
+  // A download leaves no copy in the app.
+  deleteSharedFile: () => undefined,
 };

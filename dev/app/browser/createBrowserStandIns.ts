@@ -1,5 +1,6 @@
 import type { DeviceServices } from '../../../src/services/services';
 import { openDevPanel } from '../../panel/panelStore';
+import { useDevStore } from '../devStore';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
@@ -11,6 +12,8 @@ import { popupBrowser } from './popupBrowser';
 /** Replacements for the phone services that do not work in a browser. */
 export function createBrowserStandIns(): Partial<DeviceServices> {
   return {
+    appSwitcher: { hideContent: async () => undefined, showContent: async () => undefined },
+    biometrics: { authenticate: async () => useDevStore.getState().authenticationOutcome },
     browser: popupBrowser,
     connectivity: browserConnectivity,
     DateTimePicker: BrowserDateTimePicker,

@@ -20,18 +20,25 @@ export interface Files {
   pickDocument(mimeTypes?: string[]): Promise<PickedDocument | null>;
   /** Writes `file` to the cache directory and opens the system share sheet. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the cached copy of the last shared file. */
+  deleteSharedFile(): void;
 }
 
 const SHARE_DIRECTORY_NAME = 'shared';
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%]/g;
+
+function deleteSharedFile(): void {
+  const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
 
 /**
  * Returns the location for a file to share, and deletes the previously shared one. A file cannot be
  * deleted when its share sheet closes, because on Android the receiving app reads it later.
  */
 export function prepareSharedFile(fileName: string): File {
+  deleteSharedFile();
   const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
-  if (directory.exists) directory.delete();
   directory.create();
   return new File(directory, fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-'));
 }
@@ -49,4 +56,5 @@ export const phoneFiles: Files = {
     file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType });
   },
+  deleteSharedFile,
 };
