@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from './components/feedback/ErrorBoundary';
 import { ThemeProvider } from './components/ThemeProvider';
 import { SessionGate } from './navigation/SessionGate';
+import { AppLockGate } from './screens/lock/AppLockGate';
 import type { Services } from './services/services';
 import { useDisplayPreferencesStore } from './state/displayPreferencesStore';
 import { startLanguageSync } from './state/languageSync';
@@ -51,9 +52,11 @@ export function App({ services }: { services: Services }): ReactElement | null {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider>
-            <ErrorBoundary>
-              <SessionGate />
-            </ErrorBoundary>
+            <AppLockGate>
+              <ErrorBoundary>
+                <SessionGate />
+              </ErrorBoundary>
+            </AppLockGate>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

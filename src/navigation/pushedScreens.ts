@@ -11,6 +11,10 @@ import { ConverterScreen } from '../screens/converter/ConverterScreen';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
 import { NetWorthScreen } from '../screens/netWorth/NetWorthScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
+import { DataUseScreen } from '../screens/settings/DataUseScreen';
+import { DeleteUserScreen } from '../screens/settings/DeleteUserScreen';
+import { ExportDataScreen } from '../screens/settings/ExportDataScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SpendingScreen } from '../screens/spending/SpendingScreen';
 import { StatementReviewScreen } from '../screens/statements/StatementReviewScreen';
 import { StatementsScreen } from '../screens/statements/StatementsScreen';
@@ -22,6 +26,10 @@ import type { ScreenList } from './screenList';
 /** Registered in every tab's stack, and in the root stack so that a sheet can open them too. */
 export const PUSHED_SCREENS: ScreenList = {
   NotSaved: NotSavedScreen,
+  Settings: SettingsScreen,
+  DataUse: DataUseScreen,
+  ExportData: ExportDataScreen,
+  DeleteUser: DeleteUserScreen,
   Statements: StatementsScreen,
   StatementUpload: StatementUploadScreen,
   StatementReview: StatementReviewScreen,

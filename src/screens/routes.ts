@@ -14,6 +14,11 @@ export type RouteParams = {
   Menu: undefined;
   NotSaved: undefined;
 
+  Settings: undefined;
+  DataUse: undefined;
+  ExportData: undefined;
+  DeleteUser: undefined;
+
   Statements: undefined;
   StatementUpload: { accountId?: string; country?: string } | undefined;
   StatementReview: { statementId: string };

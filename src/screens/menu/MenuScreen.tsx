@@ -25,6 +25,13 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {
       </ListGroup>
       <ListGroup>
         <ListRow
+          icon="settings-outline"
+          title={t('settings.title')}
+          subtitle={t('settings.summary')}
+          hasChevron
+          onPress={() => navigation.navigate('Settings')}
+        />
+        <ListRow
           icon={syncSummary.icon}
           title={t('sync.title')}
           subtitle={syncSummary.text}
