@@ -189,8 +189,17 @@ export class UserDatabase {
     ) {
       this.failedGroups = { source: failed, groups: groupFailedOperations(failed) };
     }
+    try {
+      this.options.onChange(this.createSnapshot());
+    } catch (error) {
+      // Rethrowing would report a queued change as failed, and the user would enter it again.
+      this.options.services.logger.logError(error);
+    }
+  }
+
+  private createSnapshot(): DataSnapshot {
     const isDownloadComplete = this.copy.isComplete();
-    this.options.onChange({
+    return {
       ...this.visible.getData(),
       isDownloadComplete,
       downloadProgress: this.sync.puller.getDownloadProgress(),
@@ -199,6 +208,6 @@ export class UserDatabase {
       pendingCount: this.queue.listPending().length,
       failedOperations: this.failedGroups.groups,
       syncStatus: this.sync.status,
-    });
+    };
   }
 }

@@ -44,6 +44,14 @@ function listCreatedIds(operation: Operation): string[] {
   return operation.writes.filter((write) => write.type === 'create').map((write) => write.id);
 }
 
+/** Lists the values of the fields named `id` or ending in `Id` or `Ids`, at any depth. */
+function listReferencedIds(value: unknown): unknown[] {
+  if (typeof value !== 'object' || value === null) return [];
+  return Object.entries(value).flatMap(([field, child]) =>
+    /^id$|Ids?$/.test(field) ? child : listReferencedIds(child),
+  );
+}
+
 /** Lists the operations that refer, directly or not, to a document that `root` creates. */
 export function listDependentOperations(
   root: Operation,
@@ -52,8 +60,8 @@ export function listDependentOperations(
   const createdIds = listCreatedIds(root);
   const dependents: Operation[] = [];
   for (const operation of laterOperations) {
-    const content = JSON.stringify([operation.writes, operation.call]);
-    if (createdIds.some((id) => content.includes(`"${id}"`))) {
+    const referencedIds = listReferencedIds([operation.writes, operation.call]);
+    if (createdIds.some((id) => referencedIds.includes(id))) {
       dependents.push(operation);
       createdIds.push(...listCreatedIds(operation));
     }

@@ -1,3 +1,4 @@
+import { buildBudget } from '../domain/budgets/testing/buildBudget';
 import { AppError } from '../domain/errors/AppError';
 import { createDocument, deleteDocument, patchDocument } from '../domain/sync/writes';
 import { createMemoryStorage } from './testing/createMemoryStorage';
@@ -216,4 +217,26 @@ test('an unreadable queued operation is reported in the failed list', async () =
   await device.launch();
 
   expect(device.snapshot.failedOperations).toMatchObject([{ errorCode: 'sync/unreadable-change' }]);
+});
+
+test('a refused budget does not take the expenses of its category with it', async () => {
+  const server = createTestServer();
+  const device = await launchOfflineDevice(server);
+  await device.commit(createDocument('budgets', buildBudget({ id: 'food', category: 'food' })));
+  await device.commit(createTransactionWrite('lunch', { category: 'food' }));
+  jest.spyOn(server, 'commitBatch').mockRejectedValueOnce(new AppError('common/forbidden'));
+
+  await reconnect(device);
+
+  expect(device.snapshot.failedOperations).toMatchObject([{ label: 'food', dependentLabels: [] }]);
+  expect(server.findDocument(LUNCH_KEY)).toBeDefined();
+});
+
+test('a subscriber that throws does not report a saved change as failed', async () => {
+  const device = await launchOfflineDevice(createTestServer());
+  device.onChange = () => {
+    throw new Error('The subscriber failed');
+  };
+
+  await expect(device.commit(createTransactionWrite('lunch'))).resolves.toBeUndefined();
 });

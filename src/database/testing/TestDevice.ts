@@ -70,6 +70,7 @@ export class TestDevice {
   database!: UserDatabase;
   storage = createMemoryStorage();
   callables: CallableClient = { call: async () => null };
+  onChange = (snapshot: DataSnapshot): void => void (this.snapshot = snapshot);
   nowMs = 0;
   isOnline = true;
   isStorageFull = false;
@@ -100,7 +101,7 @@ export class TestDevice {
         logger: { logError: () => undefined },
         createId: () => `id-${(createdIdCount += 1)}`,
       },
-      onChange: (snapshot) => (this.snapshot = snapshot),
+      onChange: (snapshot) => this.onChange(snapshot),
       onUserDeleted: () => (this.isUserDeleted = true),
     });
   }

@@ -26,8 +26,13 @@ function toCallableError(error: FunctionsError): AppError {
   switch (error.code) {
     case 'functions/unauthenticated':
       return new AppError('common/unauthenticated', {}, error);
-    // The SDK reports a network failure as `internal`.
-    case 'functions/internal':
+    case 'functions/resource-exhausted':
+      return new AppError('common/rate-limited', {}, error);
+    case 'functions/internal': {
+      // The SDK gives a network failure and a crashed function this code, and appends the status.
+      const hasCrashed = error.message.endsWith('[500]');
+      return new AppError(hasCrashed ? 'common/server-error' : 'common/offline', {}, error);
+    }
     case 'functions/unavailable':
     case 'functions/deadline-exceeded':
       return new AppError('common/offline', {}, error);
