@@ -154,3 +154,53 @@ test('denied permission shows on the calendar with a link to settings', async ({
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
 });
+
+test('a press on an hour of the week adds an appointment on that day', async ({ app, page }) => {
+  await app.open({ now });
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await page.getByRole('radio', { name: 'Week', exact: true }).click();
+
+  await getRow(page, /^Add an event at 11:00\sAM, Thursday, January 14/).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Dentist');
+  await pressButton(page, 'Save');
+
+  await expect(getRow(page, /^Dentist, Appointment, 11:00\sAM.*January 14$/)).toBeVisible();
+});
+
+test('several all-day items in the week open their day', async ({ app, page }) => {
+  const water = createBill({ id: 'water', title: 'Water' });
+  await app.open({ now, documents: { calendarItems: [rent, water] } });
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await page.getByRole('radio', { name: 'Week', exact: true }).click();
+
+  await pressButton(page, 'Rent, Water, All day, Friday, January 15');
+
+  await expect(page.getByRole('radio', { name: 'Day', exact: true })).toBeChecked();
+  await expect(page.getByTestId('day-2027-01-15')).toBeChecked();
+});
+
+test('a payment recorded offline merges with the row that the bank reported meanwhile', async ({
+  app,
+  page,
+}) => {
+  const bankRow = buildTransaction({
+    date: '2027-01-11',
+    amountMinor: -90_000,
+    description: 'ACH 0231',
+    source: 'statement',
+    importId: 'january',
+  });
+  await app.open({ now, documents: { accounts: [buildAccount()], calendarItems: [rent] } });
+  await app.goOffline();
+  await page.getByRole('checkbox', { name: 'Paid: Rent' }).click();
+  await pressButton(page, 'Record transaction');
+  await app.writeDocuments({ transactions: [bankRow] });
+  await app.goOnline();
+
+  await pressButton(page, 'Merge');
+
+  await expect
+    .poll(() => app.readDocuments('calendarItems'), { timeout: 30_000 })
+    .toMatchObject([{ payments: { '2027-01-15': { transactionId: bankRow.id } } }]);
+  expect(await app.readDocuments('transactions')).toMatchObject([{ id: bankRow.id }]);
+});

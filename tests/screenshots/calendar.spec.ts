@@ -1,4 +1,5 @@
-import { createBill } from '../../src/domain/calendar/testing/calendarFixtures';
+import { createAppointment, createBill } from '../../src/domain/calendar/testing/calendarFixtures';
+import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
 import { expect, test } from './support/fixtures';
 
 const now = '2027-01-11T13:40';
@@ -82,4 +83,29 @@ test('overdue bills and denied notifications', async ({ app, page, capture }) =>
 
   await app.navigate('ItemEditor', { itemId: 'deleted', originalDay: '2027-02-15' });
   await capture('item-editor-missing');
+});
+
+test('a full week and a payment counted twice', async ({ app, page, capture }) => {
+  const payment = { date: '2027-01-11', amountMinor: -90_000 };
+  const transactions = [
+    buildTransaction({ ...payment, id: 'recorded', description: 'Rent', category: 'housing' }),
+    buildTransaction({ ...payment, description: 'ACH 0231', source: 'live', importId: 'bank' }),
+  ];
+  const calendarItems = [
+    createBill({
+      paidOccurrences: ['2027-01-15'],
+      payments: { '2027-01-15': { paidAtMs: 1, transactionId: 'recorded', isRecorded: true } },
+    }),
+    ...['Water', 'Phone', 'Gym'].map((title) => createBill({ id: title, title })),
+    createBill({ id: 'tax', title: 'Property tax', start: '2027-01-10', rrule: undefined }),
+    createAppointment({ start: '2027-01-13T13:00', end: '2027-01-13T15:00' }),
+    createAppointment({ id: 'call', title: 'Call', start: '2027-01-13T13:00', end: undefined }),
+  ];
+  await app.open({ now, documents: { accounts: [buildAccount()], transactions, calendarItems } });
+  await page.getByRole('button', { name: 'Merge' }).scrollIntoViewIfNeeded();
+  await capture('home-duplicate-payment');
+
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await page.getByRole('radio', { name: 'Week', exact: true }).click();
+  await capture('calendar-week-full');
 });
