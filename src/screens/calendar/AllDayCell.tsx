@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { KIND_APPEARANCE } from '../../components/calendar/kindAppearance';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getPaymentStatus } from '../../domain/calendar/dueBills';
@@ -53,13 +54,16 @@ export function AllDayCell({ day, occurrences, onOpenDay }: AllDayCellProps): Re
       {occurrences.slice(0, visibleCount).map((occurrence) => {
         const { key, content, isPaid } = occurrence;
         const isOverdue = getPaymentStatus(occurrence, today) === 'overdue';
-        const { amountMinor, currency } = content;
-        const color = colors[isOverdue ? 'negative' : KIND_APPEARANCE[content.kind].color];
+        const appearance = KIND_APPEARANCE[content.kind];
+        const colorName = isOverdue ? 'negative' : appearance.color;
+        const color = colors[colorName];
+        const icon = isOverdue ? 'alert-circle' : isPaid ? 'checkmark-circle' : appearance.icon;
         return (
           <View
             key={key}
             style={[styles.chip, { backgroundColor: getTint(color, 0.14), borderColor: color }]}
           >
+            {occurrences.length === 1 && <Icon name={icon} color={colorName} size={15} />}
             <Text
               variant="caption"
               color="text"
@@ -70,17 +74,6 @@ export function AllDayCell({ day, occurrences, onOpenDay }: AllDayCellProps): Re
             >
               {content.title}
             </Text>
-            {occurrences.length === 1 && amountMinor !== undefined && currency !== undefined && (
-              <Text
-                variant="caption"
-                color="text"
-                weight={700}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {format.formatCompactMoney(amountMinor, currency)}
-              </Text>
-            )}
           </View>
         );
       })}

@@ -38,7 +38,7 @@ export function TimeBlockCard({ block, isCompact }: TimeBlockCardProps): ReactEl
   const dayText = isCompact && format.formatDay(occurrence.day, 'long');
   const labelParts = [content.title, t(`calendar.kinds.${content.kind}`), timeText, dayText];
   const regularLineCount = height >= HOUR_HEIGHT ? 2 : 1;
-  const compactLineCount = Math.floor(height / COMPACT_LINE_HEIGHT);
+  const compactLineCount = columnIndex > 0 ? 1 : Math.floor(height / COMPACT_LINE_HEIGHT);
   // A share of a compact column has no room for a title, so overlapping blocks cascade there.
   const leftPercent = (columnIndex / columnCount) * (isCompact ? CASCADE_PERCENT : 100);
   const position: ViewStyle = {
@@ -93,7 +93,12 @@ const useStyles = createStyles(({ colors }) => ({
   block: { position: 'absolute', padding: 1 },
   // The tint is translucent, so an opaque backing hides the hour lines behind it.
   backing: { flex: 1, borderRadius: 8, overflow: 'hidden', backgroundColor: colors.background },
-  compactBacking: { borderRadius: 6, borderTopWidth: 1, borderColor: colors.background },
+  compactBacking: {
+    borderRadius: 6,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.background,
+  },
   card: {
     flex: 1,
     borderLeftWidth: 3,
