@@ -9,9 +9,12 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { Section } from '../../components/lists/Section';
+import { ValueRow } from '../../components/lists/ValueRow';
 import { DEFAULT_BILL_REMINDER_OFFSETS } from '../../domain/calendar/reminderOffsets';
 import { pullChanges, updatePreferences } from '../../state/dataActions';
 import { useDataStore } from '../../state/dataStore';
+import { useNotificationPermissionStore } from '../../state/reminders/notificationPermission';
+import { getServices } from '../../state/serviceRegistry';
 import { AlertList } from './AlertList';
 import { BudgetAlertSettings } from './BudgetAlertSettings';
 
@@ -19,6 +22,7 @@ export function AlertsScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useDataStore((state) => state.user);
   const isDownloadComplete = useDataStore((state) => state.isDownloadComplete);
+  const permission = useNotificationPermissionStore((state) => state.permission);
 
   return (
     <Screen header={<StackHeader title={t('alerts.title')} />} onRefresh={pullChanges}>
@@ -32,6 +36,16 @@ export function AlertsScreen(): ReactElement {
         <SkeletonList rowCount={3} />
       )}
       <Section title={t('alerts.notifications')}>
+        {permission === 'granted' && (
+          <ListGroup>
+            <ValueRow
+              icon="phone-portrait-outline"
+              label={t('alerts.permission')}
+              value={t('alerts.allowed')}
+              onPress={() => getServices().systemSettings.openAppSettings().catch(showError)}
+            />
+          </ListGroup>
+        )}
         <ListGroup footnote={t('alerts.billRemindersFootnote')}>
           <ReminderOffsetsRow
             label={t('alerts.billReminders')}

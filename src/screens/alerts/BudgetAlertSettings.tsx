@@ -25,8 +25,10 @@ export function BudgetAlertSettings(): ReactElement {
             key={category}
             leading={<CategoryIcon category={category} />}
             title={t(`categories.names.${category}`)}
-            subtitle={t('alerts.alertAt', { percent: format.formatPercent(alertAtPercent / 100) })}
-            value={format.formatMoney(monthlyLimitMinor, currency)}
+            subtitle={[
+              format.formatMoney(monthlyLimitMinor, currency),
+              t('alerts.alertAt', { percent: format.formatPercent(alertAtPercent / 100) }),
+            ].join(' · ')}
             hasChevron
             onPress={() => navigation.navigate('BudgetEditor', { category })}
           />

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountOfTotal } from '../../components/AmountOfTotal';
 import { Card } from '../../components/Card';
 import { CategoryIcon } from '../../components/categories/CategoryIcon';
 import { Icon } from '../../components/Icon';
@@ -58,14 +59,11 @@ export function BudgetCard({ status }: { status: BudgetStatus }): ReactElement {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.figures}
       >
-        <View style={styles.amounts}>
-          <Text variant="sheetTitle" isTabular>
-            {formatAmount(spentMinor)}
-          </Text>
-          <Text color="textSecondary">
-            {t('budgets.ofAmount', { amount: formatAmount(monthlyLimitMinor) })}
-          </Text>
-        </View>
+        <AmountOfTotal
+          amountMinor={spentMinor}
+          totalMinor={monthlyLimitMinor}
+          currency={currency}
+        />
         <BudgetBar
           label={name}
           usedRatio={spentMinor / monthlyLimitMinor}
@@ -93,7 +91,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1, gap: 2 },
   figures: { gap: SPACING.xs },
-  amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   details: { flex: 1 },
 });

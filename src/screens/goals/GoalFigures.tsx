@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountOfTotal } from '../../components/AmountOfTotal';
 import { FigureStrip, type Figure } from '../../components/FigureStrip';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
@@ -32,14 +33,11 @@ export function GoalFigures({ progress }: { progress: KnownGoalProgress }): Reac
   return (
     <>
       <View style={styles.progress}>
-        <View style={styles.amounts}>
-          <Text variant="sheetTitle" isTabular>
-            {formatAmount(savedMinor)}
-          </Text>
-          <Text color="textSecondary">
-            {t('budgets.ofAmount', { amount: formatAmount(goal.targetMinor) })}
-          </Text>
-        </View>
+        <AmountOfTotal
+          amountMinor={savedMinor}
+          totalMinor={goal.targetMinor}
+          currency={goal.currency}
+        />
         <View style={styles.barLine}>
           <View style={styles.bar}>
             <ProgressBar
@@ -61,7 +59,6 @@ export function GoalFigures({ progress }: { progress: KnownGoalProgress }): Reac
 
 const styles = StyleSheet.create({
   progress: { gap: SPACING.xs },
-  amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   barLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   bar: { flex: 1 },
 });

@@ -52,7 +52,7 @@ export function BreakdownRow({
             {title}
           </Text>
           {badge && <Badge {...badge} />}
-          <Text variant="label" isTabular>
+          <Text variant="label" isTabular style={styles.amount}>
             {amountText}
           </Text>
         </View>
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   title: { flexGrow: 1, flexShrink: 1 },
+  amount: { marginLeft: 'auto' },
   barLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: 2 },
   bar: { flex: 1 },
   share: { minWidth: 38 },

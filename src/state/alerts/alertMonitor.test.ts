@@ -1,4 +1,5 @@
 import { createMemoryStorage } from '../../database/testing/createMemoryStorage';
+import { MemoryServer } from '../../database/testing/MemoryServer';
 import { createTestServer, createTransactionWrite } from '../../database/testing/TestDevice';
 import { buildBudget } from '../../domain/budgets/testing/buildBudget';
 import { AppError } from '../../domain/errors/AppError';
@@ -181,18 +182,37 @@ test('a device that loses the race to store an alert stays silent', async () => 
   expect(useDataStore.getState().failedOperations).toEqual([]);
 });
 
-test('an import of several pages is judged whole', async () => {
-  const purchases = Array.from({ length: 500 }, () => createSpendWrite(1_00));
-  server.applyWrites(purchases);
-  const listChanges = server.listChanges.bind(server);
-  server.listChanges = async (...request) => {
-    await new Promise((resolve) => setTimeout(resolve, 700));
-    return listChanges(...request);
-  };
-  await pullWrites(createSpendWrite(-330_00));
-  await waitUntilSettled();
+describe('an import of several pages, with a refund on the last,', () => {
+  async function pullLargeImport() {
+    server.listChanges = async (...request) => {
+      await new Promise((resolve) => setTimeout(resolve, 700));
+      return MemoryServer.prototype.listChanges.apply(server, request);
+    };
+    server.applyWrites(Array.from({ length: 500 }, () => createSpendWrite(1_00)));
+    await pullWrites(createSpendWrite(-330_00));
+    await jest.advanceTimersByTimeAsync(10_000);
+  }
 
-  expect(listTitles()).toEqual(['Food: 85% of budget']);
+  test('is judged whole', async () => {
+    await pullLargeImport();
+
+    expect(listTitles()).toEqual(['Food: 85% of budget']);
+  });
+
+  test('is judged whole after a lost connection', async () => {
+    server.listChanges = () => Promise.reject(new AppError('common/offline'));
+    await pullWrites();
+    await pullLargeImport();
+
+    expect(listTitles()).toEqual(['Food: 85% of budget']);
+  });
+});
+
+test('an unreachable server does not hold back an alert', async () => {
+  server.commitBatch = () => Promise.reject(new AppError('common/offline'));
+  await addSpend(165_00);
+
+  expect(listTitles()).toEqual(['Food: 83% of budget']);
 });
 
 test('a budget waits for the rate that it needs', async () => {

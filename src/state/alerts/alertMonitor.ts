@@ -53,10 +53,14 @@ function listDueAlerts(): Alert[] {
   return [...listDueBudgetAlerts(statuses, storedAlerts, nowMs), ...serverAlerts];
 }
 
+async function pullIfOnline(): Promise<void> {
+  if (useDeviceStore.getState().isOnline) await pullChanges();
+}
+
 /** Stores `alert`, and returns false when another device stored the same id first. */
 async function claimBudgetAlert(alert: BudgetAlert): Promise<boolean> {
   await commitWrites(i18n.t('alerts.title'), [createDocument('alerts', alert)]);
-  if (useDeviceStore.getState().isOnline) await pullChanges();
+  await pullIfOnline();
   return useDataStore.getState().alerts[alert.id]?.createdAtMs === alert.createdAtMs;
 }
 
@@ -87,13 +91,21 @@ export function startAlertMonitor(): () => void {
   let inputs: unknown[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function raiseDueAlerts(): void {
-    if (!isDataComplete()) return;
-    for (const alert of listDueAlerts()) {
-      if (attemptedIds.has(alert.id)) continue;
-      attemptedIds.add(alert.id);
-      raiseAlert(alert).catch(getServices().logger.logError);
-    }
+  function listNewAlerts(): Alert[] {
+    return isDataComplete() ? listDueAlerts().filter(({ id }) => !attemptedIds.has(id)) : [];
+  }
+
+  async function raiseDueAlerts(): Promise<void> {
+    if (listNewAlerts().length === 0) return;
+    // A pull that follows a failure keeps that failure's status, so its end is awaited instead.
+    if (useDataStore.getState().syncStatus !== 'idle') await pullIfOnline();
+    const alerts = listNewAlerts();
+    alerts.forEach(({ id }) => attemptedIds.add(id));
+    await Promise.all(alerts.map(raiseAlert));
+  }
+
+  function startCheck(): void {
+    raiseDueAlerts().catch(getServices().logger.logError);
   }
 
   function handleChange(): void {
@@ -102,8 +114,8 @@ export function startAlertMonitor(): () => void {
     inputs = nextInputs;
     clearTimeout(timer);
     // Timers are suspended in the background, so an entry made just before leaving is checked at once.
-    if (useDeviceStore.getState().isForeground) timer = setTimeout(raiseDueAlerts, DEBOUNCE_MS);
-    else raiseDueAlerts();
+    if (useDeviceStore.getState().isForeground) timer = setTimeout(startCheck, DEBOUNCE_MS);
+    else startCheck();
   }
 
   handleChange();
