@@ -30,3 +30,12 @@ for (const colorScheme of ['light', 'dark'] as const) {
     expect(await listViolations(page)).toEqual([]);
   });
 }
+
+test('Plans has no WCAG A or AA violation', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.open({ user: { plan: 'pro' } });
+  await app.navigate('Plans');
+  await expect(page.getByRole('button', { name: 'Upgrade to Elite' })).toBeEnabled();
+
+  expect(await listViolations(page)).toEqual([]);
+});

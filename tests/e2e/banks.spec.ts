@@ -4,6 +4,7 @@ import { submitConsent } from '../../dev/banks/submitConsent';
 import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
 import { allowAccess, chooseBank, getBankControls, openConsentPage } from './support/bankSteps';
 import { expect, test } from './support/fixtures';
+import { endSubscription, subscribe } from './support/planSteps';
 
 const SAMPLE_ROW_COUNT = 96;
 
@@ -15,10 +16,16 @@ async function expectToast(page: Page, text: string) {
   await expect(page.getByRole('status').filter({ hasText: text })).toBeVisible();
 }
 
-test('a US bank is connected, synced, reconnected and disconnected', async ({ app, page }) => {
+test('a US bank goes from an upgrade through syncing to a downgrade', async ({ app, page }) => {
   test.slow();
-  await app.open({ user: { plan: 'pro' } });
+  await app.open();
   const bank = getBankControls(app, 'US');
+
+  await test.step('upgrade', async () => {
+    await app.navigate('Plans');
+    await subscribe(page, 'Pro');
+    await getButton(page, 'Done').click();
+  });
 
   await test.step('connect', async () => {
     await chooseBank(app, 'Harbor Bank');
@@ -50,6 +57,14 @@ test('a US bank is connected, synced, reconnected and disconnected', async ({ ap
     await getButton(page, 'Reconnect').click();
     await allowAccess(app);
     await expectToast(page, '1 new transaction');
+  });
+
+  await test.step('a downgrade pauses the connection', async () => {
+    await app.navigate('Plans');
+    await endSubscription(page);
+    await getButton(page, 'Done').click();
+    await expect(page.getByText('Your plan doesn’t cover this connection').last()).toBeVisible();
+    await expect(getButton(page, 'Sync now')).toHaveCount(0);
   });
 
   await test.step('disconnecting revokes access and keeps the transactions', async () => {

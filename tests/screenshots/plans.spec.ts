@@ -1,6 +1,5 @@
-import { getMonth } from '../../src/domain/dates/day';
 import { buildAccount } from '../../src/domain/testing/ledgerBuilders';
-import { failCallable, selectPlan, subscribe } from '../e2e/support/planSteps';
+import { failCallable, seedUsage, selectPlan, subscribe } from '../e2e/support/planSteps';
 import { expect, test } from './support/fixtures';
 
 test('plans from a limit', async ({ app, page, capture }) => {
@@ -36,8 +35,7 @@ test('plans of a subscriber', async ({ app, page, capture }) => {
 
 test('plans without prices', async ({ app, page, capture }) => {
   await app.open();
-  const counter = { id: getMonth(app.today), voiceUsed: 12, statementsUsed: 2, questionsUsed: 3 };
-  await app.writeDocuments({ usageCounters: [counter] });
+  await seedUsage(app, { voiceUsed: 12, statementsUsed: 2, questionsUsed: 3 });
   await failCallable(page, 'billingOffer', 'common/not-configured');
   await app.navigate('Plans');
   await expect(page.getByText('aren’t available right now')).toBeVisible();

@@ -31,7 +31,10 @@ export function DowngradeNotice({
   return (
     <Banner
       title={t('plans.downgrade.title', { plan: t(`common.plans.${targetPlan}`) })}
-      message={lines.filter(Boolean).join('\n')}
+      message={lines
+        .filter(Boolean)
+        .map((line) => `• ${line}`)
+        .join('\n')}
     />
   );
 }

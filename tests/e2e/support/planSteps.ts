@@ -1,5 +1,19 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getMonth } from '../../../src/domain/dates/day';
+import type { UsageCounter } from '../../../src/domain/usage/usageCounter';
+import type { TestApp } from './TestApp';
+
+export async function seedUsage(app: TestApp, counts: Partial<UsageCounter>) {
+  const emptyCounter = {
+    id: getMonth(app.today),
+    voiceUsed: 0,
+    statementsUsed: 0,
+    questionsUsed: 0,
+  };
+  await app.writeDocuments({ usageCounters: [{ ...emptyCounter, ...counts }] });
+}
+
 /** Presses the app's button `name` and returns the provider's page that it opens. */
 export async function openBillingPage(page: Page, name: string) {
   const popup = page.waitForEvent('popup');
