@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { getCurrencySymbol } from '../../domain/money/formatMoney';
 import { useFormat } from '../../hooks/useFormat';
@@ -25,6 +25,9 @@ interface AmountFieldProps extends Omit<TextInputProps, 'variant'>, FieldMessage
 const MAX_TEXT_LENGTH = 32;
 /** Longer text is drawn in the smaller `title` variant, so that it stays visible. */
 const MAX_FIGURE_LENGTH = 8;
+const MAX_NARROW_FIGURE_LENGTH = 6;
+/** In points at font scale 1. */
+const NARROW_WIDTH = 360;
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** `value` is the typed text. The form parses it with `format.parseAmount`, as the echo here does. */
@@ -41,6 +44,7 @@ export function AmountField({
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
 
   const { label, value } = inputProps;
@@ -87,7 +91,9 @@ export function AmountField({
     );
   }
 
-  const variant = value.length > MAX_FIGURE_LENGTH ? 'title' : 'figure';
+  const maxFigureLength =
+    width / fontScale < NARROW_WIDTH ? MAX_NARROW_FIGURE_LENGTH : MAX_FIGURE_LENGTH;
+  const variant = value.length > maxFigureLength ? 'title' : 'figure';
   return (
     <View>
       <View style={[styles.card, isFocused && styles.focused, !!errorText && styles.invalid]}>
