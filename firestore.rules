@@ -388,6 +388,10 @@ service cloud.firestore {
           && (isTombstone() || (hasFields(['createdAtMs'], []) && isEpochMs(getNewData().createdAtMs)));
       }
 
+      match /chatMessages/{messageId} {
+        allow read: if isOwner();
+      }
+
       match /usageCounters/{month} {
         allow read: if isOwner();
       }

@@ -1,4 +1,5 @@
 import { createAlertPushSender } from '../../functions/src/alerts/createAlertPushSender';
+import { loadLanguageModel } from '../../functions/src/assistant/model/createHttpLanguageModel';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createCoreServices } from '../../functions/src/shared/serverServices';
 import { loadSpeechRecognizer } from '../../functions/src/voice/createHttpSpeechRecognizer';
@@ -17,5 +18,6 @@ module.exports = createFunctions({
   banks: createLocalBankGateway(BANK_CONTROL_URL),
   billing: localBillingGateway,
   rateSource: fixedRateSource,
+  languageModel: loadLanguageModel(process.env),
   speechRecognizer: createScriptedRecognizer(loadSpeechRecognizer(process.env)),
 });

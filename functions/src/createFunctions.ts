@@ -1,4 +1,5 @@
 import { createAccountFunctions } from './accounts/createAccountFunctions';
+import { createAssistantFunctions } from './assistant/createAssistantFunctions';
 import { createBankFunctions } from './banks/createBankFunctions';
 import { createBillingFunctions } from './billing/createBillingFunctions';
 import { createDeletionFunctions } from './deletion/createDeletionFunctions';
@@ -20,6 +21,7 @@ export function createFunctions(services: ServerServices): Record<string, unknow
     ...createAccountFunctions(services),
     ...createRateFunctions(services),
     ...createVoiceFunctions(services),
+    ...createAssistantFunctions(services),
     ...createBankFunctions(services),
     ...createInvoiceFunctions(services),
     ...createExportFunctions(services),

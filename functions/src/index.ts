@@ -1,4 +1,5 @@
 import { createAlertPushSender } from './alerts/createAlertPushSender';
+import { loadLanguageModel } from './assistant/model/createHttpLanguageModel';
 import { createBankGateway } from './banks/bankServices';
 import { createBillingGateway } from './billing/createBillingGateway';
 import { createFunctions } from './createFunctions';
@@ -16,5 +17,6 @@ module.exports = createFunctions({
   rateSource: process.env.RATE_FEED_URL
     ? createHttpRateSource(process.env.RATE_FEED_URL)
     : undefined,
+  languageModel: loadLanguageModel(process.env),
   speechRecognizer: loadSpeechRecognizer(process.env),
 });

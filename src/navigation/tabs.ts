@@ -1,4 +1,5 @@
 import type { IconName } from '../components/Icon';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { FinanceScreen } from '../screens/finance/FinanceScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -20,6 +21,7 @@ export const TAB_SCREENS: ScreenList = {
   Home: HomeScreen,
   Calendar: CalendarScreen,
   Finance: FinanceScreen,
+  Assistant: AssistantScreen,
   Menu: MenuScreen,
 };
 

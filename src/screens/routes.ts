@@ -49,6 +49,7 @@ export type RouteParams = {
   MarkPaid: OccurrenceRef;
 
   VoiceCapture: undefined;
+  Assistant: undefined;
 
   ConnectBank: { country?: string } | undefined;
   /** With `connectionId`, renews that connection's authorization. */

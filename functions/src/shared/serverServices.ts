@@ -2,6 +2,7 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
+import type { AssistantServices } from '../assistant/model/languageModel';
 import type { BankServices } from '../banks/bankServices';
 import type { BillingServices } from '../billing/billingProvider';
 import type { RateServices } from '../rates/rateSource';
@@ -16,6 +17,7 @@ export interface CoreServices {
 
 /** What an entry point hands to `createFunctions`. */
 export type ServerServices = CoreServices &
+  AssistantServices &
   BankServices &
   BillingServices &
   RateServices &

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { accountSchema } from '../accounts/account';
 import { alertSchema } from '../alerts/alert';
+import { chatMessageSchema } from '../assistant/chatMessage';
 import { bankConnectionSchema } from '../banks/bankConnection';
 import { budgetSchema } from '../budgets/budget';
 import { businessProfileSchema } from '../business/businessProfile';
@@ -30,6 +31,7 @@ export const COLLECTION_SCHEMAS = {
   calendarItems: calendarItemSchema,
   bankConnections: bankConnectionSchema,
   alerts: alertSchema,
+  chatMessages: chatMessageSchema,
   budgets: budgetSchema,
   goals: goalSchema,
   businessProfiles: businessProfileSchema,

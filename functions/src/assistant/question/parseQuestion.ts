@@ -1,0 +1,108 @@
+import type { Aggregates, GoalAggregate } from '../../../../src/domain/assistant/aggregates';
+import { isSpendingCategory, type CategoryId } from '../../../../src/domain/categories/categoryIds';
+import type { Language } from '../../../../src/domain/users/user';
+import { findCategories } from '../../language/findCategories';
+import { findKeywords, hasMatch } from '../../language/matchPatterns';
+import {
+  consumeAmounts,
+  findBareAmounts,
+  type SpokenAmount,
+} from '../../language/money/consumeAmounts';
+import {
+  CONSUMED_MARK,
+  createUtterance,
+  type Span,
+  type Utterance,
+} from '../../language/utterance';
+import { consumePeriods, type ConsumedPeriods } from './consumePeriods';
+import { findGoals } from './findGoals';
+import { getLexicon } from './getLexicon';
+import type { ConceptId, Cue, SpendingCategory } from './lexicon';
+
+/** What was recognized in a question, before it is classified. */
+export interface ParsedQuestion extends ConsumedPeriods {
+  cues: ReadonlySet<Cue>;
+  concepts: ConceptId[];
+  categories: CategoryId[];
+  /** The categories were inferred from a thing in them, such as coffee. */
+  isCategoryInferred: boolean;
+  goals: GoalAggregate[];
+  amount: SpokenAmount | undefined;
+  /** It asks about spending on something that is no category. */
+  hasUnknownSubject: boolean;
+  hasUnknownWords: boolean;
+}
+
+export const DEFAULT_FIRST_DAY_OF_WEEK = 1;
+const CONTENT_WORD = /[a-z]{6}|[ァ-ヶ]{3}|[一-鿿]{3}/;
+
+function consumeSpans(utterance: Utterance, spans: readonly Span[]): void {
+  const characters = utterance.text.split('');
+  for (const { start, end } of spans) characters.fill(CONSUMED_MARK, start, end);
+  utterance.text = characters.join('');
+}
+
+function listUnique<Value>(values: readonly Value[]): Value[] {
+  return [...new Set(values)];
+}
+
+export function parseQuestion(
+  question: string,
+  language: Language,
+  aggregates: Aggregates,
+): ParsedQuestion {
+  const lexicon = getLexicon(language);
+  const utterance = createUtterance(question, language);
+  const concepts = listUnique(findKeywords(utterance, lexicon.concepts).map(({ key }) => key));
+  const allKeywords = findKeywords<Cue | SpendingCategory>(utterance, {
+    ...lexicon.cues,
+    ...lexicon.categories,
+  });
+  const hasKeyword = (cue: Cue): boolean => allKeywords.some(({ key }) => key === cue);
+
+  const amounts = consumeAmounts(utterance, aggregates.currency);
+  const consumedPeriods = consumePeriods(utterance, lexicon.periods, {
+    today: aggregates.today,
+    firstDayOfWeek: aggregates.firstDayOfWeek ?? DEFAULT_FIRST_DAY_OF_WEEK,
+    isFuture:
+      hasKeyword('upcoming') ||
+      (hasKeyword('bills') && !hasKeyword('spending') && !hasKeyword('cost')),
+    isComparison: hasKeyword('compare'),
+  });
+  // "Next" in "next month" is part of the period and no cue.
+  const keywords = allKeywords.filter(
+    ({ start, end }) =>
+      utterance.text[start] !== CONSUMED_MARK || utterance.text[end - 1] !== CONSUMED_MARK,
+  );
+  const keys = listUnique(keywords.map(({ key }) => key));
+  const cues = new Set(keys.filter((key): key is Cue => key in lexicon.cues));
+  const namedCategories = keys.filter((key): key is SpendingCategory => key in lexicon.categories);
+
+  const bareAmounts = findBareAmounts(utterance, aggregates.currency).sort(
+    (a, b) => b.amountMinor - a.amountMinor,
+  );
+  consumeSpans(
+    utterance,
+    keywords.filter(({ key }) => key !== 'firstPerson'),
+  );
+  const categories =
+    namedCategories.length > 0
+      ? namedCategories
+      : findCategories(utterance).filter(isSpendingCategory);
+
+  return {
+    ...consumedPeriods,
+    cues,
+    concepts,
+    categories,
+    isCategoryInferred: categories.length > namedCategories.length,
+    goals: findGoals(question, aggregates.goals, cues.has('goal')),
+    amount: amounts[0] ?? bareAmounts[0],
+    hasUnknownSubject: categories.length === 0 && hasMatch(utterance, lexicon.unknownSubject),
+    hasUnknownWords: CONTENT_WORD.test(utterance.text),
+  };
+}
+
+export function hasAnyCue({ cues }: ParsedQuestion, ...candidates: readonly Cue[]): boolean {
+  return candidates.some((cue) => cues.has(cue));
+}
