@@ -6,13 +6,14 @@ import type { UserPreferences } from '../domain/users/user';
 import type { CallableRequest } from '../services/firebase/callableClient';
 import { findActiveDatabase, getActiveDatabase } from './activeDatabase';
 import { useDataStore } from './dataStore';
+import { useDeviceStore } from './deviceStore';
 import { getServices } from './serviceRegistry';
 
 /** How long a change can be undone. A toast that offers Undo must not stay longer. */
 export const UNDO_WINDOW_MS = 6_000;
 
 export interface UndoableChange {
-  /** Rejects with `common/not-found` once `UNDO_WINDOW_MS` has passed. */
+  /** Rejects with `common/not-found` after `UNDO_WINDOW_MS`, or once the app left the foreground. */
   undo(): Promise<void>;
 }
 
@@ -47,14 +48,27 @@ export async function commitUndoableWrites(
   });
 
   let canUndo = true;
-  const timer = setTimeout(() => {
+  const timer = setTimeout(expireUndo, UNDO_WINDOW_MS);
+  // Timers are suspended in the background, which would hold the queue until the app is reopened.
+  const unsubscribe = useDeviceStore.subscribe(({ isForeground }) => {
+    if (!isForeground) expireUndo();
+  });
+
+  function closeUndoWindow(): void {
     canUndo = false;
+    clearTimeout(timer);
+    unsubscribe();
+  }
+
+  function expireUndo(): void {
+    closeUndoWindow();
     releaseOperations();
-  }, UNDO_WINDOW_MS);
+  }
+
   return {
     async undo() {
       if (!canUndo) throw new AppError('common/not-found');
-      clearTimeout(timer);
+      closeUndoWindow();
       await database.cancel(operationIds).finally(releaseOperations);
     },
   };

@@ -8,7 +8,7 @@ import {
   TEST_USER,
 } from '../database/testing/TestDevice';
 import { AppError } from '../domain/errors/AppError';
-import { commitWrites, pullChanges } from './dataActions';
+import { commitUndoableWrites, commitWrites, pullChanges } from './dataActions';
 import { useDataStore } from './dataStore';
 import { useDeviceStore } from './deviceStore';
 import { registerServices } from './serviceRegistry';
@@ -71,11 +71,24 @@ async function queueOfflineEdit() {
 
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-01-11T15:00:00Z') });
+  useDeviceStore.setState({ isForeground: true });
   storage = createMemoryStorage();
   notifications = { cancelAll: jest.fn(async () => undefined) };
 });
 
 afterEach(stopApp);
+
+test('an undoable change is sent as soon as the app leaves the foreground', async () => {
+  const server = createTestServer();
+  await launchApp(server);
+  await changeAuthUser(AUTH_USER);
+  await commitUndoableWrites('Lunch', [createTransactionWrite('lunch')]);
+
+  useDeviceStore.setState({ isForeground: false });
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(server.listDocuments('transactions')).toMatchObject([{ id: 'lunch' }]);
+});
 
 test('a signed-in user opens the app offline without waiting for Firebase Auth', async () => {
   await queueOfflineEdit();

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { UNDO_WINDOW_MS } from '../../state/dataActions';
+import { useDeviceStore } from '../../state/deviceStore';
 import { FLOATING_SHADOW } from '../../theme/colors';
 import { InvertedTheme } from '../../theme/InvertedTheme';
 import { RADII, SIZES, SPACING } from '../../theme/metrics';
@@ -27,6 +28,7 @@ const TONE_ICONS = {
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
+  const isForeground = useDeviceStore((state) => state.isForeground);
   const bottom = useTabBarOffset() + SIZES.tabBar + SIZES.floatingButton + SPACING.gutter;
 
   useEffect(() => {
@@ -37,6 +39,11 @@ export function ToastHost(): ReactElement | null {
     );
     return () => clearTimeout(timer);
   }, [toast]);
+
+  // Leaving the foreground ends the undo window.
+  useEffect(() => {
+    if (!isForeground && toast?.action) hideToast();
+  }, [isForeground, toast]);
 
   if (!toast) return null;
   const { message, tone = 'success', action } = toast;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Touchable } from '../../components/Touchable';
@@ -15,7 +15,10 @@ interface HourSlotsProps {
 }
 
 /** The hours of one day. A press on one adds an appointment at that time. */
-export function HourSlots({ day, isCompact }: HourSlotsProps): ReactElement[] {
+export const HourSlots = memo(function HourSlots({
+  day,
+  isCompact,
+}: HourSlotsProps): ReactElement[] {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -35,7 +38,7 @@ export function HourSlots({ day, isCompact }: HourSlotsProps): ReactElement[] {
       />
     );
   });
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   slot: { height: HOUR_HEIGHT, borderTopWidth: 1, borderColor: colors.border },
