@@ -6,6 +6,8 @@ import { BankConnectionsScreen } from '../screens/banks/BankConnectionsScreen';
 import { BankConsentScreen } from '../screens/banks/BankConsentScreen';
 import { ConnectBankScreen } from '../screens/banks/ConnectBankScreen';
 import { BudgetsScreen } from '../screens/budgets/BudgetsScreen';
+import { BillDetailScreen } from '../screens/bills/BillDetailScreen';
+import { BillsScreen } from '../screens/bills/BillsScreen';
 import { RememberedMerchantsScreen } from '../screens/categories/RememberedMerchantsScreen';
 import { ConverterScreen } from '../screens/converter/ConverterScreen';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
@@ -15,6 +17,8 @@ import { DataUseScreen } from '../screens/settings/DataUseScreen';
 import { DeleteUserScreen } from '../screens/settings/DeleteUserScreen';
 import { ExportDataScreen } from '../screens/settings/ExportDataScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { LeftToSpendScreen } from '../screens/projection/LeftToSpendScreen';
+import { ProjectionScreen } from '../screens/projection/ProjectionScreen';
 import { SpendingScreen } from '../screens/spending/SpendingScreen';
 import { StatementReviewScreen } from '../screens/statements/StatementReviewScreen';
 import { StatementsScreen } from '../screens/statements/StatementsScreen';
@@ -43,6 +47,10 @@ export const PUSHED_SCREENS: ScreenList = {
   Budgets: BudgetsScreen,
   Goals: GoalsScreen,
   Alerts: AlertsScreen,
+  LeftToSpend: LeftToSpendScreen,
+  Projection: ProjectionScreen,
+  Bills: BillsScreen,
+  BillDetail: BillDetailScreen,
   ConnectBank: ConnectBankScreen,
   BankConsent: BankConsentScreen,
   BankAccounts: BankAccountsScreen,

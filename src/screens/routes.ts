@@ -48,6 +48,11 @@ export type RouteParams = {
   ItemEditor: (Partial<OccurrenceRef> & { draft?: Partial<ItemContent> }) | undefined;
   MarkPaid: OccurrenceRef;
 
+  LeftToSpend: undefined;
+  Projection: { accountId?: string } | undefined;
+  Bills: undefined;
+  BillDetail: { seriesId: string };
+
   VoiceCapture: undefined;
   Assistant: undefined;
 

@@ -1,4 +1,5 @@
 import { startAlertMonitor } from './alerts/alertMonitor';
+import { startBillAnalysis } from './bills/billAnalysisTask';
 import { startPullSchedule } from './pullSchedule';
 import { startRateSchedule } from './rates/rateSchedule';
 import { startNotificationScheduler } from './reminders/notificationScheduler';
@@ -15,6 +16,7 @@ export const SESSION_TASKS: SessionTask[] = [
   startTimeZoneSync,
   startRateSchedule,
   startMonthTotals,
+  startBillAnalysis,
   startNotificationScheduler,
   startAlertMonitor,
 ];

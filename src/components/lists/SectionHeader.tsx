@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
   },
   title: { flexGrow: 1, flexShrink: 1 },
   action: {
+    maxWidth: '100%',
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
     alignItems: 'flex-end',

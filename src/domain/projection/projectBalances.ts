@@ -6,13 +6,18 @@ import { type CurrencyTotals, getCurrencyTotals } from './currencyTotals';
 import { getExpectedFlows } from './expectedFlows';
 import { isSpendingAccount, PROJECTION_DAY_COUNT, type ProjectionSource } from './projectionSource';
 
-export interface BalanceChange {
+interface Change {
   key: string;
   day: Day;
   title: string;
   amountMinor: number;
   /** Absent for a future-dated transaction. */
   occurrence?: Occurrence;
+}
+
+export interface BalanceChange extends Change {
+  /** The balance that the change leaves. */
+  balanceMinor: number;
 }
 
 export interface AccountProjection {
@@ -43,9 +48,9 @@ function compareDays(left: { day: Day }, right: { day: Day }): number {
   return left.day < right.day ? -1 : Number(left.day > right.day);
 }
 
-function groupChangesByAccount(source: ProjectionSource): Map<string, BalanceChange[]> {
+function groupChangesByAccount(source: ProjectionSource): Map<string, Change[]> {
   const { accounts, flows, futureTransactions } = getExpectedFlows(source);
-  const groups = new Map<string, BalanceChange[]>(accounts.map(({ account }) => [account.id, []]));
+  const groups = new Map<string, Change[]>(accounts.map(({ account }) => [account.id, []]));
   const futureIds = new Set<string | undefined>(futureTransactions.map(({ id }) => id));
   for (const { id, accountId, date, description, amountMinor } of futureTransactions) {
     groups.get(accountId)?.push({ key: id, day: date, title: description, amountMinor });
@@ -58,7 +63,7 @@ function groupChangesByAccount(source: ProjectionSource): Map<string, BalanceCha
   return groups;
 }
 
-function listDailyBalances(currentMinor: number, changes: BalanceChange[], today: Day): number[] {
+function listDailyBalances(currentMinor: number, changes: Change[], today: Day): number[] {
   const netAmountsMinor = Array<number>(PROJECTION_DAY_COUNT + 1).fill(0);
   for (const { day, amountMinor } of changes) {
     const dayIndex = diffDays(day, today);
@@ -84,7 +89,11 @@ function listShortfalls(projection: AccountProjection, today: Day): Shortfall[] 
 function computeProjection(source: ProjectionSource): Projection {
   const changesByAccount = groupChangesByAccount(source);
   const accounts = getExpectedFlows(source).accounts.map(({ account, balanceMinor }) => {
-    const changes = (changesByAccount.get(account.id) ?? []).sort(compareDays);
+    let runningMinor = balanceMinor;
+    const changes = (changesByAccount.get(account.id) ?? [])
+      // Money in comes first within a day, as in the day's closing balance.
+      .sort((left, right) => compareDays(left, right) || right.amountMinor - left.amountMinor)
+      .map((change) => ({ ...change, balanceMinor: (runningMinor += change.amountMinor) }));
     const balancesMinor = listDailyBalances(balanceMinor, changes, source.today);
     return { account, currentMinor: balanceMinor, balancesMinor, changes };
   });

@@ -4,8 +4,11 @@ import type { Account } from '../../domain/accounts/account';
 import type { Occurrence } from '../../domain/calendar/occurrences';
 import type { PaymentRecord } from '../../domain/calendar/paymentWrites';
 import type { Day } from '../../domain/dates/day';
+import { getExpectedFlows } from '../../domain/projection/expectedFlows';
+import { findBilledCard } from '../../domain/projection/findBilledCard';
 import { useDeviceStore } from '../../state/deviceStore';
 import { useActiveAccounts } from '../accounts/useActiveAccounts';
+import { useProjectionSource } from '../projection/useProjectionSource';
 import { useCurrencyConverter } from '../rates/useCurrencyConverter';
 import { useFormat } from '../useFormat';
 
@@ -27,7 +30,11 @@ export function usePaymentForm({ content, day }: Occurrence): PaymentForm {
   const format = useFormat();
   const accounts = useActiveAccounts();
   const today = useDeviceStore((state) => state.today);
-  const [accountId, setAccountId] = useState(content.accountId);
+  const billedCard = findBilledCard(content, getExpectedFlows(useProjectionSource()).accounts);
+  // A card's own bill is not paid with that card.
+  const [accountId, setAccountId] = useState(
+    billedCard?.account.id === content.accountId ? undefined : content.accountId,
+  );
   // Subscriptions and salaries move by themselves on their day; a bill is paid when it is marked.
   const [date, setDate] = useState(content.kind !== 'bill' && day < today ? day : today);
   const [typedAmount, setTypedAmount] = useState<{ text: string; currency: string }>();

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { KIND_APPEARANCE } from '../../components/calendar/kindAppearance';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { ITEM_KINDS } from '../../domain/calendar/calendarItem';
 import { getPaymentStatus } from '../../domain/calendar/dueBills';
 import { type Day, getDayOfMonth } from '../../domain/dates/day';
 import type { CalendarDay } from '../../hooks/calendar/useCalendarDays';
+import { useShortfalls } from '../../hooks/projection/useShortfalls';
 import { useFormat } from '../../hooks/useFormat';
 import { useDeviceStore } from '../../state/deviceStore';
 import { getServices } from '../../state/serviceRegistry';
@@ -44,13 +46,16 @@ export function DayCell({
 
   const kinds = ITEM_KINDS.filter((kind) => occurrences.some(({ item }) => item.kind === kind));
   const hasOverdue = occurrences.some((entry) => getPaymentStatus(entry, today) === 'overdue');
+  const hasShortfall = useShortfalls(day).length > 0;
   const labelParts = [
     format.formatDay(day, 'long'),
     day === today && t('common.today'),
     occurrences.length > 0 && t('calendar.eventCount', { count: occurrences.length }),
     hasOverdue && t('calendar.status.overdue'),
+    hasShortfall && t('projection.shortfall.label'),
   ];
-  const unselectedColor = hasOverdue ? 'negative' : isMuted ? 'textSecondary' : 'text';
+  const unselectedColor =
+    hasOverdue || hasShortfall ? 'negative' : isMuted ? 'textSecondary' : 'text';
 
   function handlePress(): void {
     getServices().haptics.play('selection');
@@ -89,6 +94,11 @@ export function DayCell({
         >
           {getDayOfMonth(day)}
         </Text>
+        {hasShortfall && (
+          <View style={styles.shortfallBadge}>
+            <Icon name="alert-circle" color="negative" size={15} />
+          </View>
+        )}
       </View>
       <View style={[styles.dots, isMuted && styles.mutedDots]}>
         {kinds.map((kind) => (
@@ -114,6 +124,13 @@ const useStyles = createStyles(({ colors }) => ({
   overdue: { backgroundColor: getTint(colors.negative) },
   today: { borderWidth: 1.5, borderColor: colors.text },
   selected: { backgroundColor: colors.text },
+  shortfallBadge: {
+    position: 'absolute',
+    top: -3,
+    right: -5,
+    borderRadius: RADII.full,
+    backgroundColor: colors.background,
+  },
   dots: { flexDirection: 'row', gap: 2 },
   mutedDots: { opacity: 0.45 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADII.full },

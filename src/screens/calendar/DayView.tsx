@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { Divider } from '../../components/lists/Divider';
 import { SPACING } from '../../theme/metrics';
+import { useBalanceAfterAction } from '../projection/useBalanceAfterAction';
 import { DayAgenda } from './DayAgenda';
 import { DayGrid, type DaySelectionProps } from './DayGrid';
 import { TimeGrid } from './TimeGrid';
@@ -11,11 +13,13 @@ import { TimeGrid } from './TimeGrid';
 export function DayView(props: DaySelectionProps): ReactElement {
   const calendarDay = props.days.find(({ day }) => day === props.selectedDay);
   const allDayOccurrences = calendarDay?.occurrences.filter(({ content }) => content.allDay) ?? [];
+  const balanceAction = useBalanceAfterAction(props.selectedDay);
 
   return (
     <>
       <View style={styles.gutter}>
         <DayGrid {...props} />
+        {balanceAction && <Button variant="text" size="small" {...balanceAction} />}
       </View>
       {calendarDay && allDayOccurrences.length > 0 && (
         <ScrollView style={styles.allDay} contentContainerStyle={styles.gutter}>

@@ -8,6 +8,9 @@ import { getMonth } from '../../domain/dates/day';
 import { useFormat } from '../../hooks/useFormat';
 import { pullChanges } from '../../state/dataActions';
 import { SPACING } from '../../theme/metrics';
+import { DayShortfalls } from '../projection/DayShortfalls';
+import { MonthTotalsCard } from '../projection/MonthTotalsCard';
+import { useBalanceAfterAction } from '../projection/useBalanceAfterAction';
 import { DayAgenda } from './DayAgenda';
 import { DayGrid, type DaySelectionProps } from './DayGrid';
 import { KindLegend } from './KindLegend';
@@ -18,6 +21,7 @@ export function MonthView(props: DaySelectionProps): ReactElement {
   const refreshControl = useRefreshControl(pullChanges);
   const { days, selectedDay } = props;
   const calendarDay = days.find(({ day }) => day === selectedDay);
+  const balanceAction = useBalanceAfterAction(selectedDay);
 
   return (
     <ScrollView
@@ -26,10 +30,15 @@ export function MonthView(props: DaySelectionProps): ReactElement {
       contentContainerStyle={[styles.content, paddingStyle]}
     >
       <DayGrid {...props} month={getMonth(selectedDay)} />
-      <Section title={format.capitalize(format.formatDay(selectedDay, 'long'))}>
+      <Section
+        title={format.capitalize(format.formatDay(selectedDay, 'long'))}
+        action={balanceAction}
+      >
+        <DayShortfalls day={selectedDay} />
         {calendarDay && <DayAgenda {...calendarDay} />}
         <KindLegend />
       </Section>
+      <MonthTotalsCard month={getMonth(selectedDay)} days={days} />
     </ScrollView>
   );
 }

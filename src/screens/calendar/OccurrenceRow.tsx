@@ -20,10 +20,16 @@ interface OccurrenceRowProps {
   occurrence: Occurrence;
   /** For a list that is not under a day heading. */
   showsDay?: boolean;
+  /** Replaces opening the editor. */
+  onPress?: () => void;
 }
 
 /** Opens the editor. A money item also has the checkbox that marks it paid. */
-export function OccurrenceRow({ occurrence, showsDay = false }: OccurrenceRowProps): ReactElement {
+export function OccurrenceRow({
+  occurrence,
+  showsDay = false,
+  onPress,
+}: OccurrenceRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -69,7 +75,7 @@ export function OccurrenceRow({ occurrence, showsDay = false }: OccurrenceRowPro
       accessibilityLabel={[title, t(`calendar.kinds.${kind}`), subtitle, amountText]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => navigation.navigate('ItemEditor', { itemId, originalDay })}
+      onPress={onPress ?? (() => navigation.navigate('ItemEditor', { itemId, originalDay }))}
       trailingControl={
         isMoneyKind(kind) && (
           <Checkbox

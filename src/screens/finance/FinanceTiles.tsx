@@ -9,6 +9,7 @@ import { useConverterPair } from '../../hooks/rates/useConverterPair';
 import { useMonthSpending } from '../../hooks/spending/useMonthSpending';
 import { useAreFiguresReady } from '../../hooks/useAreFiguresReady';
 import { useFormat } from '../../hooks/useFormat';
+import { BillsTile } from './BillsTile';
 import { BudgetsTile } from './BudgetsTile';
 import { FinanceTile } from './FinanceTile';
 import { GoalsTile } from './GoalsTile';
@@ -58,6 +59,7 @@ export function FinanceTiles(): ReactElement {
         detail={`${sourceCurrency} → ${targetCurrency}`}
         onPress={() => navigation.navigate('Converter')}
       />
+      <BillsTile />
     </View>
   );
 }

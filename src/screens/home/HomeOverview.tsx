@@ -7,6 +7,8 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { SPACING } from '../../theme/metrics';
 import { DuplicatePaymentSection } from './DuplicatePaymentSection';
+import { HomeBillNotice } from './HomeBillNotice';
+import { LeftToSpendCard } from './LeftToSpendCard';
 import { MonthSpendingCard } from './MonthSpendingCard';
 import { NetWorthCard } from './NetWorthCard';
 import { NextBillsSection } from './NextBillsSection';
@@ -22,6 +24,7 @@ export function HomeOverview({ hasAccounts }: { hasAccounts: boolean }): ReactEl
         <>
           <NetWorthCard />
           <View style={styles.figureCards}>
+            <LeftToSpendCard />
             <MonthSpendingCard />
           </View>
         </>
@@ -36,6 +39,7 @@ export function HomeOverview({ hasAccounts }: { hasAccounts: boolean }): ReactEl
           />
         </ListGroup>
       )}
+      <HomeBillNotice />
       <DuplicatePaymentSection />
       <TodaySection />
       <NextBillsSection />

@@ -9,6 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { pullChanges } from '../../state/dataActions';
 import { useDataStore } from '../../state/dataStore';
 import { useDeviceStore } from '../../state/deviceStore';
+import { useMatchToast } from '../bills/useMatchToast';
 import { SyncNotice } from '../sync/SyncNotice';
 import { useOpenVoiceCapture } from '../voice/useOpenVoiceCapture';
 import { getDayPeriod } from './getDayPeriod';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactElement {
   const hasItems = useDataStore((state) => Object.keys(state.calendarItems).length > 0);
   const isDownloadComplete = useDataStore((state) => state.isDownloadComplete);
   const openVoiceCapture = useOpenVoiceCapture();
+  useMatchToast();
   const hasData = hasAccounts || hasItems;
   const isEmpty = !hasData && isDownloadComplete;
 

@@ -28,7 +28,10 @@ export function NextBillsSection(): ReactElement {
   );
 
   return (
-    <Section title={t('calendar.home.nextBills')}>
+    <Section
+      title={t('calendar.home.nextBills')}
+      action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('Bills') }}
+    >
       {bills.length === 0 && !isDownloadComplete ? (
         <SkeletonList rowCount={BILL_COUNT} />
       ) : (

@@ -15,6 +15,9 @@ import type { Statement } from '../../domain/statements/statement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDeviceStore } from '../../state/deviceStore';
 import { undoImport } from '../../state/statements/statementActions';
+import { DoubtfulMatches } from '../bills/DoubtfulMatches';
+import { RecentMatches } from '../bills/RecentMatches';
+import { RecurringSuggestions } from '../bills/RecurringSuggestions';
 import { StatementCard } from './StatementCard';
 import { OfflineBanner } from './StatementNotices';
 import { SuggestedTransfers } from './SuggestedTransfers';
@@ -78,6 +81,9 @@ export function ImportedView({
           onPress={() => navigation.navigate('AccountDetail', { accountId: account.id })}
         />
       </ListGroup>
+      <RecurringSuggestions />
+      <DoubtfulMatches />
+      <RecentMatches />
       <SuggestedTransfers />
       {!account.isArchived && account.source !== 'live' && (
         <Button

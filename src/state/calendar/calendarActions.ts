@@ -1,3 +1,4 @@
+import { createMatchRefusalWrites } from '../../domain/bills/matchWrites';
 import type { CalendarItem, ItemContent } from '../../domain/calendar/calendarItem';
 import { createCalendarItem } from '../../domain/calendar/createCalendarItem';
 import {
@@ -107,9 +108,10 @@ export async function markUnpaid(
     occurrence,
     account?.isArchived ? undefined : transaction,
   );
+  const isTransactionDeleted = writes.some(({ collection }) => collection === 'transactions');
+  if (transaction && !isTransactionDeleted) {
+    writes.push(...createMatchRefusalWrites(occurrence, getServices().clock.getNowMs()));
+  }
   const { undo } = await commitUndoableWrites(occurrence.content.title, writes);
-  return {
-    undo,
-    isTransactionDeleted: writes.some(({ collection }) => collection === 'transactions'),
-  };
+  return { undo, isTransactionDeleted };
 }

@@ -1,4 +1,8 @@
+import { shortfallNotificationSource } from '../projection/shortfallNotificationSource';
 import { calendarReminderSource } from './calendarReminderSource';
 import type { NotificationSource } from './notificationSource';
 
-export const NOTIFICATION_SOURCES: NotificationSource[] = [calendarReminderSource];
+export const NOTIFICATION_SOURCES: NotificationSource[] = [
+  calendarReminderSource,
+  shortfallNotificationSource,
+];

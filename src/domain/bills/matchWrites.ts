@@ -1,0 +1,53 @@
+import type { CalendarItem, Payment } from '../calendar/calendarItem';
+import { findOccurrence, type Occurrence } from '../calendar/occurrences';
+import { createLinkPaymentWrites, createMarkUnpaidWrites } from '../calendar/paymentWrites';
+import { listSeries } from '../calendar/series';
+import { createDocument, type Write } from '../sync/writes';
+import { getMatchDismissalId } from './dismissalIds';
+import type { PaymentMatch } from './matchPayments';
+
+/** A bill that the user had already marked paid stays their own payment. */
+export function createAutomaticMatchWrites(
+  items: readonly CalendarItem[],
+  { occurrence, transaction }: PaymentMatch,
+  nowMs: number,
+): Write[] {
+  const options = occurrence.isPaid ? {} : { isAutomatic: true };
+  return createLinkPaymentWrites({ items, ref: occurrence, nowMs }, transaction, options);
+}
+
+/** Keeps the transaction that pays `occurrence` from being matched to its series again. */
+export function createMatchRefusalWrites({ item, payment }: Occurrence, nowMs: number): Write[] {
+  if (payment?.transactionId === undefined) return [];
+  const id = getMatchDismissalId(item, payment.transactionId);
+  return [createDocument('dismissals', { id, createdAtMs: nowMs })];
+}
+
+/** Clears each of `matches` that still stands, for good. */
+export function createUndoMatchWrites(
+  items: readonly CalendarItem[],
+  matches: readonly PaymentMatch[],
+  nowMs: number,
+): Write[] {
+  return matches.flatMap(({ occurrence, transaction }) => {
+    const current = findOccurrence(items, occurrence, 'UTC');
+    if (current?.payment?.transactionId !== transaction.id) return [];
+    return [...createMarkUnpaidWrites(items, current), ...createMatchRefusalWrites(current, nowMs)];
+  });
+}
+
+/** Lists the occurrences that matching marked paid and whose payment passes `isIncluded`. */
+export function listAutomaticPayments(
+  items: readonly CalendarItem[],
+  isIncluded: (payment: Payment) => boolean,
+): Occurrence[] {
+  return listSeries(items)
+    .flat()
+    .flatMap((item) =>
+      Object.entries(item.payments ?? {})
+        .filter(([, payment]) => payment.isAutomatic && isIncluded(payment))
+        .flatMap(
+          ([originalDay]) => findOccurrence([item], { itemId: item.id, originalDay }, 'UTC') ?? [],
+        ),
+    );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { explainNotificationPermission } from '../../components/calendar/explainNotificationPermission';
+import { showError, showUndoToast } from '../../components/feedback/toast';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { Section } from '../../components/lists/Section';
+import { Text } from '../../components/Text';
+import type { RecurringSuggestion } from '../../domain/bills/recurringSuggestion';
+import { useRecurringSuggestions } from '../../hooks/bills/useBillSuggestions';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { acceptSuggestions } from '../../state/bills/billActions';
+import { dismissSuggestion } from '../../state/dismissalActions';
+import { getServices } from '../../state/serviceRegistry';
+import { SuggestionRow } from './SuggestionRow';
+
+export function RecurringSuggestions(): ReactElement | null {
+  const { t } = useTranslation();
+  const suggestions = useRecurringSuggestions();
+  const { run } = useAsyncAction();
+  if (suggestions.length === 0) return null;
+
+  async function addToCalendar(accepted: RecurringSuggestion[]): Promise<void> {
+    const { undo } = await acceptSuggestions(accepted);
+    getServices().haptics.play('success');
+    showUndoToast(t('projection.suggestions.added', { count: accepted.length }), undo);
+    await explainNotificationPermission();
+  }
+
+  async function dismissOne({ content, dismissalId }: RecurringSuggestion): Promise<void> {
+    const { undo } = await dismissSuggestion(content.title, dismissalId);
+    showUndoToast(t('projection.matches.refused'), undo);
+  }
+
+  return (
+    <Section title={t('projection.suggestions.title')}>
+      <Text variant="secondary">{t('projection.suggestions.explanation')}</Text>
+      <ListGroup>
+        {suggestions.map((suggestion) => (
+          <SuggestionRow
+            key={suggestion.id}
+            suggestion={suggestion}
+            onAdd={() => run(() => addToCalendar([suggestion]).catch(showError))}
+            onDismiss={() => run(() => dismissOne(suggestion).catch(showError))}
+          />
+        ))}
+      </ListGroup>
+      {suggestions.length > 1 && (
+        <Button
+          icon="calendar-outline"
+          label={t('projection.suggestions.addAll', { total: suggestions.length })}
+          onPress={() => run(() => addToCalendar(suggestions).catch(showError))}
+        />
+      )}
+    </Section>
+  );
+}
