@@ -32,7 +32,11 @@ export function exposeDevControls(services: Services): void {
     getSettings: useDevStore.getState,
     updateSettings: useDevStore.setState,
     signIn: services.auth.signInWithEmail,
-    isReady: () => navigationRef.isReady() && useDataStore.getState().isHistoryLoaded,
+    isReady() {
+      const { user, isHistoryLoaded } = useDataStore.getState();
+      // A user who is being deleted has no navigator.
+      return (navigationRef.isReady() || !!user?.isDeleting) && isHistoryLoaded;
+    },
     navigate: (route, params) => navigationRef.dispatch(CommonActions.navigate(route, params)),
     previewLanguage: (language) => void i18n.changeLanguage(language),
     pullChanges,

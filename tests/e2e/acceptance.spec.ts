@@ -1,5 +1,6 @@
 import { buildAccount } from '../../src/domain/testing/ledgerBuilders';
 import { addLunch, saveSheet } from './support/budgetSteps';
+import { deleteAccount } from './support/deleteAccount';
 import { expect, test } from './support/fixtures';
 import { createSignUpEmail, signUp } from './support/signUp';
 import { DECEMBER_CSV, uploadStatement } from './support/statementSteps';
@@ -196,4 +197,20 @@ test('11. the same statement uploaded twice adds 0 transactions', async ({ app, 
 
   await expect(page.getByText('0 transactions added')).toBeVisible();
   expect(await app.readDocuments('transactions')).toHaveLength(7);
+});
+
+test('12. deleting the account signs out, and signing in again finds no data', async ({
+  app,
+  page,
+}) => {
+  const { email } = await app.open({ documents: { accounts: [buildAccount()] } });
+
+  await deleteAccount(page);
+  await expect(page.getByText('Your account has been deleted')).toBeVisible({ timeout: 60_000 });
+  await signUp(page, email);
+  await page.getByRole('button', { name: 'Get started' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Welcome' })).toBeVisible();
+  expect(await app.readUser()).toBeUndefined();
+  expect(await app.readDocuments('accounts')).toEqual([]);
 });

@@ -4,6 +4,7 @@ import type { CalendarItem } from '../../../src/domain/calendar/calendarItem';
 import { formatCalendar } from './formatCalendar';
 import { formatCsv, type DecimalSeparator } from './formatCsv';
 import type { ExportRecord, UserData } from './readUserData';
+import { splitIntoTables } from './splitIntoTables';
 
 /** One record per line. */
 function formatJson(records: readonly ExportRecord[]): string {
@@ -31,7 +32,9 @@ export function createArchive(
       ...record,
     }));
     files[`json/${entityName}.json`] = Buffer.from(formatJson(records));
-    files[`csv/${entityName}.csv`] = Buffer.from(formatCsv(csvRecords, decimalSeparator));
+    for (const [tableName, rows] of splitIntoTables(entityName, csvRecords)) {
+      files[`csv/${tableName}.csv`] = Buffer.from(formatCsv(rows, decimalSeparator));
+    }
   }
   if (data.calendarItems) {
     files['calendar.ics'] = Buffer.from(

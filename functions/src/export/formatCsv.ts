@@ -2,6 +2,7 @@ import { stringify, type Options } from 'csv-stringify/sync';
 
 import { getCurrencyExponent } from '../../../src/domain/money/currencies';
 import type { ExportRecord } from './readUserData';
+import { hasFixedFields } from './splitIntoTables';
 
 export type DecimalSeparator = '.' | ',';
 
@@ -12,11 +13,6 @@ interface DecimalCell {
 type Row = Record<string, string | boolean | DecimalCell>;
 
 const LEADING_COLUMNS = ['date', 'description', 'name', 'title', 'amount', 'currency'];
-
-/** Maps keyed by day or id would need one column per key. */
-function hasFixedFields(value: object): value is ExportRecord {
-  return !Array.isArray(value) && Object.keys(value).every((key) => /^[a-z]+\d?$/i.test(key));
-}
 
 /** Adds one cell per field: `amountMinor` becomes `amount` in major units, `paidAtMs` `paidAt`. */
 function addCells(row: Row, record: ExportRecord, prefix: string, parentCurrency?: string): Row {
@@ -36,7 +32,7 @@ function addCells(row: Row, record: ExportRecord, prefix: string, parentCurrency
       row[column] = { decimalText: String(value) };
     } else if (typeof value === 'object' && value !== null) {
       if (hasFixedFields(value)) addCells(row, value, `${column}.`, currency);
-      else row[column] = JSON.stringify(value);
+      else if (Object.keys(value).length > 0) row[column] = JSON.stringify(value);
     }
   }
   return row;
@@ -68,6 +64,7 @@ export function formatCsv(
       object: ({ decimalText }) => ({
         value: String(decimalText).replace('.', decimalSeparator),
         escape_formulas: false,
+        quoted_match: [],
       }),
     },
   };
