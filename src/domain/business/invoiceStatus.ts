@@ -18,6 +18,11 @@ export function isOpenInvoice(invoice: Invoice): invoice is IssuedInvoice {
   return getRemainderMinor(invoice) > 0;
 }
 
+export function compareDueDates(left: Invoice, right: Invoice): number {
+  if (left.dueDate === right.dueDate) return 0;
+  return left.dueDate < right.dueDate ? -1 : 1;
+}
+
 /** Orders open invoices by due date, and the others newest first. */
 export function groupInvoicesByStatus(
   invoices: readonly Invoice[],
@@ -25,8 +30,6 @@ export function groupInvoicesByStatus(
 ): Record<InvoiceStatus, Invoice[]> {
   const getSequence = (invoice: Invoice): number =>
     invoice.status === 'draft' ? invoice.createdAtMs : invoice.number;
-  const compareDueDates = (left: Invoice, right: Invoice): number =>
-    left.dueDate === right.dueDate ? 0 : left.dueDate < right.dueDate ? -1 : 1;
 
   const groups: Record<InvoiceStatus, Invoice[]> = {
     overdue: [],
@@ -55,4 +58,13 @@ export function sumRemainders(
     remainders[invoice.currency] = (remainders[invoice.currency] ?? 0) + getRemainderMinor(invoice);
   }
   return converter.convertTotal(remainders);
+}
+
+export function indexOpenInvoicesByDueDate(
+  invoices: readonly Invoice[],
+): Record<Day, IssuedInvoice[]> {
+  const invoicesByDay: Record<Day, IssuedInvoice[]> = {};
+  for (const invoice of invoices.filter(isOpenInvoice))
+    (invoicesByDay[invoice.dueDate] ??= []).push(invoice);
+  return invoicesByDay;
 }
