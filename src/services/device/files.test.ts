@@ -68,7 +68,11 @@ test('sharing a file deletes the previously shared one', async () => {
 test('a printed PDF is shared under its file name, without path separators', async () => {
   jest.mocked(printToFileAsync).mockResolvedValue({ uri: createCachedFile('printed').uri });
 
-  await phonePrinter.sharePdf({ html: '<p>Invoice</p>', fileName: '2027/001.pdf' });
+  await phonePrinter.sharePdf({
+    html: '<p>Invoice</p>',
+    fileName: '2027/001.pdf',
+    paper: { width: 595, height: 842, margin: 50 },
+  });
 
   expect(getLastSharedFile()).toMatchObject({ name: '2027-001.pdf', exists: true });
 });
