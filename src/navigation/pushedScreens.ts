@@ -8,9 +8,13 @@ import { ConnectBankScreen } from '../screens/banks/ConnectBankScreen';
 import { BudgetsScreen } from '../screens/budgets/BudgetsScreen';
 import { BillDetailScreen } from '../screens/bills/BillDetailScreen';
 import { BillsScreen } from '../screens/bills/BillsScreen';
+import { BusinessScreen } from '../screens/business/BusinessScreen';
+import { ForecastScreen } from '../screens/business/ForecastScreen';
 import { RememberedMerchantsScreen } from '../screens/categories/RememberedMerchantsScreen';
 import { ConverterScreen } from '../screens/converter/ConverterScreen';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
+import { InvoiceDetailScreen } from '../screens/invoices/InvoiceDetailScreen';
+import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
 import { NetWorthScreen } from '../screens/netWorth/NetWorthScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
 import { DataUseScreen } from '../screens/settings/DataUseScreen';
@@ -56,4 +60,8 @@ export const PUSHED_SCREENS: ScreenList = {
   BankAccounts: BankAccountsScreen,
   BankConnections: BankConnectionsScreen,
   Plans: PlansScreen,
+  Business: BusinessScreen,
+  Forecast: ForecastScreen,
+  Invoices: InvoicesScreen,
+  InvoiceDetail: InvoiceDetailScreen,
 };

@@ -53,6 +53,16 @@ export type RouteParams = {
   Bills: undefined;
   BillDetail: { seriesId: string };
 
+  Business: undefined;
+  BusinessAccounts: undefined;
+  BusinessProfile: undefined;
+  Forecast: undefined;
+  Invoices: undefined;
+  InvoiceDetail: { invoiceId: string };
+  /** Edits the draft `invoiceId`, or else creates one, as a copy of `copiedInvoiceId` if given. */
+  InvoiceEditor: { invoiceId?: string; copiedInvoiceId?: string } | undefined;
+  InvoicePayment: { invoiceId: string };
+
   VoiceCapture: undefined;
   Assistant: undefined;
 

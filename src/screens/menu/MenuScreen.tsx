@@ -7,6 +7,7 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { AlertsMenuRow } from '../alerts/AlertsMenuRow';
 import { confirmSignOut } from '../auth/confirmSignOut';
+import { BusinessMenuRow } from '../business/BusinessMenuRow';
 import { PlansMenuRow } from '../plans/PlansMenuRow';
 import type { ScreenProps } from '../routes';
 import { useSyncSummary } from '../sync/useSyncSummary';
@@ -20,6 +21,7 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {
     <Screen header={<TabHeader overline={t('menu.overline')} title={t('common.tabs.Menu')} />}>
       <UserCard />
       <ListGroup>
+        <BusinessMenuRow />
         <AlertsMenuRow />
         <PlansMenuRow />
       </ListGroup>
