@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { InvoiceRow } from '../../components/business/InvoiceRow';
 import { SkeletonList } from '../../components/feedback/Skeleton';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
@@ -10,18 +11,22 @@ import { OccurrenceRow } from './OccurrenceRow';
 import { useAddItem } from './useAddItem';
 
 /** The rows of one day, or a row that adds the first. */
-export function DayAgenda({ day, occurrences }: CalendarDay): ReactElement {
+export function DayAgenda({ day, occurrences, invoices }: CalendarDay): ReactElement {
   const { t } = useTranslation();
   const addItem = useAddItem();
   const isDownloadComplete = useDataStore((state) => state.isDownloadComplete);
-  if (occurrences.length === 0 && !isDownloadComplete) return <SkeletonList rowCount={1} />;
+  const isEmpty = occurrences.length + invoices.length === 0;
+  if (isEmpty && !isDownloadComplete) return <SkeletonList rowCount={1} />;
 
   return (
     <ListGroup>
       {occurrences.map((occurrence) => (
         <OccurrenceRow key={occurrence.key} occurrence={occurrence} />
       ))}
-      {occurrences.length === 0 && (
+      {invoices.map((invoice) => (
+        <InvoiceRow key={invoice.id} invoice={invoice} />
+      ))}
+      {isEmpty && (
         <ListRow
           icon="add"
           title={t('calendar.emptyDay')}

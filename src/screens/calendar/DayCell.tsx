@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { INVOICE_MARKER_COLOR } from '../../components/business/invoiceAppearance';
 import { KIND_APPEARANCE } from '../../components/calendar/kindAppearance';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -42,15 +43,18 @@ export function DayCell({
   const { colors } = useTheme();
   const addItem = useAddItem();
   const today = useDeviceStore((state) => state.today);
-  const { day, occurrences } = calendarDay;
+  const { day, occurrences, invoices } = calendarDay;
 
   const kinds = ITEM_KINDS.filter((kind) => occurrences.some(({ item }) => item.kind === kind));
-  const hasOverdue = occurrences.some((entry) => getPaymentStatus(entry, today) === 'overdue');
+  const eventCount = occurrences.length + invoices.length;
+  const hasOverdue =
+    (day < today && invoices.length > 0) ||
+    occurrences.some((entry) => getPaymentStatus(entry, today) === 'overdue');
   const hasShortfall = useShortfalls(day).length > 0;
   const labelParts = [
     format.formatDay(day, 'long'),
     day === today && t('common.today'),
-    occurrences.length > 0 && t('calendar.eventCount', { count: occurrences.length }),
+    eventCount > 0 && t('calendar.eventCount', { count: eventCount }),
     hasOverdue && t('calendar.status.overdue'),
     hasShortfall && t('projection.shortfall.label'),
   ];
@@ -107,6 +111,9 @@ export function DayCell({
             style={[styles.dot, { backgroundColor: colors[KIND_APPEARANCE[kind].color] }]}
           />
         ))}
+        {invoices.length > 0 && (
+          <View style={[styles.dot, { backgroundColor: colors[INVOICE_MARKER_COLOR] }]} />
+        )}
       </View>
     </Touchable>
   );

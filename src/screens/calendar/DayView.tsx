@@ -21,7 +21,7 @@ export function DayView(props: DaySelectionProps): ReactElement {
         <DayGrid {...props} />
         {balanceAction && <Button variant="text" size="small" {...balanceAction} />}
       </View>
-      {calendarDay && allDayOccurrences.length > 0 && (
+      {calendarDay && allDayOccurrences.length + calendarDay.invoices.length > 0 && (
         <ScrollView style={styles.allDay} contentContainerStyle={styles.gutter}>
           <DayAgenda {...calendarDay} occurrences={allDayOccurrences} />
         </ScrollView>

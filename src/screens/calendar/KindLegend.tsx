@@ -2,23 +2,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { INVOICE_MARKER_COLOR } from '../../components/business/invoiceAppearance';
 import { KIND_APPEARANCE } from '../../components/calendar/kindAppearance';
 import { Text } from '../../components/Text';
+import { isOpenInvoice } from '../../domain/business/invoiceStatus';
 import { ITEM_KINDS } from '../../domain/calendar/calendarItem';
+import { useInvoices } from '../../hooks/business/useInvoices';
 import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 
 export function KindLegend(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const entries = ITEM_KINDS.map((kind) => ({
+    label: t(`calendar.kinds.${kind}`),
+    color: KIND_APPEARANCE[kind].color,
+  }));
+  if (useInvoices().some(isOpenInvoice)) {
+    entries.push({ label: t('business.calendarLegend'), color: INVOICE_MARKER_COLOR });
+  }
 
   return (
     <View aria-hidden style={styles.legend}>
-      {ITEM_KINDS.map((kind) => (
-        <View key={kind} style={styles.entry}>
-          <View style={[styles.dot, { backgroundColor: colors[KIND_APPEARANCE[kind].color] }]} />
+      {entries.map(({ label, color }) => (
+        <View key={color} style={styles.entry}>
+          <View style={[styles.dot, { backgroundColor: colors[color] }]} />
           <Text variant="caption" weight={400}>
-            {t(`calendar.kinds.${kind}`)}
+            {label}
           </Text>
         </View>
       ))}
