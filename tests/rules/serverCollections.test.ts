@@ -2,7 +2,7 @@ import { assertFails, assertSucceeds, setUpRulesEnvironment } from './rulesEnvir
 
 const rules = setUpRulesEnvironment();
 
-describe.each(['usageCounters/2027-01', 'statements/first'])(
+describe.each(['usageCounters/2027-01', 'statements/first', 'chatMessages/first'])(
   '%s, which only the server writes',
   (path) => {
     const documents = { [path]: { value: 1 } };

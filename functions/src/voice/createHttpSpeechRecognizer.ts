@@ -1,9 +1,7 @@
-import { setTimeout as delay } from 'node:timers/promises';
-
 import { z } from 'zod';
 
 import { fetchJson } from '../shared/fetchJson';
-import { HttpError } from '../shared/sendHttpRequest';
+import { retryTransientFailure } from '../shared/retryTransientFailure';
 import type { SpeechRecognizer, SpeechRequest } from './speechRecognizer';
 
 export interface HttpSpeechSettings {
@@ -33,12 +31,6 @@ function createForm({ bytes, mimeType, language }: SpeechRequest, model: string)
   return form;
 }
 
-function isTransient(error: unknown): boolean {
-  if (!(error instanceof HttpError)) return false;
-  const { reason, status = 0 } = error;
-  return reason === 'network' || (reason === 'status' && (status === 429 || status >= 500));
-}
-
 export function createHttpSpeechRecognizer(settings: HttpSpeechSettings): SpeechRecognizer {
   const { url, model, apiKey } = settings;
   const { timeoutMs = DEFAULT_TIMEOUT_MS, retryDelayMs = DEFAULT_RETRY_DELAY_MS } = settings;
@@ -50,11 +42,7 @@ export function createHttpSpeechRecognizer(settings: HttpSpeechSettings): Speech
 
   return {
     async recognize(request) {
-      const body = await postRecording(request).catch(async (error: unknown) => {
-        if (!isTransient(error)) throw error;
-        await delay(retryDelayMs);
-        return postRecording(request);
-      });
+      const body = await retryTransientFailure(() => postRecording(request), retryDelayMs);
       return responseSchema.parse(body).text.replaceAll(BLANK_AUDIO_MARKER, '').trim();
     },
   };

@@ -33,12 +33,18 @@ import type { SpendingSource } from '../spending/spendingSource';
 import { MAX_LIST_LENGTH, MAX_MONTH_COUNT, type Aggregates, type Totals } from './aggregates';
 import { redactAccountNumbers } from './redactAccountNumbers';
 
-export interface AggregateSource extends ProjectionSource {
+export interface AggregateInput {
+  /** Passed on unchanged, because results are cached for it. */
+  projectionSource: ProjectionSource;
+  /** The whole history. */
+  transactionsByMonth: SpendingSource['transactionsByMonth'];
   budgets: readonly Budget[];
   goals: readonly Goal[];
   plan: PlanId;
   firstDayOfWeek: number;
 }
+
+type AggregateSource = AggregateInput & ProjectionSource;
 
 /** Each `sum…` function adds the currencies that it had to leave out. */
 type MissingCurrencies = Set<string>;
@@ -123,7 +129,7 @@ function sumLeftToSpend(
   source: AggregateSource,
   missing: MissingCurrencies,
 ): Pick<Aggregates, 'leftToSpend' | 'nextPayday'> {
-  const leftToSpend = getLeftToSpend(source, source.plan);
+  const leftToSpend = getLeftToSpend(source.projectionSource, source.plan);
   if (!leftToSpend) return {};
   const { total, subtotals, lastDay, nextPayday } = leftToSpend;
   for (const currency of total?.missingCurrencies ?? []) missing.add(currency);
@@ -159,11 +165,12 @@ function listGoals(
  * Computes what the assistant may see, with the functions behind the screens. An absent field is
  * omitted, never `undefined`, which a callable would send as `null`.
  */
-export function buildAggregates(source: AggregateSource): Aggregates {
+export function buildAggregates(input: AggregateInput): Aggregates {
+  const source = { ...input.projectionSource, ...input };
   const { today, converter, firstDayOfWeek } = source;
   const accounts = Object.fromEntries(source.accounts.map((account) => [account.id, account]));
   const spendingSource = {
-    transactionsByMonth: source.ledger.transactionsByMonth,
+    transactionsByMonth: source.transactionsByMonth,
     accounts,
     converter,
     today,

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { FloatingButton } from '../../components/FloatingButton';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { useFormat } from '../../hooks/useFormat';
@@ -19,6 +21,7 @@ import { HomeSkeleton } from './HomeSkeleton';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const today = useDeviceStore((state) => state.today);
   const dayPeriod = useDeviceStore((state) => getDayPeriod(state.nowMs, state.timeZone));
@@ -36,6 +39,13 @@ export function HomeScreen(): ReactElement {
         <TabHeader
           overline={format.capitalize(format.formatDay(today, 'long'))}
           title={isEmpty ? t('home.welcome') : t(`home.greeting.${dayPeriod}`)}
+          actions={
+            <IconButton
+              icon="chatbubbles-outline"
+              label={t('assistant.open')}
+              onPress={() => navigation.navigate('Assistant')}
+            />
+          }
         />
       }
       floatingButton={

@@ -1,25 +1,18 @@
 import type { Aggregates } from '../../domain/assistant/aggregates';
 import { buildAggregates } from '../../domain/assistant/buildAggregates';
 import { useDataStore } from '../dataStore';
-import { useDeviceStore } from '../deviceStore';
 import { getFormat } from '../getFormat';
-import { getCurrencyConverter } from '../rates/getCurrencyConverter';
+import { getProjectionSource } from '../projection/getProjectionSource';
 
 /** The result is complete only once the history is downloaded and loaded. */
 export function getAggregates(): Aggregates {
-  const data = useDataStore.getState();
-  const { transactionsByMonth, accountTotalsByMonth } = data;
-  const { today, timeZone } = useDeviceStore.getState();
+  const { transactionsByMonth, budgets, goals, user } = useDataStore.getState();
   return buildAggregates({
-    accounts: Object.values(data.accounts),
-    ledger: { transactionsByMonth, accountTotalsByMonth },
-    items: Object.values(data.calendarItems),
-    budgets: Object.values(data.budgets),
-    goals: Object.values(data.goals),
-    plan: data.user?.plan ?? 'free',
-    converter: getCurrencyConverter(),
+    projectionSource: getProjectionSource(),
+    transactionsByMonth,
+    budgets: Object.values(budgets),
+    goals: Object.values(goals),
+    plan: user?.plan ?? 'free',
     firstDayOfWeek: getFormat().firstDayOfWeek,
-    today,
-    timeZone,
   });
 }
