@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { sendBillingEvent } from '../../dev/billing/sendBillingEvent';
 import { buildAccount } from '../../src/domain/testing/ledgerBuilders';
+import { addRefusedAccount } from './support/addRefusedAccount';
 import { expect, test } from './support/fixtures';
 import {
   endSubscription,
@@ -150,6 +151,16 @@ test('an upgrade at the voice limit keeps the typed sentence', async ({ app, pag
   await getButton(page, 'Create draft').click();
 
   await expect(getButton(page, 'Save expense')).toBeVisible();
+});
+
+test('an account that the server refused is saved after an upgrade', async ({ app, page }) => {
+  await addRefusedAccount(app, page);
+  await app.navigate('NotSaved');
+
+  await upgradeFromPrompt(page);
+  await getButton(page, 'Try again').click();
+
+  await expect.poll(() => app.readDocuments('accounts')).toHaveLength(6);
 });
 
 test('a locked total leads to the lowest plan that includes it', async ({ app, page }) => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { confirmAction } from '../../components/feedback/dialog';
+import { isPlanLimitName } from '../../components/feedback/showUpgradePrompt';
 import { showError } from '../../components/feedback/toast';
 import { IconCircle } from '../../components/IconCircle';
 import { Text } from '../../components/Text';
@@ -13,12 +14,14 @@ import { AppError } from '../../domain/errors/AppError';
 import { useFormat } from '../../hooks/useFormat';
 import { translateError } from '../../i18n/translateError';
 import { discardFailedOperation, retryFailedOperation } from '../../state/dataActions';
+import { openRoute } from '../../state/navigationRef';
 import { SPACING } from '../../theme/metrics';
 
 export function FailedOperationCard({ operation }: { operation: FailedOperation }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, label, createdAtMs, errorCode, errorDetails, dependentLabels } = operation;
+  const limitName = errorCode === 'common/plan-limit' ? errorDetails?.limit : undefined;
 
   async function confirmDiscardOperation(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -46,6 +49,15 @@ export function FailedOperationCard({ operation }: { operation: FailedOperation 
         </Text>
       )}
       <View style={styles.buttons}>
+        {isPlanLimitName(limitName) && (
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('common.upgrade.seePlans')}
+            onPress={() => openRoute('Plans', { limitName })}
+            style={styles.button}
+          />
+        )}
         <Button
           size="small"
           label={t('common.retry')}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,9 +32,11 @@ export const TransactionListItem = memo(function TransactionListItem(
 ): ReactElement {
   const { transaction, isFirstOfDay, isLastOfDay, isSelected, onToggle, onCategorize } = props;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiping = useRef(false);
   const isEditable = useDataStore(
     (state) => state.accounts[transaction.accountId]?.isArchived === false,
   );
@@ -41,6 +44,13 @@ export const TransactionListItem = memo(function TransactionListItem(
 
   function toggleSelection(): void {
     if (isEditable) onToggle(transaction);
+  }
+
+  function handlePress(): void {
+    // The release that ends a swipe can also arrive as a press.
+    if (isSwiping.current) return;
+    if (isSelecting) toggleSelection();
+    else navigation.navigate('TransactionEditor', { transactionId: transaction.id });
   }
 
   function handleSwipe(): void {
@@ -63,7 +73,9 @@ export const TransactionListItem = memo(function TransactionListItem(
           enabled={isEditable && !isSelecting}
           overshootRight={false}
           childrenContainerStyle={styles.row}
+          onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
           onSwipeableWillOpen={handleSwipe}
+          onSwipeableClose={() => (isSwiping.current = false)}
           renderRightActions={() => (
             <View aria-hidden style={styles.swipeAction}>
               <Icon name="pricetag-outline" color="background" size={24} />
@@ -73,7 +85,7 @@ export const TransactionListItem = memo(function TransactionListItem(
           <TransactionRow
             transaction={transaction}
             details={['category', 'account']}
-            onPress={isSelecting ? toggleSelection : undefined}
+            onPress={handlePress}
             onLongPress={toggleSelection}
             leadingControl={
               isSelecting && (
