@@ -113,6 +113,18 @@ module.exports = defineConfig([
     plugins: { i18next },
     rules: {
       'no-restricted-syntax': ['error', ...HERMES_SYNTAX_RESTRICTIONS, COLOR_RESTRICTION],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: 'domain/money/formatMoney$',
+              importNames: ['formatMoney', 'formatMoneySegments'],
+              message: 'Use useFormat(), which applies the hide-amounts setting.',
+            },
+          ],
+        },
+      ],
       'i18next/no-literal-string': [
         'error',
         {

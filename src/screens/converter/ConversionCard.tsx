@@ -60,7 +60,7 @@ export function ConversionCard({
               —
             </Text>
           ) : (
-            <MainFigure amountMinor={convertedMinor} currency={targetCurrency} />
+            <MainFigure isAlwaysVisible amountMinor={convertedMinor} currency={targetCurrency} />
           )}
         </View>
         <CurrencyChip

@@ -50,7 +50,9 @@ export function OtherCurrencies({
               title={format.getCurrencyName(targetCurrency)}
               subtitle={targetCurrency}
               value={
-                convertedMinor === null ? '—' : format.formatMoney(convertedMinor, targetCurrency)
+                convertedMinor === null
+                  ? '—'
+                  : format.formatMoney(convertedMinor, targetCurrency, { isAlwaysVisible: true })
               }
               onPress={() => onSelect(targetCurrency)}
             />

@@ -61,7 +61,10 @@ export function ReviewRowItem({
       leading={<CategoryIcon category={category} />}
       title={title}
       subtitle={getSubtitle()}
-      value={format.formatMoney(row.amountMinor, currency, { sign: 'always' })}
+      value={format.formatMoney(row.amountMinor, currency, {
+        sign: 'always',
+        isAlwaysVisible: true,
+      })}
       valueColor={!isSelected ? 'textSecondary' : isIncome ? 'positive' : 'text'}
       onPress={status === 'duplicate' ? undefined : onPress}
     />

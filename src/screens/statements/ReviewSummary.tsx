@@ -31,12 +31,14 @@ function BalanceCheckBanner({
   if (balanceCheck.status === 'unavailable')
     return <Banner message={t('statements.review.unchecked')} />;
   if (balanceCheck.status === 'mismatched') {
-    const amount = format.formatMoney(Math.abs(balanceCheck.differenceMinor), currency);
+    const amount = format.formatMoney(Math.abs(balanceCheck.differenceMinor), currency, {
+      isAlwaysVisible: true,
+    });
     return <Banner tone="caution" message={t('statements.review.mismatched', { amount })} />;
   }
   const message = closingBalance
     ? t('statements.review.addsUpTo', {
-        amount: format.formatMoney(closingBalance.amountMinor, currency),
+        amount: format.formatMoney(closingBalance.amountMinor, currency, { isAlwaysVisible: true }),
       })
     : t('statements.review.addsUp');
   return <Banner tone="positive" icon="shield-checkmark" message={message} />;

@@ -20,7 +20,9 @@ import { SPACING } from '../../theme/metrics';
 export function FailedOperationCard({ operation }: { operation: FailedOperation }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, label, createdAtMs, errorCode, errorDetails, dependentLabels } = operation;
+  const { id, createdAtMs, errorCode, errorDetails } = operation;
+  const label = format.maskAmountsInText(operation.label);
+  const dependentLabels = operation.dependentLabels.map(format.maskAmountsInText);
   const limitName = errorCode === 'common/plan-limit' ? errorDetails?.limit : undefined;
 
   async function confirmDiscardOperation(): Promise<void> {

@@ -29,7 +29,9 @@ export function DraftSummary(props: DraftSummaryProps): ReactElement {
   if (isEditing) return <>{children}</>;
 
   const summary =
-    amountMinor === null ? title : `${title}, ${format.formatMoney(amountMinor, currency)}`;
+    amountMinor === null
+      ? title
+      : `${title}, ${format.formatMoney(amountMinor, currency, { isAlwaysVisible: true })}`;
   return (
     <Card
       accessibilityLabel={t('voice.draft.editSummary', { summary })}
@@ -47,7 +49,13 @@ export function DraftSummary(props: DraftSummaryProps): ReactElement {
         <Icon name="create-outline" color="textSecondary" />
       ) : (
         <View style={styles.column}>
-          <MainFigure amountMinor={amountMinor} currency={currency} size={34} align="right" />
+          <MainFigure
+            isAlwaysVisible
+            amountMinor={amountMinor}
+            currency={currency}
+            size={34}
+            align="right"
+          />
         </View>
       )}
     </Card>

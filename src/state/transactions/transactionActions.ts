@@ -27,7 +27,7 @@ function getChangeLabel(
   currency: string,
 ): string {
   const name = entry.description || i18n.t(`categories.names.${entry.category}`);
-  return `${name} · ${getFormat().formatMoney(entry.amountMinor, currency)}`;
+  return `${name} · ${getFormat().formatMoney(entry.amountMinor, currency, { isAlwaysVisible: true })}`;
 }
 
 export function findStoredEntry(transactionId: string): StoredEntry | undefined {

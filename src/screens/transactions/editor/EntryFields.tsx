@@ -155,7 +155,9 @@ export function EntryFields({
           <ValueRow
             icon="swap-horizontal-outline"
             label={t('transactions.editor.original')}
-            value={format.formatMoney(Math.abs(original.amountMinor), original.currency)}
+            value={format.formatMoney(Math.abs(original.amountMinor), original.currency, {
+              isAlwaysVisible: true,
+            })}
           />
         )}
       </ListGroup>

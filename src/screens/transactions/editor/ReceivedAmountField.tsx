@@ -36,7 +36,7 @@ export function ReceivedAmountField({
           variant="secondary"
           size="small"
           label={t('transactions.editor.useEstimate', {
-            amount: format.formatMoney(estimateMinor, currency),
+            amount: format.formatMoney(estimateMinor, currency, { isAlwaysVisible: true }),
           })}
           onPress={() => onChangeText(format.formatAmountInput(estimateMinor, currency))}
         />

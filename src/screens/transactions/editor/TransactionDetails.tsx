@@ -84,7 +84,13 @@ export function TransactionDetails({ stored, isReadOnly }: TransactionDetailsPro
         </Text>
       </View>
       <View>
-        <MainFigure amountMinor={amountMinor} currency={currency} sign="always" align="center" />
+        <MainFigure
+          isAlwaysVisible
+          amountMinor={amountMinor}
+          currency={currency}
+          sign="always"
+          align="center"
+        />
         {convertedText && (
           <Text variant="secondary" align="center">
             {convertedText}
