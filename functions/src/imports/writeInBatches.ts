@@ -20,7 +20,8 @@ export async function runUserTransactions<Item>(
   runTransaction: (transaction: Transaction, item: Item) => Promise<void> | void,
 ): Promise<void> {
   for (const group of splitIntoChunks(items, PARALLEL_TASK_COUNT)) {
-    await Promise.all(
+    // A failure waits for the rest of its group, so that no write lands after the caller releases its lock.
+    const results = await Promise.allSettled(
       group.map((item) =>
         firestore.runTransaction(async (transaction) => {
           await lockActiveUser(transaction, firestore, userId);
@@ -28,6 +29,8 @@ export async function runUserTransactions<Item>(
         }),
       ),
     );
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
   }
 }
 

@@ -8,23 +8,22 @@ interface DatedAmount {
   amountMinor: number;
 }
 
-/**
- * Pairs bank rows with one account's manual entries, one to one, on an equal amount within
- * `MATCH_WINDOW_DAYS`. The closest dates pair first. Returns the entry of each matched row.
- */
-export function matchEntries<Row extends DatedAmount, Entry extends DatedAmount>(
+function groupByAmount<Item extends DatedAmount>(items: readonly Item[]): Map<number, Item[]> {
+  const itemsByAmount = new Map<number, Item[]>();
+  for (const item of items) {
+    const group = itemsByAmount.get(item.amountMinor) ?? [];
+    itemsByAmount.set(item.amountMinor, group);
+    group.push(item);
+  }
+  return itemsByAmount;
+}
+
+function pairClosestFirst<Row extends DatedAmount, Entry extends DatedAmount>(
   rows: readonly Row[],
   entries: readonly Entry[],
 ): Map<Row, Entry> {
-  const entriesByAmount = new Map<number, Entry[]>();
-  for (const entry of entries) {
-    const group = entriesByAmount.get(entry.amountMinor) ?? [];
-    entriesByAmount.set(entry.amountMinor, group);
-    group.push(entry);
-  }
-
   const candidates = rows.flatMap((row) =>
-    (entriesByAmount.get(row.amountMinor) ?? [])
+    entries
       .map((entry) => ({ row, entry, delayDays: diffDays(row.date, entry.date) }))
       .filter(({ delayDays }) => Math.abs(delayDays) <= MATCH_WINDOW_DAYS),
   );
@@ -42,4 +41,42 @@ export function matchEntries<Row extends DatedAmount, Entry extends DatedAmount>
     matchedEntries.add(entry);
   }
   return entryByRow;
+}
+
+/** Gives each entry, oldest first, the oldest free row from its day on. A bank posts in that order. */
+function pairInDateOrder<Row extends DatedAmount, Entry extends DatedAmount>(
+  rows: readonly Row[],
+  entries: readonly Entry[],
+): Map<Row, Entry> {
+  const compareDates = (first: DatedAmount, second: DatedAmount): number =>
+    diffDays(first.date, second.date);
+  const sortedRows = [...rows].sort(compareDates);
+  const entryByRow = new Map<Row, Entry>();
+  for (const entry of [...entries].sort(compareDates)) {
+    const row = sortedRows.find(
+      (candidate) => candidate.date >= entry.date && !entryByRow.has(candidate),
+    );
+    if (row && compareDates(row, entry) <= MATCH_WINDOW_DAYS) entryByRow.set(row, entry);
+  }
+  return entryByRow;
+}
+
+/**
+ * Pairs bank rows with one account's manual entries, one to one, on an equal amount within
+ * `MATCH_WINDOW_DAYS`. The closest dates pair first, unless date order pairs more, as it does for a
+ * daily fare that posts two days late. Returns the entry of each matched row.
+ */
+export function matchEntries<Row extends DatedAmount, Entry extends DatedAmount>(
+  rows: readonly Row[],
+  entries: readonly Entry[],
+): Map<Row, Entry> {
+  const rowsByAmount = groupByAmount(rows);
+  return new Map(
+    [...groupByAmount(entries)].flatMap(([amountMinor, equalEntries]) => {
+      const equalRows = rowsByAmount.get(amountMinor) ?? [];
+      const closestPairs = pairClosestFirst(equalRows, equalEntries);
+      const orderedPairs = pairInDateOrder(equalRows, equalEntries);
+      return [...(orderedPairs.size > closestPairs.size ? orderedPairs : closestPairs)];
+    }),
+  );
 }

@@ -98,7 +98,7 @@ export interface ParsedTransaction {
   /** Empty when the file has none. */
   description: string;
   cardLast4?: string;
-  instalment?: { number: number; count: number };
+  instalment?: { number: number; count?: number };
 }
 
 export interface UnreadableRow {

@@ -10,7 +10,7 @@ import { showError } from '../../components/feedback/toast';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import type { Account } from '../../domain/accounts/account';
-import type { Statement } from '../../domain/statements/statement';
+import { isInProgress, type Statement } from '../../domain/statements/statement';
 import { listSelections } from '../../domain/statements/statementReview';
 import { useStatementReview } from '../../hooks/statements/useStatementReview';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -39,7 +39,10 @@ export function ReviewView({
   const draft = useReviewDraft(statementId);
   const { review, error, retry } = useStatementReview(statementId, draft.isFlipped);
   const isOnline = useDeviceStore((state) => state.isOnline);
-  const { run, isRunning } = useAsyncAction();
+  const { run, isRunning: isRequestRunning } = useAsyncAction();
+  // The import goes on when the user leaves this screen and comes back.
+  const isRunning =
+    useDeviceStore((state) => isInProgress(statement, state.nowMs)) || isRequestRunning;
   const [isAskingBalance, setIsAskingBalance] = useState(false);
 
   const flipSigns = review && (() => flipReviewSigns(statementId, !review.isFlipped));

@@ -4,7 +4,7 @@ import type { Account } from '../../../../src/domain/accounts/account';
 import type { RowSelection } from '../../../../src/domain/statements/statementReview';
 import type { Transaction } from '../../../../src/domain/transactions/transaction';
 import { isUnmatchedEntry } from '../../imports/listNearbyTransactions';
-import { readDocument, withUpdatedAt } from '../../shared/userDocuments';
+import { withUpdatedAt } from '../../shared/userDocuments';
 import type { KeyedRow } from './importKeys';
 import {
   encodeImportRecords,
@@ -24,19 +24,6 @@ export interface ChunkImport {
   nowMs: number;
 }
 
-async function readEntries(
-  store: StatementStore,
-  transaction: FirestoreTransaction,
-  rows: readonly SelectedRow[],
-): Promise<Map<string | undefined, Transaction>> {
-  const references = rows.flatMap(({ matchId }) =>
-    matchId ? store.getTransactionReference(matchId) : [],
-  );
-  const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
-  const entries = snapshots.flatMap((snapshot) => readDocument<Transaction>(snapshot) ?? []);
-  return new Map(entries.filter(isUnmatchedEntry).map((entry) => [entry.id, entry]));
-}
-
 /** Writes a chunk's transactions together with their import records, so that a retry adds only the rest. */
 export async function importChunk(
   store: StatementStore,
@@ -46,13 +33,20 @@ export async function importChunk(
   const chunkReference = getChunkCollection(store, statementId).doc(chunkId);
   const importRecords = readImportRecords(await transaction.get(chunkReference));
   const importedIndexes = new Set(importRecords.map(({ index }) => index));
-  const entriesById = await readEntries(store, transaction, rows);
+  const entriesById = await store.findTransactions(
+    rows.flatMap(({ matchId }) => matchId ?? []),
+    transaction,
+  );
 
   function importRow(row: SelectedRow): ImportRecord {
     const { index, importKey, date, amountMinor, description, category } = row;
-    const entry = entriesById.get(row.matchId);
+    const entry = row.matchId === undefined ? undefined : entriesById.get(row.matchId);
     // An entry that was changed or deleted since the review no longer stands for the row.
-    if (entry?.accountId === account.id && entry.amountMinor === amountMinor) {
+    if (
+      entry?.accountId === account.id &&
+      entry.amountMinor === amountMinor &&
+      isUnmatchedEntry(entry)
+    ) {
       entriesById.delete(entry.id);
       transaction.update(
         store.getTransactionReference(entry.id),

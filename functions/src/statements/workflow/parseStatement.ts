@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import type { Day } from '../../../../src/domain/dates/day';
 import { AppError } from '../../../../src/domain/errors/AppError';
 import {
   MAX_STATEMENT_BYTES,
@@ -30,12 +31,16 @@ async function findRememberedHints(
     ?.layoutHints;
 }
 
-/** Writes `statement` unless a parallel request for the same id has already parsed the file. */
-function writeUnparsedStatement(store: StatementStore, statement: StoredStatement): Promise<void> {
+/** Returns false, and writes nothing, when a parallel request for the same id has parsed the file. */
+function writeUnparsedStatement(
+  store: StatementStore,
+  statement: StoredStatement,
+): Promise<boolean> {
   return store.firestore.runTransaction(async (transaction) => {
     await lockActiveUser(transaction, store.firestore, store.userId);
-    if ((await store.findStatement(statement.id, transaction))?.summary) return;
+    if ((await store.findStatement(statement.id, transaction))?.summary) return false;
     transaction.set(store.getStatementReference(statement.id), withUpdatedAt(statement));
+    return true;
   });
 }
 
@@ -44,7 +49,7 @@ async function storeResult(
   store: StatementStore,
   statementId: string,
   result: ParseResult,
-  today: string,
+  today: Day,
 ): Promise<Partial<StoredStatement>> {
   if (result.status === 'failed')
     return { status: 'failed', errorCode: result.errorCode, fileCurrency: result.fileCurrency };
@@ -57,7 +62,12 @@ async function storeResult(
     rows,
     unreadableRows.map(({ text }) => text),
   );
-  return { status, summary, period: getDayRange(rows), rowCount: rows.length };
+  const period = getDayRange(rows);
+  // A file exported mid-period can date its balance at the period's end, which would absorb the days until then.
+  const latestDay = period && period.end > today ? period.end : today;
+  if (summary.closingBalanceDate && summary.closingBalanceDate > latestDay)
+    summary.closingBalanceDate = latestDay;
+  return { status, summary, period, rowCount: rows.length };
 }
 
 /** Parses an uploaded file and keeps its rows for review. The file is counted only if it parses. */
@@ -102,7 +112,8 @@ export async function parseStatement(
     services,
     { userId: user.id, feature: 'statements', requestId: fileHash, input: fileHash },
     async () => {
-      await writeUnparsedStatement(store, pending);
+      if (!(await writeUnparsedStatement(store, pending)))
+        return { result: { status: 'parsed' }, isCounted: false };
       try {
         if (existing) await deleteChunks(store, statementId);
         const result = await parseStatementFile({

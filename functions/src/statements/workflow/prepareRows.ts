@@ -19,6 +19,8 @@ import { MAX_TITLE_LENGTH } from '../../../../src/domain/validation/fields';
 
 /** A card's billing date can follow its last purchase by about this long. */
 const BILLING_DELAY_DAYS = 15;
+/** A billing cycle can start this long before its first purchase. */
+const CYCLE_LEAD_DAYS = 5;
 
 export interface StatementRow {
   /** The row's position among the file's transactions. */
@@ -58,32 +60,37 @@ function getPurchaseKey({ date, amountMinor, instalment }: ParsedTransaction): s
 
 /**
  * Returns a function that gives the day on which a row is billed. Some banks print an instalment
- * under its purchase date and others under its billing date. It is the purchase date when it lies
- * before the file's other rows, or when another instalment of the purchase has the same date.
+ * under its purchase date and others under its billing date, often the first day of the cycle. It is
+ * the purchase date when the purchase's first instalment has the same date, or when it precedes the
+ * other rows in a file that dates some instalment well before them.
  */
 function createBillingDayReader(
   { transactions, closingBalanceDate }: ParsedStatement,
   today: Day,
 ): (row: ParsedTransaction) => Day {
-  const period = getDayRange(
-    transactions.filter(({ instalment }) => (instalment?.number ?? 1) === 1),
-  );
+  const isFirstCharge = ({ instalment }: ParsedTransaction): boolean =>
+    (instalment?.number ?? 1) === 1;
+  const getShiftedDay = ({ date, instalment }: ParsedTransaction): Day =>
+    getInstalmentDay(date, instalment?.number ?? 1);
+  const firstCharges = transactions.filter(isFirstCharge);
+  const period = getDayRange(firstCharges);
   const latestBillingDay = addDays(closingBalanceDate ?? period?.end ?? today, BILLING_DELAY_DAYS);
-  const numbersByPurchase = new Map<string, Set<number>>();
-  for (const row of transactions) {
-    if (!row.instalment) continue;
-    const key = getPurchaseKey(row);
-    numbersByPurchase.set(
-      key,
-      (numbersByPurchase.get(key) ?? new Set<number>()).add(row.instalment.number),
-    );
-  }
+  const precedesPeriod = (row: ParsedTransaction, leadDays: number): boolean =>
+    (!period || row.date < addDays(period.start, -leadDays)) &&
+    getShiftedDay(row) <= latestBillingDay;
+  const printsPurchaseDates = transactions.some(
+    (row) => !isFirstCharge(row) && precedesPeriod(row, CYCLE_LEAD_DAYS),
+  );
+  const purchaseKeys = new Set(
+    firstCharges.filter(({ instalment }) => instalment).map(getPurchaseKey),
+  );
 
   return (row) => {
-    if (!row.instalment || row.instalment.number === 1) return row.date;
-    const billingDay = getInstalmentDay(row.date, row.instalment.number);
-    const precedesPeriod = (!period || row.date < period.start) && billingDay <= latestBillingDay;
-    if (!precedesPeriod && numbersByPurchase.get(getPurchaseKey(row))?.size === 1) return row.date;
+    if (isFirstCharge(row)) return row.date;
+    const hasPurchaseDate =
+      purchaseKeys.has(getPurchaseKey(row)) || (printsPurchaseDates && precedesPeriod(row, 0));
+    if (!hasPurchaseDate) return row.date;
+    const billingDay = getShiftedDay(row);
     // A row after the closing date would be added to a balance that already includes it.
     return closingBalanceDate && billingDay > closingBalanceDate ? closingBalanceDate : billingDay;
   };

@@ -9,6 +9,7 @@ import type { Account, RecordedBalance } from '../../../../src/domain/accounts/a
 import { AppError } from '../../../../src/domain/errors/AppError';
 import type { LayoutHints, ParsedStatement } from '../../../../src/domain/statements/parseResult';
 import type { Statement } from '../../../../src/domain/statements/statement';
+import type { Transaction as LedgerTransaction } from '../../../../src/domain/transactions/transaction';
 import { getUserCollection, readDocument, readDocuments } from '../../shared/userDocuments';
 
 export type ParseSummary = Omit<ParsedStatement, 'status' | 'transactions' | 'unreadableRows'>;
@@ -51,6 +52,17 @@ export class StatementStore {
 
   getTransactionReference(transactionId: string): DocumentReference {
     return getUserCollection(this.firestore, this.userId, 'transactions').doc(transactionId);
+  }
+
+  /** The transactions among `transactionIds` that exist, by id. */
+  async findTransactions(
+    transactionIds: readonly string[],
+    transaction: Transaction,
+  ): Promise<Map<string, LedgerTransaction>> {
+    const references = transactionIds.map((id) => this.getTransactionReference(id));
+    const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
+    const found = snapshots.flatMap((snapshot) => readDocument<LedgerTransaction>(snapshot) ?? []);
+    return new Map(found.map((document) => [document.id, document]));
   }
 
   async findStatement(

@@ -7,7 +7,6 @@ import {
 } from 'firebase-admin/firestore';
 
 import type { Account } from '../../../../src/domain/accounts/account';
-import type { Transaction } from '../../../../src/domain/transactions/transaction';
 import { runUserTransactions } from '../../imports/writeInBatches';
 import {
   createTombstone,
@@ -26,18 +25,29 @@ async function undoChunk(
   chunkReference: DocumentReference,
 ): Promise<void> {
   const records = readImportRecords(await transaction.get(chunkReference));
-  const matchedReferences = records.flatMap(({ transactionId, dateChange }) =>
-    dateChange ? store.getTransactionReference(transactionId) : [],
+  const transactionsById = await store.findTransactions(
+    records.map(({ transactionId }) => transactionId),
+    transaction,
   );
-  const snapshots =
-    matchedReferences.length > 0 ? await transaction.getAll(...matchedReferences) : [];
-  const entriesById = new Map(
-    snapshots.map((snapshot) => [snapshot.id, readDocument<Transaction>(snapshot)]),
+  const addedIds = new Set(
+    records.flatMap(({ transactionId, dateChange }) => (dateChange ? [] : transactionId)),
+  );
+  const peersById = await store.findTransactions(
+    [...addedIds].flatMap((id) => transactionsById.get(id)?.transferPeerId ?? []),
+    transaction,
   );
 
+  // The other side of a transfer is unlinked, so that it can be paired again.
+  for (const { id, transferPeerId = '' } of peersById.values()) {
+    if (addedIds.has(transferPeerId) && !addedIds.has(id))
+      transaction.update(
+        store.getTransactionReference(id),
+        withUpdatedAt({ transferPeerId: FieldValue.delete() }),
+      );
+  }
   for (const { transactionId, dateChange } of records) {
     const reference = store.getTransactionReference(transactionId);
-    const entry = entriesById.get(transactionId);
+    const entry = transactionsById.get(transactionId);
     if (!dateChange) {
       transaction.set(reference, createTombstone());
     } else if (entry) {

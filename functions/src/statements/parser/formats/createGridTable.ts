@@ -7,10 +7,12 @@ import { getMedian } from '../values/getMedian';
 import { classifyHeader, isAmountHeader, isRowDateHeader } from '../vocabulary/classifyHeader';
 import { classifySectionHeading } from '../vocabulary/sectionHeadings';
 import { findSummaryLabel } from '../vocabulary/summaryLabels';
+import { createDescriptionJoiner } from './createDescriptionJoiner';
 import { mergeDateParts } from './mergeDateParts';
 
+export const MAX_TITLE_ROWS = 200;
 /** Allows a continuation line for each row, and title lines. */
-export const MAX_GRID_ROWS = 2 * MAX_STATEMENT_ROWS + 200;
+export const MAX_GRID_ROWS = 2 * MAX_STATEMENT_ROWS + MAX_TITLE_ROWS;
 
 /** Bounds the search for the header and the first row in a file that is not a statement. */
 const MAX_EXAMINED_ROWS = 1000;
@@ -143,13 +145,15 @@ export function createGridTable(fullGrid: string[][]): StatementTable {
     unmappedLines: [],
   };
   const edgeRows = mainBlock.headerCells.length === 0 ? findWordlessEdgeRows(mainBlock.rows) : [];
+  const joinDescription = createDescriptionJoiner(mainBlock.headerCells, mainBlock.rows);
   for (const block of blocks) {
     const isTitleBlock = block === blocks[0];
     const isMainTable = !isTitleBlock && getHeaderKey(block) === getHeaderKey(mainBlock);
     let section = readHeading(block.heading) ?? { kind: 'mixed' };
     for (const cells of block.rows) {
       section = readHeading(cells) ?? section;
-      if (isMainTable && !edgeRows.includes(cells)) table.rows.push({ cells, section });
+      if (isMainTable && !edgeRows.includes(cells))
+        table.rows.push({ cells: joinDescription(cells), section });
       else if (!isTitleBlock && section.kind !== 'pending' && isDataRow(cells))
         table.unmappedLines.push(joinCells(cells));
       else table.contextLines.push(joinCells(cells));

@@ -12,11 +12,12 @@ import { joinCells, type ParseContext } from '../statementTable';
 import { convertToMinorUnits, parseAmountCell } from '../values/amountCell';
 import { findCurrencyCode } from '../values/currencyMarks';
 import { parseDateCell } from '../values/dateCell';
+import { guessDirection } from '../vocabulary/directionTerms';
 import { findSummaryLabel } from '../vocabulary/summaryLabels';
 import { type OfxFields, type OfxStatement, readOfxStatements } from './readOfxStatements';
 
 const LAYOUT_ID = 'ofx';
-const OUTFLOW_TYPE = /^(?:DEBIT|FEE|SRVCHG|CHECK|DIRECTDEBIT|POS|CASH)$/i;
+const OUTFLOW_TYPE = /^(?:DEBIT|FEE|SRVCHG|CHECK|DIRECTDEBIT|REPEATPMT|POS|CASH)$/i;
 
 /** The day as the bank wrote it; the time and its zone are dropped. */
 function parseOfxDay(value = ''): Day | undefined {
@@ -56,23 +57,47 @@ function selectStatements(
   return statements;
 }
 
+/** The direction of a row in a file without minus signs. ATM, XFER and OTHER can have either. */
+function getUnsignedDirection(
+  { TRNTYPE = '', NAME = '', MEMO = '' }: OfxFields,
+  isLiability: boolean,
+): number {
+  const type = TRNTYPE.toUpperCase();
+  if (OUTFLOW_TYPE.test(type)) return -1;
+  if (type === 'PAYMENT') return isLiability ? 1 : -1;
+  if (!/^(?:ATM|XFER|OTHER)$/.test(type)) return 1;
+  const description = `${NAME} ${MEMO}`.replace(/\bATM\b/gi, '');
+  return guessDirection(description, isLiability) ?? (type === 'ATM' ? -1 : 1);
+}
+
+/** A card's positive balance is a debt printed from the bank's side, unless the rows overpay the card by that much. */
+function signLedgerBalance(
+  balanceMinor: number,
+  transactions: ParsedTransaction[],
+  isLiability: boolean,
+): number {
+  const sumMinor = transactions.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
+  return isLiability && balanceMinor > Math.max(0, sumMinor) ? -balanceMinor : balanceMinor;
+}
+
 /** OFX signs amounts from the customer's side, but some banks write them unsigned or from their own. */
-function createSignCorrection(rows: OfxFields[]): (row: OfxFields) => number {
+function createSignCorrection(rows: OfxFields[], isLiability: boolean): (row: OfxFields) => number {
   const isNegative = (row: OfxFields): boolean => row.TRNAMT?.includes('-') ?? false;
   const isOutflow = (row: OfxFields): boolean => OUTFLOW_TYPE.test(row.TRNTYPE ?? '');
-  if (!rows.some(isNegative)) return (row) => (isOutflow(row) ? -1 : 1);
+  if (!rows.some(isNegative)) return (row) => getUnsignedDirection(row, isLiability);
   const isInverted =
     rows.some(isOutflow) &&
     rows.every((row) =>
       isOutflow(row) ? !isNegative(row) : row.TRNTYPE !== 'CREDIT' || isNegative(row),
     );
-  return () => (isInverted && rows.some((row) => row.TRNTYPE === 'CREDIT') ? -1 : 1);
+  const correction = isInverted && rows.some((row) => row.TRNTYPE === 'CREDIT') ? -1 : 1;
+  return () => correction;
 }
 
 export function parseOfx(text: string, context: ParseContext): ParsedStatement {
   const statements = selectStatements(readOfxStatements(text), context);
   const rows = statements.flatMap((statement) => statement.transactions);
-  const getSignCorrection = createSignCorrection(rows);
+  const getSignCorrection = createSignCorrection(rows, context.isLiability);
   const { layoutHints } = context;
   const signConvention =
     (layoutHints?.layoutId === LAYOUT_ID && layoutHints.signConvention) || 'positive-is-inflow';
@@ -104,7 +129,14 @@ export function parseOfx(text: string, context: ParseContext): ParsedStatement {
     unreadableRows,
     pendingRowCount: statements.reduce((sum, { pendingCount }) => sum + pendingCount, 0),
     ...(closingBalanceMinor !== undefined &&
-      closingBalanceDate && { closingBalanceMinor, closingBalanceDate }),
+      closingBalanceDate && {
+        closingBalanceMinor: signLedgerBalance(
+          closingBalanceMinor,
+          transactions,
+          context.isLiability,
+        ),
+        closingBalanceDate,
+      }),
     balanceCheck: { status: 'unavailable' },
     ...(statements[0]?.fields.CURDEF === context.currency && { fileCurrency: context.currency }),
     layoutId: LAYOUT_ID,

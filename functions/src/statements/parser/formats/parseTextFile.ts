@@ -8,6 +8,7 @@ import { parseOfx } from './parseOfx';
 import { readDelimitedText } from './readDelimitedText';
 
 const START_LENGTH = 4096;
+const PROBE_LENGTH = 128 * 1024;
 const MAX_CONTROL_CHARACTER_SHARE = 0.02;
 /** HTML, XML and JSON, and the bank formats QIF and MT940. */
 const OTHER_TEXT_FORMAT = /^\s*(?:<[?!a-z]|[{[]\s*["{]|!Type:|:20:|\{1:)/i;
@@ -29,5 +30,8 @@ export function parseTextFile(
     // Banks serve HTML tables as .xls; the remedy is the same as for a binary .xls.
     throw new StatementParseError(/\.xls$/i.test(fileName) ? 'legacy-xls' : 'unsupported-format');
   }
+  // A large file with no table near its start is refused before the rest is split into cells.
+  if (text.length > 8 * PROBE_LENGTH)
+    createGridTable(readDelimitedText(text.slice(0, PROBE_LENGTH)));
   return interpretTable(createGridTable(readDelimitedText(text)), context);
 }

@@ -1,14 +1,18 @@
 import { CsvError, parse } from 'csv-parse/sync';
 
-import { MAX_STATEMENT_COLUMNS } from '../../../../../src/domain/statements/parseResult';
+import {
+  MAX_STATEMENT_COLUMNS,
+  MAX_STATEMENT_ROWS,
+} from '../../../../../src/domain/statements/parseResult';
 import { StatementParseError } from '../StatementParseError';
 import { cleanCell } from '../values/cleanCell';
 import { getMedian } from '../values/getMedian';
-import { isDataRow, MAX_GRID_ROWS } from './createGridTable';
+import { isDataRow, MAX_GRID_ROWS, MAX_TITLE_ROWS } from './createGridTable';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LINE_COUNT = 80;
 const MAX_LINE_LENGTH = 10_000;
+const NUMERIC_DATE = /\d[-/.]\d\d?[-/.]\d\d/;
 
 interface Dialect {
   delimiter: string;
@@ -90,9 +94,20 @@ function detectDialect(lines: string[]): Dialect {
   return candidates[0] ?? { delimiter: ',', typicalCellCount: 1 };
 }
 
+/** Refuses a file that is clearly over the limit before its lines are parsed, which is slow for wide rows. */
+function assertRowCount(lines: string[], { delimiter, typicalCellCount }: Dialect): void {
+  const maxLineCount = MAX_STATEMENT_ROWS + MAX_TITLE_ROWS;
+  if (lines.length <= maxLineCount) return;
+  const isFullRow = (line: string): boolean =>
+    NUMERIC_DATE.test(line) && line.split(delimiter).length >= typicalCellCount;
+  if (lines.filter(isFullRow).length > maxLineCount) throw new StatementParseError('too-many-rows');
+}
+
 export function readDelimitedText(text: string): string[][] {
   const lines = splitLines(text);
-  const grid = parseGrid(lines, detectDialect(lines));
+  const dialect = detectDialect(lines);
+  assertRowCount(lines, dialect);
+  const grid = parseGrid(lines, dialect);
   if (!grid) throw new StatementParseError('corrupt-file');
   return grid;
 }

@@ -124,18 +124,34 @@ export function listLabelledPlans(
   ].map((role) =>
     moneyColumns.filter(({ roles }) => roles.money === role).slice(0, MAX_CANDIDATE_COLUMNS / 2),
   );
+  // The partner of a lone debit or credit column may have a header that the vocabulary lacks.
+  const unlabelled =
+    amounts.length + payments.length + Math.min(debits.length, credits.length) === 0
+      ? listUnlabelledMoneyColumns(columns)
+      : [];
   const pairs = [
     ...listPairs(debits, credits),
     ...listPairs(payments, credits),
     ...listPairs(debits, payments),
-    ...[...listPairs(amounts, [...credits, ...payments]), ...listPairs(debits, amounts)].filter(
-      ([left, right]) => areExclusive(left, right, rows),
-    ),
+    ...[
+      ...listPairs([...amounts, ...unlabelled], [...credits, ...payments]),
+      ...listPairs(debits, [...amounts, ...unlabelled]),
+    ].filter(([left, right]) => areExclusive(left, right, rows)),
   ];
+  // With one amount column per currency, the account's is used however few rows it has.
+  const isOtherCurrency = (column: Column): boolean =>
+    amounts.some(
+      (other) =>
+        rankMoneyColumn(other, currency) > rankMoneyColumn(column, currency) &&
+        other.currencies.length + column.currencies.length > 0 &&
+        areExclusive(other, column, rows),
+    );
+  const singleColumns = [...amounts, ...payments]
+    .filter((column) => !isOtherCurrency(column))
+    .sort((left, right) => rankMoneyColumn(right, currency) - rankMoneyColumn(left, currency));
   return [
     ...pairs.map(([debit, credit]) => createPairPlan(debit, credit, true)),
-    ...amounts.map(createSinglePlan),
-    ...payments.map(createSinglePlan),
+    ...singleColumns.map(createSinglePlan),
     ...debits.map((column) => createLonePlan(column, 'debit')),
     ...credits.map((column) => createLonePlan(column, 'credit')),
   ];
@@ -159,7 +175,6 @@ export function listUnlabelledMoneyColumns(columns: Column[]): Column[] {
     : numberColumns;
   return moneyColumns
     .filter((column) => !isIdentifier(column) && !isCounter(column))
-
     .slice(0, MAX_CANDIDATE_COLUMNS);
 }
 

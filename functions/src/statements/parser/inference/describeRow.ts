@@ -3,6 +3,7 @@ import type { ParsedTransaction } from '../../../../../src/domain/statements/par
 import { MAX_TITLE_LENGTH } from '../../../../../src/domain/validation/fields';
 import type { ParseContext } from '../statementTable';
 import { isPlaceholder } from '../values/amountCell';
+import { INSTALMENT_NUMBER_HEADER } from '../vocabulary/headerTerms';
 import type { Layout } from './inferLayout';
 import type { Column } from './profileColumns';
 
@@ -13,7 +14,7 @@ const NON_DESCRIPTIVE_CELL =
   /^(?:\P{L}*|[A-Z]{2}\d\d[\dA-Z ]{11,}|(?=(?:\D*\d){5})[\w-]+|[A-Za-z]{1,2})$/u;
 const LABELLED_INSTALMENT =
   /\b(?:parcela|parc|cuota|instal?lment|rata|mensualidad)\.? ?(\d{1,2}) ?(?:\/|de|of|di) ?(\d{1,2})\b/i;
-const BARE_INSTALMENT = /(?:^|[^\d/])(\d{1,2}) ?(?:\/|de) ?(\d{1,2})\)?$/;
+const BARE_INSTALMENT = /(?:^|[^\d/])(\d{1,2}) ?(?:\/|de) ?(\d{1,2})\)?(?:$| \D)/;
 const CARD_IN_DESCRIPTION = /\b(?:card|carte|karte) [x*]*(\d{4})$/i;
 
 /** Joins the parts, leaving out each one that another part contains. */
@@ -63,14 +64,19 @@ function createInstalment(match: RegExpExecArray | null): Instalment {
   return number >= 1 && count >= 2 && number <= count ? { number, count } : undefined;
 }
 
+export function readInstalmentCell(cells: string[], { index, header }: Column): Instalment {
+  const cell = cells[index] ?? '';
+  return /^[1-9]\d?$/.test(cell) && INSTALMENT_NUMBER_HEADER.test(header)
+    ? { number: Number(cell) }
+    : createInstalment(BARE_INSTALMENT.exec(cell));
+}
+
 /** A bare "02/10" is an instalment only on Brazilian cards; elsewhere it is a date. */
 export function findInstalment(
   description: string,
   { country, isLiability }: ParseContext,
-  instalmentCell = '',
 ): Instalment {
   return (
-    createInstalment(BARE_INSTALMENT.exec(instalmentCell)) ??
     createInstalment(LABELLED_INSTALMENT.exec(description)) ??
     (country === 'BR' && isLiability
       ? createInstalment(BARE_INSTALMENT.exec(description))

@@ -11,7 +11,7 @@ import { joinCells, type ParseContext, type StatementTable } from '../statementT
 import { type DateReadings, findDatesInText, parseDateCell } from '../values/dateCell';
 import { checkCurrency } from './checkCurrency';
 import { createLayoutId, createQuestion } from './createQuestion';
-import { findCardLast4, findInstalment } from './describeRow';
+import { findCardLast4, findInstalment, readInstalmentCell } from './describeRow';
 import { inferLayout, type Layout } from './inferLayout';
 import { profileColumns } from './profileColumns';
 import { readEntries } from './readEntries';
@@ -82,11 +82,9 @@ function createTransaction(
     description,
     layout.cardColumn && row.cells[layout.cardColumn.index],
   );
-  const instalment = findInstalment(
-    description,
-    context,
-    layout.instalmentColumn && row.cells[layout.instalmentColumn.index],
-  );
+  const instalment =
+    (layout.instalmentColumn && readInstalmentCell(row.cells, layout.instalmentColumn)) ??
+    findInstalment(description, context);
   return {
     date: fromEpochDay(entry.epochDay),
     amountMinor,

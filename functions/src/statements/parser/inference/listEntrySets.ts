@@ -1,3 +1,4 @@
+import { isHoldCell } from '../vocabulary/directionTerms';
 import type { Entry } from './readEntries';
 
 const MAX_SINGLE_ADDITIONS = 20;
@@ -12,6 +13,13 @@ function isDatePrintedOnce(entries: Entry[], printed: Entry[]): boolean {
     ({ epochDay }, index) => epochDay === printed[index - 1]?.epochDay,
   ).length;
   return printed.length === 0 || interleavedCount > 3 * repeatCount;
+}
+
+/** True for an authorization or a hold that leaves the running balance as it was. */
+function isHold({ balance, row }: Entry, index: number, entries: Entry[]): boolean {
+  const hasSameBalance = (offset: number): boolean =>
+    balance !== undefined && entries[index + offset]?.balance?.amountMinor === balance.amountMinor;
+  return (hasSameBalance(-1) || hasSameBalance(1)) && row.cells.some(isHoldCell);
 }
 
 /** The choices of which entries are transactions, the most likely first. Only the balances can prove a later one. */
@@ -43,5 +51,14 @@ export function listEntrySets(allEntries: Entry[]): Entry[][] {
   const withoutBalances = printed.some(({ resemblesBalance }) => resemblesBalance)
     ? distinctSets.map((entrySet) => entrySet.filter(({ resemblesBalance }) => !resemblesBalance))
     : [];
-  return [...distinctSets, ...withoutBalances, ...singleAdditions, ...withExcluded];
+  const withoutHolds = printed.some(isHold)
+    ? [printed.filter((entry, index) => !isHold(entry, index, printed))]
+    : [];
+  return [
+    ...distinctSets,
+    ...withoutBalances,
+    ...withoutHolds,
+    ...singleAdditions,
+    ...withExcluded,
+  ];
 }

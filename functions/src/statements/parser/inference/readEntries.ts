@@ -147,6 +147,15 @@ export function readEntries(source: EntrySource): TableEntries {
     } else if (isPendingRow(content, layout)) {
       result.pendingRowCount += 1;
     } else if (
+      continuedEntry &&
+      !hasDateText &&
+      amount !== 'unreadable' &&
+      amount.currency &&
+      isForeignRow(cells, amount)
+    ) {
+      // The line repeats the amount of the row above in its original currency.
+      previousEntry = continuedEntry;
+    } else if (
       amount === 'unreadable' ||
       (hasDateText && !isDated) ||
       isAmountSplit(cells, source) ||

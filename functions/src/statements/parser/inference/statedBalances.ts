@@ -61,6 +61,12 @@ function splitTrailingAmount(cell: string): string[] {
   return [cell];
 }
 
+/** True for the 4 of "Ending balance  4  $2,021.80". */
+function isRowCount(cell: string, nextCell = ''): boolean {
+  const nextAmount = parseAmountCell(nextCell);
+  return /^\d{1,3}$/.test(cell) && nextAmount !== undefined && hasFraction(nextAmount);
+}
+
 /** The balances in a line outside the table: each amount is labelled by the text before it. */
 export function findStatedBalances(
   line: string,
@@ -70,7 +76,9 @@ export function findStatedBalances(
   if (line.length > MAX_LINE_LENGTH || !/\d/.test(line)) return [];
   const balances: StatedBalance[] = [];
   let labelCells: string[] = [];
-  for (const cell of line.split(CELL_SEPARATOR).flatMap(splitTrailingAmount)) {
+  const cells = line.split(CELL_SEPARATOR).flatMap(splitTrailingAmount);
+  for (const [index, cell] of cells.entries()) {
+    if (isRowCount(cell, cells[index + 1])) continue;
     const balance = parseBalanceCell(cell, format);
     if (!balance) {
       labelCells.push(cell);

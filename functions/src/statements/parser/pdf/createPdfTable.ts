@@ -4,7 +4,7 @@ import { parseDateCell } from '../values/dateCell';
 import { findSummaryLabel } from '../vocabulary/summaryLabels';
 import type { PdfRow } from './assembleRows';
 import { getLineText } from './classifyLines';
-import { isMoneyColumn, type PdfColumn } from './findHeader';
+import { isCodeColumn, isMoneyColumn, type PdfColumn } from './findHeader';
 import { listTexts, measureLineGap, measureOverlap, type PdfLine } from './pdfLine';
 import { type BlockRows, readBlocks } from './readBlocks';
 import { createHeaderlessBlock, splitAtHeaders } from './splitIntoBlocks';
@@ -27,13 +27,13 @@ function getColumnKey(column: PdfColumn, columns: PdfColumn[]): string {
   return `${column.role} ${columns.filter(({ role }) => role === column.role).indexOf(column)}`;
 }
 
-/** The table's columns: the dates, one description, and the money and direction columns of all blocks. */
+/** The table's columns: the dates, one description, and the money and code columns of all blocks. */
 function collectLabels(blockRows: BlockRows[]): Map<string, string> {
   const labelsByKey = new Map<string, string>();
   for (const { columns } of blockRows.map(({ block }) => block)) {
     for (const column of columns.filter(
       (candidate) =>
-        isMoneyColumn(candidate) || candidate.role === 'date' || candidate.role === 'direction',
+        isMoneyColumn(candidate) || candidate.role === 'date' || isCodeColumn(candidate),
     )) {
       const key = getColumnKey(column, columns);
       if (!labelsByKey.has(key)) labelsByKey.set(key, column.text);

@@ -4,7 +4,13 @@ import { classifyHeader, isRowDateHeader, type MoneyRole } from '../vocabulary/c
 import { measureLineGap, measureOverlap, type PdfCell, type PdfLine } from './pdfLine';
 
 export type PdfColumnRole =
-  Exclude<MoneyRole, 'ignored'> | 'date' | 'description' | 'direction' | 'unlabelled' | 'other';
+  | Exclude<MoneyRole, 'ignored'>
+  | 'date'
+  | 'description'
+  | 'direction'
+  | 'instalment'
+  | 'unlabelled'
+  | 'other';
 
 export interface PdfColumn extends PdfCell {
   role: PdfColumnRole;
@@ -14,11 +20,14 @@ export interface PdfHeader {
   columns: PdfColumn[];
   firstLineIndex: number;
   lastLineIndex: number;
+  /** Where a panel beside the table starts. */
+  panelLeft?: number;
 }
 
 const MAX_HEADER_LINE_GAP = 1.55;
 const MAX_EXTRA_LINES = 2;
 const MAX_LABEL_WORDS = 6;
+const MIN_COLUMNS_BESIDE_PANEL = 3;
 const AMOUNT_ROLES = new Set<PdfColumnRole>(['amount', 'debit', 'credit', 'payment', 'unlabelled']);
 
 export function isAmountColumn({ role }: PdfColumn): boolean {
@@ -29,12 +38,17 @@ export function isMoneyColumn(column: PdfColumn): boolean {
   return isAmountColumn(column) || column.role === 'balance' || column.role === 'fee';
 }
 
+/** True for a column of short codes that qualify the amount. */
+export function isCodeColumn({ role }: PdfColumn): boolean {
+  return role === 'direction' || role === 'instalment';
+}
+
 function getColumnRole(label: string): PdfColumnRole {
   const roles = classifyHeader(label);
   if (isRowDateHeader(roles)) return 'date';
   if (roles.money === 'amount' && roles.text === 'direction')
     return label.length <= 'Dr / Cr'.length ? 'direction' : 'amount';
-  if (roles.text === 'direction') return 'direction';
+  if (roles.text === 'direction' || roles.text === 'instalment') return roles.text;
   // "Payment type and details" heads text, not payments.
   const isText = roles.text === 'description' || roles.text === 'payee' || roles.text === 'type';
   if (isText)
@@ -43,11 +57,12 @@ function getColumnRole(label: string): PdfColumnRole {
   return roles.money === undefined && roles.text === undefined ? 'description' : 'other';
 }
 
+function isValue(text: string): boolean {
+  return parseAmountCell(text) !== undefined || parseDateCell(text) !== undefined;
+}
+
 function hasOnlyLabels({ cells }: PdfLine): boolean {
-  return cells.every(
-    ({ text }) =>
-      text.split(' ').length <= MAX_LABEL_WORDS && !parseAmountCell(text) && !parseDateCell(text),
-  );
+  return cells.every(({ text }) => text.split(' ').length <= MAX_LABEL_WORDS && !isValue(text));
 }
 
 /** A line that continues the labels has several cells, or one that is not in the margin, where a heading would be. */
@@ -85,9 +100,29 @@ function stackLabels(lines: PdfLine[]): PdfColumn[] {
         });
     }
   }
-  return labels
+  const columns = labels
     .sort((first, second) => first.left - second.left)
     .map((label) => ({ ...label, role: getColumnRole(label.text) }));
+  // An unknown label right of the amounts heads a side panel, if the descriptions have their own column.
+  const tableColumns = columns.slice(0, columns.findLastIndex(isMoneyColumn) + 1);
+  const hasDescription = tableColumns.some(({ role }) => role === 'description');
+  return columns.map((column) =>
+    hasDescription &&
+    !tableColumns.includes(column) &&
+    column.role === 'description' &&
+    !classifyHeader(column.text).text
+      ? { ...column, role: 'other' }
+      : column,
+  );
+}
+
+/** Splits off a side panel's label and value that share the header's baseline. */
+function splitSidePanel(line: PdfLine): { labelLine: PdfLine; panelLeft?: number } {
+  const valueIndex = line.cells.findIndex(({ text }) => isValue(text));
+  const panelLeft = line.cells[valueIndex - 1]?.left;
+  return valueIndex > MIN_COLUMNS_BESIDE_PANEL
+    ? { labelLine: { ...line, cells: line.cells.slice(0, valueIndex - 1) }, panelLeft }
+    : { labelLine: line };
 }
 
 /** A table that dates its rows in headings or on a second line has no date column. */
@@ -100,14 +135,24 @@ function isTableHeader(columns: PdfColumn[]): boolean {
 
 /** The table header that contains `lines[lineIndex]`, with labels that wrap over up to three lines. */
 export function findHeader(lines: PdfLine[], lineIndex: number): PdfHeader | undefined {
-  const base = lines[lineIndex];
-  if (!base || base.cells.length < 2 || !hasOnlyLabels(base)) return undefined;
+  const line = lines[lineIndex];
+  if (!line) return undefined;
+  const { labelLine: base, panelLeft } = splitSidePanel(line);
+  if (base.cells.length < 2 || !hasOnlyLabels(base)) return undefined;
   if (
     !base.cells.some(
       ({ text }) => getColumnRole(text) === 'date' || classifyHeader(text).text === 'description',
     )
   )
     return undefined;
+
+  if (panelLeft !== undefined) {
+    const columns = stackLabels([base]);
+    const isHeader = columns.some(({ role }) => role === 'date') && isTableHeader(columns);
+    return isHeader
+      ? { columns, firstLineIndex: lineIndex, lastLineIndex: lineIndex, panelLeft }
+      : undefined;
+  }
 
   const findLastIndex = (step: number): number => {
     let index = lineIndex;

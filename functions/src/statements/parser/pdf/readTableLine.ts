@@ -1,14 +1,14 @@
 import { hasFraction, isPlaceholder, parseAmountCell } from '../values/amountCell';
 import { isCurrencyMark } from '../values/currencyMarks';
 import { parseDateCell } from '../values/dateCell';
-import { isAmountColumn, isMoneyColumn, type PdfColumn } from './findHeader';
+import { isAmountColumn, isCodeColumn, isMoneyColumn, type PdfColumn } from './findHeader';
 import { measureOverlap, type PdfCell, type PdfLine } from './pdfLine';
 
 /** A line's cells, sorted into the table's columns. */
 export interface TableLine {
   line: PdfLine;
   dates: string[];
-  /** Cells of the money and direction columns. */
+  /** Cells of the money and code columns. */
   valuesByColumn: Map<PdfColumn, string>;
   textCells: PdfCell[];
   /** Cells of reference and category columns. */
@@ -28,6 +28,7 @@ export interface TableGeometry {
 
 const MAX_DATE_WORDS = 6;
 const MAX_AMOUNT_WORDS = 4;
+const MAX_CODE_LENGTH = 12;
 /** In font sizes. */
 const MAX_HEADER_DISTANCE = 3;
 /** In font sizes: how far a right-aligned amount can be from its left-aligned label. */
@@ -154,6 +155,18 @@ function isNoise({ text }: PdfCell, column: PdfColumn | undefined): boolean {
   );
 }
 
+/** True for text right of the amounts that is under no label, or under one that is not a description's. */
+function isRightOfTable(
+  cell: PdfCell,
+  nearest: PdfColumn | undefined,
+  columns: PdfColumn[],
+): boolean {
+  const lastMoneyColumn = columns.findLast(isMoneyColumn);
+  if (!lastMoneyColumn || !nearest) return false;
+  if (nearest === lastMoneyColumn) return cell.left > lastMoneyColumn.right;
+  return nearest.role === 'other' && nearest.left > lastMoneyColumn.left;
+}
+
 export function readTableLine(line: PdfLine, geometry: TableGeometry): TableLine {
   const { columns } = geometry;
   const { dateCells, otherCells } = splitDates(
@@ -182,15 +195,13 @@ export function readTableLine(line: PdfLine, geometry: TableGeometry): TableLine
         other.role === 'description' &&
         measureOverlap(other, getCellStart(cell, line.fontSize)) > 0,
     );
-    const isInSidePanel =
-      nearest?.role === 'other' &&
-      columns.indexOf(nearest) === columns.findLastIndex(isMoneyColumn) + 1;
+    const isInSidePanel = isRightOfTable(cell, nearest, columns);
 
     if (moneyColumn) {
       if (!result.valuesByColumn.has(moneyColumn))
         result.valuesByColumn.set(moneyColumn, cell.text);
       result.hasAmount ||= moneyColumn.role !== 'balance';
-    } else if (column?.role === 'direction') {
+    } else if (column && isCodeColumn(column) && cell.text.length <= MAX_CODE_LENGTH) {
       result.valuesByColumn.set(column, cell.text);
     } else if (nearest?.role === 'date' && /^20\d\d$/.test(cell.text)) {
       result.wrappedYear = cell.text;

@@ -17,6 +17,14 @@ const HEADING_LINE_COUNT = 3;
 /** The share of dated lines that must have an amount at a position for it to be a column. */
 const MIN_COLUMN_SHARE = 0.02;
 
+function filterCells(lines: PdfLine[], isKept: (cell: PdfCell) => boolean): PdfLine[] {
+  return lines.flatMap((line) => {
+    const cells = line.cells.filter(isKept);
+    if (cells.length === 0) return [];
+    return cells.length === line.cells.length ? line : { ...line, cells };
+  });
+}
+
 /** Splits tables that are printed side by side, each with its own date column. */
 function splitPanels(block: PdfBlock): PdfBlock[] {
   const { columns } = block;
@@ -26,20 +34,16 @@ function splitPanels(block: PdfBlock): PdfBlock[] {
   const [leftColumn, rightColumn] = [columns[splitIndex - 1], columns[splitIndex]];
   if (!leftColumn || !rightColumn) return [block];
   const boundary = rightColumn.left - Math.min(10, (rightColumn.left - leftColumn.right) / 2);
-  const selectLines = (isInPanel: (cell: PdfCell) => boolean): PdfLine[] =>
-    block.lines
-      .map((line) => ({ ...line, cells: line.cells.filter(isInPanel) }))
-      .filter(({ cells }) => cells.length > 0);
   return [
     {
       ...block,
       columns: columns.slice(0, splitIndex),
-      lines: selectLines(({ left }) => left < boundary),
+      lines: filterCells(block.lines, ({ left }) => left < boundary),
     },
     ...splitPanels({
       ...block,
       columns: columns.slice(splitIndex),
-      lines: selectLines(({ left }) => left >= boundary),
+      lines: filterCells(block.lines, ({ left }) => left >= boundary),
     }),
   ];
 }
@@ -52,19 +56,24 @@ export function splitAtHeaders(lines: PdfLine[]): PdfBlock[] {
     headers.push(header);
     lineIndex = header.lastLineIndex;
   }
-  return headers.flatMap(({ columns, firstLineIndex, lastLineIndex }, index) => {
-    const headerLine = lines[firstLineIndex];
-    const linesAbove = lines.slice(
-      Math.max(0, firstLineIndex - HEADING_LINE_COUNT),
-      firstLineIndex,
-    );
-    return splitPanels({
-      columns,
-      headerLine,
-      headingLines: linesAbove.filter(({ pageNumber }) => pageNumber === headerLine?.pageNumber),
-      lines: lines.slice(lastLineIndex + 1, headers[index + 1]?.firstLineIndex),
-    });
-  });
+  return headers.flatMap(
+    ({ columns, firstLineIndex, lastLineIndex, panelLeft = Infinity }, index) => {
+      const headerLine = lines[firstLineIndex];
+      const linesAbove = lines.slice(
+        Math.max(0, firstLineIndex - HEADING_LINE_COUNT),
+        firstLineIndex,
+      );
+      return splitPanels({
+        columns,
+        headerLine,
+        headingLines: linesAbove.filter(({ pageNumber }) => pageNumber === headerLine?.pageNumber),
+        lines: filterCells(
+          lines.slice(lastLineIndex + 1, headers[index + 1]?.firstLineIndex),
+          ({ right }) => right <= panelLeft,
+        ),
+      });
+    },
+  );
 }
 
 /** The extents that `cells` cover, each with the number of cells in it. */
@@ -99,19 +108,26 @@ export function createHeaderlessBlock(
         Math.max(1, cells.findLastIndex((cell) => !isMoneyCell(cell) && cell.text.length > 3) + 1),
       )
       .filter(isMoneyCell);
-  const datedLines = lines.filter((line) => findDateCell(line) && listMoneyCells(line).length > 0);
+  const hasMoney = (line: PdfLine): boolean => listMoneyCells(line).length > 0;
+  const datedRowLines = lines.filter((line) => findDateCell(line) && hasMoney(line));
+  // Without dated rows, each date is a heading above the rows of its day.
+  const hasDateHeadings = datedRowLines.length === 0;
+  const datedLines = hasDateHeadings ? lines.filter(findDateCell) : datedRowLines;
+  const rowLines = hasDateHeadings
+    ? lines.slice(lines.findIndex(findDateCell)).filter(hasMoney)
+    : datedRowLines;
   const [dateSpan] = clusterCells(datedLines.flatMap((line) => findDateCell(line) ?? [])).sort(
     (first, second) => second.cellCount - first.cellCount,
   );
-  if (!dateSpan || !datedLines[0]) return undefined;
+  if (!dateSpan || !rowLines[0]) return undefined;
 
-  const moneySpans = clusterCells(datedLines.flatMap(listMoneyCells)).filter(
-    ({ cellCount }) => cellCount >= datedLines.length * MIN_COLUMN_SHARE,
+  const moneySpans = clusterCells(rowLines.flatMap(listMoneyCells)).filter(
+    ({ cellCount }) => cellCount >= rowLines.length * MIN_COLUMN_SHARE,
   );
   const columns: PdfColumn[] = [
-    { ...dateSpan, text: 'Date', role: 'date' },
+    ...(hasDateHeadings ? [] : [{ ...dateSpan, text: 'Date', role: 'date' as const }]),
     {
-      left: dateSpan.right + 1,
+      left: hasDateHeadings ? dateSpan.left : dateSpan.right + 1,
       right: (moneySpans[0]?.left ?? Infinity) - 1,
       text: '',
       role: 'description',

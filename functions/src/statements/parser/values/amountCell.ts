@@ -37,7 +37,7 @@ const DIRECTIONS_BY_MARKER: Record<string, Direction> = {
   OD: -1,
   AF: -1,
 };
-const PLACEHOLDER = /^(?:[-_*./ ]*|n\/?a|null|nil|none|\p{Sc} ?-+|-+ ?\p{Sc})$/iu;
+const PLACEHOLDER = /^(?:[-_*./ ]*|n\/?a|null|nil|none|blank\.?|\p{Sc} ?-+|-+ ?\p{Sc})$/iu;
 
 /** True for an empty cell and for what banks print in one. */
 export function isPlaceholder(cell: string): boolean {

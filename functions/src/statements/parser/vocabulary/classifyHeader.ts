@@ -55,7 +55,7 @@ function getTextRole(label: string): TextRole | undefined {
   const hasBothDirections = terms.DEBIT_HEADER.test(label) && terms.CREDIT_HEADER.test(label);
   if (hasBothDirections || terms.DIRECTION_HEADER.test(label)) return 'direction';
   if (terms.CARD_HEADER.test(label)) return 'card';
-  if (terms.INSTALMENT_HEADER.test(label)) return 'instalment';
+  if (terms.INSTALMENT_HEADER.test(label) && !terms.AMOUNT_HEADER.test(label)) return 'instalment';
   if (terms.CURRENCY_HEADER.test(label))
     return terms.FOREIGN_HEADER.test(label) ? 'ignored' : 'currency';
   if (terms.DESCRIPTION_HEADER.test(label)) return 'description';

@@ -40,7 +40,9 @@ const PENDING_CELL = compileTerms(`
 
 const UNBOOKED_STATUS = compileTerms(`
   pending, processing, authorised, authorized, authorisation, authorization, hold, scheduled, declined, denied, rejected, failed, reverted, reversed, cancel*, void*, expired, vorgemerkt,
-  ausstehend, abgelehnt, storniert, attente, refuse*, annul*, pendiente, rechazad*, anulad*, pendente, recusad*, agendad*, sospeso, rifiutat*, non contabilizzato, reserv*, 未確定, 失败, 关闭, 失敗, 취소`);
+  ausstehend, abgelehnt, storniert, attente, refuse*, annul*, pendiente, rechazad*, anulad*, pendente, recusad*, agendad*, sospeso, autorizzato, rifiutat*, non contabilizzato, reserv*, 未確定, 失败, 关闭, 失敗, 취소`);
+
+const HOLD_CELL = compileTerms('authorization, authorisation, hold, =memo');
 
 function selectDirection(isInflow: boolean, isOutflow: boolean): Direction | undefined {
   if (isInflow === isOutflow) return undefined;
@@ -71,6 +73,10 @@ export function guessDirection(description: string, isLiability: boolean): Direc
 
 export function isPendingCell(cell: string): boolean {
   return PENDING_CELL.test(foldLabel(cell));
+}
+
+export function isHoldCell(cell: string): boolean {
+  return HOLD_CELL.test(foldLabel(cell));
 }
 
 export function isUnbookedStatus(cell: string): boolean {

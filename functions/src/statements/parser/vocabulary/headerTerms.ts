@@ -27,7 +27,7 @@ export const DEBIT_HEADER = compileTerms(`
   debit*, debet*, dr, withdraw*, out, outflow*, outgoing*, spent, spend, expense*, charges, =charge, subtraction*, purchases, soll,
   belastung*, lastschrift*, *ausgang*, ausgabe*, abgang, af, cargo*, debe, retiro*, egreso*, salida*, gasto*, giros, saida*, addebit*,
   uscit*, dare, retrait*, depense*, sortie*, uttag, ut, uttak, haevet, otto, obciazeni*, wydatki, terheles, vydaj*, borc, расход*,
-  списание, дебет, χρεωση, isplata, keluar, ghi no, חובה, בחובה, مدين, 出金, 引出, 引き出, 払出, 引落, 支出, 借方, 支取, 提款, 转出, 轉出, 출금, 찾으신, ถอน`);
+  списание, дебет, χρεωση, isplata, keluar, ghi no, חובה, בחובה, مدين, 出金, 引出, 引き出, 払出, 引落, 支出, 借方, 支取, 提款, 提出, 转出, 轉出, 출금, 찾으신, ถอน`);
 
 export const CREDIT_HEADER = compileTerms(`
   credit*, kredit*, cr, deposit*, paid in, money in, amount in, =in, in out, inflow*, incoming*, received, receipts, income, addition*, lodgement*, refund*,
@@ -43,11 +43,12 @@ export const PAYMENT_HEADER = compileTerms(
 export const AMOUNT_HEADER = compileTerms(`
   amount*, amt, value, sum, net, gross, =total, *betrag*, umsatz, =umsatze, montant*, somme, importe*, monto*, cantidad, valor*, montante, quantia, import, importo,
   *bedrag*, *belopp*, *beløp*, *beløb*, maara, summa, suma, kwota, castka, ciastka, objem, *osszeg*, tutar*, сумма, сума, ποσο, iznos, znesek,
-  jumlah, mutasi, nominal, so tien, upphæð, netto, brutto, סכום, المبلغ, 金額, 金额, 利用額, 发生额, 금액, จำนวนเงิน`);
+  jumlah, mutasi, nominal, so tien, upphæð, netto, brutto, =pesos, =soles, =dolares, סכום, المبلغ, 金額, 金额, 利用額, 发生额, 금액, จำนวนเงิน`);
 
 /** Marks the amount that the account was charged, among several amount columns. */
 export const BILLED_HEADER = compileTerms(`
-  billed, billing, net, netto, liquido, settle*, charged, account, compte, rachunku, uctu, счета, платежа, חיוב, 记账, 入账, 入帳, 清算, 结算`);
+  billed, billing, net, netto, liquido, settle*, charged, account, compte, rachunku, uctu, счета, платежа, חיוב, 记账, 入账, 入帳, 清算, 结算,
+  cuota, parcela, 支払金額, 支払い金額, 請求`);
 
 export const FOREIGN_HEADER = compileTerms(`
   foreign, orig*, local, fx, fremd*, ursprung*, estrangeir*, extranjer*, etranger*, ester*, exchange, oorspronkelijk*, 現地, 外貨, 海外, 外币, 外幣, 原币, 해외`);
@@ -95,8 +96,11 @@ export const CARD_HEADER = compileTerms(`
   =card, card no, card number, card last*, last 4*, kartennummer, =karte, =carte, numero de carte, =cartao, final do cartao, =tarjeta, =carta, kortnummer, номер карты, カード番号, 末四位, 卡号, 卡號`);
 
 export const INSTALMENT_HEADER = compileTerms(
-  `parcela*, cuota*, instalment*, installment*, taksit`,
+  `parcela*, cuota*, instalment*, installment*, taksit, 今回回数, 何回目`,
 );
+
+/** Heads an instalment's number without its count. */
+export const INSTALMENT_NUMBER_HEADER = compileTerms(`今回回数, 何回目`);
 
 export const PAYEE_HEADER = compileTerms(`
   payee, payer, merchant, name, counterpart*, counter party, beneficia*, recipient, vendor, *empfanger*, auftraggeber*, begunstigt*, zahlungspflichtig*,
@@ -116,5 +120,5 @@ export const DESCRIPTION_HEADER = compileTerms(`
 
 /** Text that does not describe the transaction. */
 export const OTHER_TEXT_HEADER = compileTerms(`
-  *categor*, *kategor*, branche, emoji, address, adresse, city, country, land, pais, product, account, rachunek, konto*, *inhaber*, holder, cardholder, member, purchased by, user*, felhasznalo*,
+  *categor*, *kategor*, branche, emoji, address, adresse, city, country, land, pais, product, produkt, account, rachunek, konto*, *inhaber*, holder, cardholder, member, purchased by, user*, felhasznalo*,
   nome no cartao, titular, branch, agencia, oficina, sucursal, channel, receipt, tags, labels, time, zone, 利用者, カテゴリ, 国家, 钞汇, 渠道, 银行, 分类`);

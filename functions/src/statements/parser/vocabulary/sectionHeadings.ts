@@ -4,7 +4,7 @@ import { compileTerms, foldLabel } from './terms';
 export type SectionKind = 'inflow' | 'outflow' | 'payments' | 'mixed' | 'pending' | 'excluded';
 
 const PENDING_HEADING = compileTerms(`
-  pending, uncleared, not yet booked, vorgemerkt*, nicht gebucht*, en attente, pendientes, pendentes, non contabilizzati, 未確定`);
+  pending, reverted, declined, uncleared, not yet booked, vorgemerkt*, nicht gebucht*, en attente, pendientes, pendentes, non contabilizzati, 未確定`);
 
 const EXCLUDED_HEADING = compileTerms(`
   daily balance*, daily ending balance*, daily ledger balance*, balance summary, balance by date, upcoming, scheduled, future, interest charge calculation, year to date, rewards summary, rewards activity,
