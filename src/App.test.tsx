@@ -54,6 +54,7 @@ function renderApp(authUser: AuthUser | null) {
       setChannelNames: async () => undefined,
       getPermission: async () => 'granted',
       replaceScheduled: async () => undefined,
+      cancelAll: async () => undefined,
       subscribeToTaps: () => () => undefined,
     },
     remoteDatabase: server,
