@@ -1,4 +1,5 @@
 import { buildAccount } from '../../src/domain/testing/ledgerBuilders';
+import { askQuestion, getQuestionField } from './support/assistantSteps';
 import { addLunch, saveSheet } from './support/budgetSteps';
 import { deleteAccount } from './support/deleteAccount';
 import { expect, test } from './support/fixtures';
@@ -61,6 +62,21 @@ test('3. a monthly bill due on the 10th shows every month and reminds on the 9th
 
   await app.tapNotification((await app.listFiredNotifications())[0]);
   await expect(page.getByRole('dialog', { name: 'Electricity' })).toBeVisible();
+});
+
+test('4. after 3 questions a Free user has 0 left and cannot ask a 4th', async ({ app, page }) => {
+  await app.open();
+  await app.navigate('Assistant');
+
+  for (const [index, concept] of ['inflation', 'a bond', 'a dividend'].entries()) {
+    await askQuestion(page, `What is ${concept}?`);
+    await expect(page.getByText(`${2 - index} of 3 questions left`)).toBeVisible();
+  }
+
+  await expect(getQuestionField(page)).toHaveCount(0);
+  await page.getByRole('button', { name: 'Get more questions' }).click();
+  await expect(page.getByText('Upgrade for more questions')).toBeVisible();
+  expect(await app.readDocuments('usageCounters')).toMatchObject([{ questionsUsed: 3 }]);
 });
 
 test('5. the converter shows 100 USD as 500.00 BRL at the cached rate of 0.2', async ({

@@ -90,6 +90,8 @@ export interface Lexicon {
   periods: PeriodLexicon;
   /** An object of spending that is left once the known words are `\0`: "on my dog". */
   unknownSubject: Patterns;
+  /** The positions at which a compound is split with `·`, so that both of its words are found. */
+  compoundHeads?: RegExp;
   /** A question about several concepts gets the first two. */
   concepts: Record<ConceptId, Patterns>;
 }

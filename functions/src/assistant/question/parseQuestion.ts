@@ -52,7 +52,10 @@ export function parseQuestion(
   aggregates: Aggregates,
 ): ParsedQuestion {
   const lexicon = getLexicon(language);
-  const utterance = createUtterance(question, language);
+  const utterance = createUtterance(
+    lexicon.compoundHeads ? question.replace(lexicon.compoundHeads, '·') : question,
+    language,
+  );
   const concepts = listUnique(findKeywords(utterance, lexicon.concepts).map(({ key }) => key));
   const allKeywords = findKeywords<Cue | SpendingCategory>(utterance, {
     ...lexicon.cues,

@@ -86,7 +86,7 @@ export const ENGLISH_LEXICON: Lexicon = {
       rate (today|now), current(?= (inflation|interest|exchange)), convert, weather, recipes?,
       ^(please )?(add|delete|remove|create|set|send|transfer|cancel|remind|book|write|order|play|translate|pay|change),
       government, people, americans?, average (person|family|household),
-      (much|what) (does|do)(?= (?!i\\s|my\\s|we\\s|all\\s|the bills)…(earn|spend|make|charge)(?!@)),
+      (much|what) (does|do)(?=\\s(?!i\\s|my\\s|we\\s|all\\s|the bills)…(earn|spend|make|charge)(?!@)),
       (?<!(what|how|where|that|month|year|it) )(?<=@ )s(?= net worth), who, lottery`,
     neutral: `show( me)?, tell me, please, so far, in (total|all), overall,
       on (everything|things|stuff), at (the moment|present|all), right now, may i, for me,

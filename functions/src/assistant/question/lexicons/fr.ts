@@ -116,7 +116,7 @@ export const FRENCH_LEXICON: Lexicon = {
       (?<![0-9] )derni(ers|ères) (jours|semaines|mois), week ends, semaine d[ue]`,
   },
   unknownSubject:
-    '(chez|pour|en|dans|avec|au|aux|sur)\\s((le|la|les|l|mon|ma|mes|un|une|des)\\s)?(?!(les|mon|mes|une|des|moi|quoi|quel|quelle|mois|année|période|même|tout|toute|ensemble|gros|suis|est|chaque)(?!@))@@@*',
+    '(chez|pour|en|dans|avec|au|aux|sur)\\s((le|la|les|l|mon|ma|mes|un|une|des)\\s)?(?!(les|mon|mes|une|des|moi|quoi|quel|quelle|mois|année|période|même|tout|toute|ensemble|gros|suis|est|sont|sommes|chaque)(?!@))@@@*',
   concepts: {
     compoundInterest: 'intérêts? composés?, capitalisation',
     interest: `(taux d')?intérêts?`,
