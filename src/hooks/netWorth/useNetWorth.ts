@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { getNetWorth, type NetWorth, type NetWorthSource } from '../../domain/netWorth/getNetWorth';
+import type { MoneyScope } from '../../domain/spending/moneyScope';
 import { useDataStore } from '../../state/dataStore';
 import { useDeviceStore } from '../../state/deviceStore';
 import { useLedger } from '../accounts/useLedger';
@@ -10,7 +11,10 @@ import { useCurrencyConverter } from '../rates/useCurrencyConverter';
  * Returns the net worth that the user's plan shows, and the `source` for its history. With
  * `onlyCurrency`, it covers the accounts in that currency and is not converted.
  */
-export function useNetWorth(onlyCurrency?: string): NetWorth & { source: NetWorthSource } {
+export function useNetWorth(
+  scope: MoneyScope = 'all',
+  onlyCurrency?: string,
+): NetWorth & { source: NetWorthSource } {
   const accountsById = useDataStore((state) => state.accounts);
   const ledger = useLedger();
   const plan = useDataStore((state) => state.user?.plan ?? 'free');
@@ -26,7 +30,8 @@ export function useNetWorth(onlyCurrency?: string): NetWorth & { source: NetWort
       ledger,
       converter,
       today,
+      scope,
     };
     return { ...getNetWorth(source, plan), source };
-  }, [accountsById, ledger, converter, today, plan, onlyCurrency]);
+  }, [accountsById, ledger, converter, today, plan, scope, onlyCurrency]);
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ScopeSwitch } from '../../components/business/ScopeSwitch';
 import { Card } from '../../components/Card';
 import { LineChart } from '../../components/charts/LineChart';
 import { FigureStrip } from '../../components/FigureStrip';
@@ -11,6 +12,7 @@ import { Text } from '../../components/Text';
 import { addDays, addMonths, getFirstDay, getMonth, type Month } from '../../domain/dates/day';
 import { getCashFlow } from '../../domain/spending/getCashFlow';
 import { getCumulativeSpending } from '../../domain/spending/getCumulativeSpending';
+import type { MoneyScope } from '../../domain/spending/moneyScope';
 import type { TransactionFilter } from '../../domain/transactions/filterTransactions';
 import { useSpendingSource } from '../../hooks/spending/useSpendingSource';
 import { useFormat } from '../../hooks/useFormat';
@@ -21,7 +23,8 @@ export function MonthFlowCard(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const source = useSpendingSource();
+  const [scope, setScope] = useState<MoneyScope>('personal');
+  const source = useSpendingSource(scope);
   const { currency } = source.converter;
 
   const { month, previousMonth, range, cashFlow, values, previousValues } = useMemo(() => {
@@ -48,11 +51,12 @@ export function MonthFlowCard(): ReactElement {
   }
 
   function openTransactions(filter?: TransactionFilter): void {
-    navigation.navigate('Transactions', { range, scope: 'personal', ...filter });
+    navigation.navigate('Transactions', { range, scope, ...filter });
   }
 
   return (
     <>
+      <ScopeSwitch value={scope} onChange={setScope} />
       <Card testID="month-flow" style={styles.card}>
         <View style={styles.titleRow}>
           <Text role="heading" variant="label">

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScopeSwitch } from '../../components/business/ScopeSwitch';
 import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Skeleton, SkeletonList } from '../../components/feedback/Skeleton';
@@ -10,6 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { CurrencyChip } from '../../components/pickers/CurrencyChip';
 import { DISPLAY_CURRENCY_CODES } from '../../domain/money/currencies';
+import { isInScope, type MoneyScope } from '../../domain/spending/moneyScope';
 import { useNetWorth } from '../../hooks/netWorth/useNetWorth';
 import { useAreFiguresReady } from '../../hooks/useAreFiguresReady';
 import { pullChanges, updatePreferences } from '../../state/dataActions';
@@ -58,16 +60,18 @@ export function NetWorthScreen(): ReactElement {
 function NetWorthContent(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const netWorth = useNetWorth();
+  const [scope, setScope] = useState<MoneyScope>('all');
+  const netWorth = useNetWorth(scope);
   const { source, subtotals, total } = netWorth;
   const displayCurrency = source.converter.currency;
   const rateCurrencies = [displayCurrency, ...subtotals.map((subtotal) => subtotal.currency)];
   const omittedNames = source.accounts
-    .filter((account) => !account.isArchived && !account.balance)
+    .filter((account) => !account.isArchived && !account.balance && isInScope(scope, account))
     .map((account) => account.name);
 
   return (
     <>
+      <ScopeSwitch value={scope} onChange={setScope} />
       {subtotals.length === 0 && (
         <EmptyState
           icon="globe-outline"

@@ -30,7 +30,7 @@ export function SubtotalsView({
     .map((subtotal) => subtotal.currency)
     .sort((a, b) => Number(b === displayCurrency) - Number(a === displayCurrency));
   const currency = currencies.includes(chosenCurrency) ? chosenCurrency : currencies[0];
-  const { source, total } = useNetWorth(currency);
+  const { source, total } = useNetWorth(netWorth.source.scope, currency);
 
   return (
     <>

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup } from '../../components/ChipGroup';
+import { ScopeSwitch } from '../../components/business/ScopeSwitch';
 import { Skeleton, SkeletonList } from '../../components/feedback/Skeleton';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { getMonth } from '../../domain/dates/day';
-import { MONEY_SCOPES, type MoneyScope } from '../../domain/spending/moneyScope';
+import type { MoneyScope } from '../../domain/spending/moneyScope';
 import { createMonthPeriod } from '../../domain/spending/period';
 import { useAreFiguresReady } from '../../hooks/useAreFiguresReady';
 import { pullChanges } from '../../state/dataActions';
@@ -24,11 +24,6 @@ export function SpendingScreen(): ReactElement {
   const today = useDeviceStore((state) => state.today);
   const isHistoryLoaded = useDataStore((state) => state.isHistoryLoaded);
   const areFiguresReady = useAreFiguresReady();
-  // Business accounts outlive a downgrade, and their spending stays visible.
-  const hasBusinessMoney = useDataStore(
-    ({ user, accounts }) =>
-      user?.plan === 'business' || Object.values(accounts).some((account) => account.isBusiness),
-  );
   const [period, setPeriod] = useState(createMonthPeriod(getMonth(today)));
   const [dimension, setDimension] = useState<Dimension>('category');
   const [scope, setScope] = useState<MoneyScope>('personal');
@@ -53,14 +48,7 @@ export function SpendingScreen(): ReactElement {
         value={dimension}
         onChange={setDimension}
       />
-      {hasBusinessMoney && (
-        <ChipGroup
-          label={t('spending.scope.label')}
-          options={MONEY_SCOPES.map((value) => ({ value, label: t(`spending.scope.${value}`) }))}
-          value={scope}
-          onChange={setScope}
-        />
-      )}
+      <ScopeSwitch value={scope} onChange={setScope} />
       {areFiguresReady && isHistoryLoaded ? (
         <SpendingContent
           period={period}

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScopeSwitch } from '../../components/business/ScopeSwitch';
 import { CATEGORY_APPEARANCE } from '../../components/categories/categoryAppearance';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
@@ -30,6 +31,10 @@ export function FilterFields({ filter, onChange }: FilterProps): ReactElement {
 
   return (
     <>
+      <ScopeSwitch
+        value={filter.scope ?? 'all'}
+        onChange={(scope) => onChange({ scope: scope === 'all' ? undefined : scope })}
+      />
       <Section title={t('transactions.filters.dates')}>
         <DateRangeFilter range={filter.range} onChange={(range) => onChange({ range })} />
       </Section>
