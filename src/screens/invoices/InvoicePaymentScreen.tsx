@@ -11,7 +11,11 @@ import { listCashAccounts } from '../../domain/business/businessCash';
 import type { IssuedInvoice } from '../../domain/business/invoice';
 import { isOpenInvoice } from '../../domain/business/invoiceStatus';
 import { getRemainderMinor } from '../../domain/business/invoiceTotals';
-import { createPaymentFormSchema, type PaymentDraft } from '../../domain/business/paymentForm';
+import {
+  createPaymentFormSchema,
+  type PaymentDraft,
+  type PaymentFormValues,
+} from '../../domain/business/paymentForm';
 import { useFormat } from '../../hooks/useFormat';
 import { recordInvoicePayment } from '../../state/business/businessActions';
 import { useDataStore } from '../../state/dataStore';
@@ -53,7 +57,7 @@ function PaymentSheet({
   const defaultAccount = listCashAccounts(accounts).find(
     ({ currency, type }) => currency === invoice.currency && type !== 'card',
   );
-  const form = useForm({
+  const form = useForm<PaymentFormValues, unknown, PaymentDraft>({
     resolver: zodResolver(createPaymentFormSchema(invoice, accounts, format.locale)),
     defaultValues: {
       amountText: format.formatAmountInput(getRemainderMinor(invoice), invoice.currency),

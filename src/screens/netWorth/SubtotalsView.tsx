@@ -6,14 +6,14 @@ import { showUpgradePrompt } from '../../components/feedback/showUpgradePrompt';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { Section } from '../../components/lists/Section';
-import type { NetWorth } from '../../domain/netWorth/getNetWorth';
+import type { NetWorth, NetWorthSource } from '../../domain/netWorth/getNetWorth';
 import { useNetWorth } from '../../hooks/netWorth/useNetWorth';
 import { BalanceSplit } from './BalanceSplit';
 import { NetWorthOverview } from './NetWorthOverview';
 import { SubtotalRow } from './SubtotalRow';
 
 interface SubtotalsViewProps {
-  netWorth: NetWorth;
+  netWorth: NetWorth & { source: NetWorthSource };
   displayCurrency: string;
   rateCurrencies: readonly string[];
 }

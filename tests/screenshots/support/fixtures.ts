@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { languageSchema } from '../../../src/domain/users/user';
 import { test as appTest } from '../../e2e/support/fixtures';
 
-const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
+export const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
 const WIDTH = process.env.SCREENSHOT_WIDTH;
 const LANGUAGE = languageSchema.optional().parse(process.env.SCREENSHOT_LANGUAGE);
 const LAYOUT_DELAY_MS = 400;
