@@ -12,8 +12,14 @@ import { Badge } from '../Badge';
 import { ListRow } from '../lists/ListRow';
 import { INVOICE_STATUS_COLORS } from './invoiceAppearance';
 
+interface InvoiceRowProps {
+  invoice: Invoice;
+  /** Shows the amount as money in, for a list that also has bills. */
+  isSigned?: boolean;
+}
+
 /** Shows the remainder of an open invoice, and the total of any other. */
-export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
+export function InvoiceRow({ invoice, isSigned = false }: InvoiceRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -48,8 +54,10 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
       iconColor={INVOICE_STATUS_COLORS[status]}
       title={invoice.clientName}
       subtitle={getSubtitle()}
-      value={format.formatMoney(isPartPaid ? remainderMinor : totalMinor, invoice.currency)}
-      valueColor={status === 'void' ? 'textSecondary' : 'text'}
+      value={format.formatMoney(isPartPaid ? remainderMinor : totalMinor, invoice.currency, {
+        sign: isSigned ? 'always' : 'auto',
+      })}
+      valueColor={isSigned ? 'positive' : status === 'void' ? 'textSecondary' : 'text'}
       secondaryValue={
         isPartPaid
           ? t('business.row.ofTotal', { amount: format.formatMoney(totalMinor, invoice.currency) })

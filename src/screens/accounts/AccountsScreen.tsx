@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScopeSwitch } from '../../components/business/ScopeSwitch';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SkeletonList } from '../../components/feedback/Skeleton';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import type { MoneyScope } from '../../domain/spending/moneyScope';
 import { useActiveAccounts } from '../../hooks/accounts/useActiveAccounts';
 import { pullChanges } from '../../state/dataActions';
 import { useDataStore } from '../../state/dataStore';
@@ -22,6 +24,7 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
   const isDownloadComplete = useDataStore((state) => state.isDownloadComplete);
   const hasAccounts = useDataStore((state) => Object.keys(state.accounts).length > 0);
   const hasActiveAccounts = useActiveAccounts().length > 0;
+  const [scope, setScope] = useState<MoneyScope>('all');
   const addAction = { label: t('accounts.add'), onPress: () => navigation.navigate('AddAccount') };
 
   return (
@@ -46,8 +49,9 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
       )}
       {isDownloadComplete && hasAccounts && (
         <>
-          {hasActiveAccounts && <NetWorthCard />}
-          <AccountGroups />
+          <ScopeSwitch value={scope} onChange={setScope} />
+          {hasActiveAccounts && <NetWorthCard scope={scope} />}
+          <AccountGroups scope={scope} />
           <AccountUsage />
         </>
       )}

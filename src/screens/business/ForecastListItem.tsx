@@ -50,7 +50,7 @@ export function ForecastListItem({
         {entry.type === 'item' ? (
           <OccurrenceRow occurrence={entry.occurrence} showsDay />
         ) : (
-          <InvoiceRow invoice={entry.invoice} />
+          <InvoiceRow invoice={entry.invoice} isSigned />
         )}
       </ListCell>
     );

@@ -24,7 +24,7 @@ export function DayAgenda({ day, occurrences, invoices }: CalendarDay): ReactEle
         <OccurrenceRow key={occurrence.key} occurrence={occurrence} />
       ))}
       {invoices.map((invoice) => (
-        <InvoiceRow key={invoice.id} invoice={invoice} />
+        <InvoiceRow key={invoice.id} invoice={invoice} isSigned />
       ))}
       {isEmpty && (
         <ListRow

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import type { CurrencySubtotal, NetWorthSource } from '../../domain/netWorth/getNetWorth';
 import { getNetWorthHistory } from '../../domain/netWorth/getNetWorthHistory';
 import type { BalanceSummary } from '../../domain/netWorth/summarizeBalances';
+import type { MoneyScope } from '../../domain/spending/moneyScope';
 import { useNetWorth } from '../../hooks/netWorth/useNetWorth';
 import { useRateStatus } from '../../hooks/rates/useRateStatus';
 import { useAreFiguresReady } from '../../hooks/useAreFiguresReady';
@@ -24,12 +25,12 @@ const SPARKLINE_WIDTH_RATIO = 0.25;
 const MAX_LENGTH_BESIDE_SPARKLINE = 14;
 const MAX_SUBTOTAL_COUNT = 3;
 
-export function NetWorthCard(): ReactElement {
+export function NetWorthCard({ scope }: { scope?: MoneyScope }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const areFiguresReady = useAreFiguresReady();
-  const { source, subtotals, total } = useNetWorth();
+  const { source, subtotals, total } = useNetWorth(scope);
   const rateStatus = useRateStatus(
     total ? [total.currency, ...subtotals.map(({ currency }) => currency)] : [],
   );
