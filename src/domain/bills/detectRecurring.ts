@@ -24,6 +24,7 @@ const GRACE_DAYS = 6;
 /** An account without newer data says too little about today. */
 const MAX_DATA_AGE_DAYS = 120;
 const SAME_ITEM_TOLERANCE = 0.25;
+const THREE_PAYMENT_HISTORY_DAYS = 75;
 
 interface AccountSpan extends AccountHistory {
   lastEpochDay: number;
@@ -88,8 +89,9 @@ function listEqualAmountGroups(entries: PayeeEntry[], span: AccountSpan): PayeeE
     if (group) group.push(entry);
     else groups.set(entry.transaction.amountMinor, [entry]);
   }
-  // Among a payee's many charges, two equal ones are chance unless the history allows no third.
-  const minCount = span.dayCount < 75 ? 2 : 3;
+  // Among a payee's many charges, two equal ones are chance, except in a subscription store.
+  const isStore = entries.at(-1)?.transaction.category === 'subscriptions';
+  const minCount = isStore && span.dayCount < THREE_PAYMENT_HISTORY_DAYS ? 2 : 3;
   return [...groups.values()].filter((group) => group.length >= minCount);
 }
 

@@ -14,9 +14,23 @@ const CONTRACT_CATEGORIES: CategoryId[] = [
   'transfer',
 ];
 /** Categories in which people repeat purchases out of habit. */
-const HABIT_CATEGORIES: CategoryId[] = ['food', 'groceries', 'gifts', 'travel'];
+const HABIT_CATEGORIES: CategoryId[] = [
+  'food',
+  'groceries',
+  'gifts',
+  'travel',
+  'transport',
+  'shopping',
+];
 const MAX_CONTRACT_SPREAD = 4;
 const MAX_UNKNOWN_SPREAD = 2.5;
+/** A subscription varies only with an exchange rate or tax. More means several subscriptions. */
+const MAX_SUBSCRIPTION_SPREAD = 1.3;
+const MAX_PAIR_SPREAD = 2;
+/** Mean offsets from the schedule: weekend shifts only, and a posting delay too. */
+const EXACT_OFFSET_DAYS = 0.15;
+const CLOSE_OFFSET_DAYS = 0.7;
+const LOOSE_OFFSET_DAYS = 1.5;
 /** With less history than this, an account cannot show two, or three, monthly payments. */
 const ONE_PAYMENT_HISTORY_DAYS = 62;
 const TWO_PAYMENT_HISTORY_DAYS = 92;
@@ -55,41 +69,61 @@ function isPlausibleOnce(
   return isMajor && (category === 'housing' || category === 'income');
 }
 
+function getSpread(fit: ScheduleFit): number {
+  const amounts = listAmounts(fit);
+  return Math.max(...amounts) / Math.min(...amounts);
+}
+
+function isPlausibleTwice(
+  fit: ScheduleFit,
+  category: CategoryId,
+  history: AccountHistory,
+): boolean {
+  const { frequency, interval = 1 } = fit.repeat;
+  if (HABIT_CATEGORIES.includes(category) || (frequency === 'weekly' && category !== 'income'))
+    return false;
+  const isLongPeriod = frequency === 'yearly' || (frequency === 'monthly' && interval > 1);
+  const isComplete = isLongPeriod || history.dayCount < TWO_PAYMENT_HISTORY_DAYS;
+  const isClose = fit.meanOffsetDays <= CLOSE_OFFSET_DAYS;
+  if (!CONTRACT_CATEGORIES.includes(category)) return hasFixedAmount(fit) && isComplete && isClose;
+  const maxSpread = category === 'subscriptions' ? MAX_SUBSCRIPTION_SPREAD : MAX_PAIR_SPREAD;
+  return (
+    hasFixedAmount(fit) ||
+    (isComplete && fit.meanOffsetDays <= LOOSE_OFFSET_DAYS && getSpread(fit) <= maxSpread)
+  );
+}
+
+function isPlausibleSeries(fit: ScheduleFit, category: CategoryId): boolean {
+  const { repeat, payments, meanOffsetDays } = fit;
+  const isFixed = hasFixedAmount(fit);
+  if (category === 'subscriptions') return isFixed || getSpread(fit) <= MAX_SUBSCRIPTION_SPREAD;
+  if (CONTRACT_CATEGORIES.includes(category))
+    return isFixed || getSpread(fit) <= MAX_CONTRACT_SPREAD;
+
+  // People shop on the same weekday out of habit, but not on the same day of the month.
+  const isHabit = HABIT_CATEGORIES.includes(category);
+  if (repeat.frequency === 'weekly') {
+    return isFixed && meanOffsetDays <= CLOSE_OFFSET_DAYS && payments.length >= (isHabit ? 6 : 4);
+  }
+  if (isFixed) return meanOffsetDays <= (isHabit ? CLOSE_OFFSET_DAYS : LOOSE_OFFSET_DAYS);
+  const maxOffsetDays = category === 'other' ? CLOSE_OFFSET_DAYS : EXACT_OFFSET_DAYS;
+  return getSpread(fit) <= MAX_UNKNOWN_SPREAD && meanOffsetDays <= maxOffsetDays;
+}
+
 /** Whether the payments are evidence enough of a series, and not of similar purchases by chance. */
 export function isRecurring(
   fit: ScheduleFit,
   category: CategoryId,
   history: AccountHistory,
 ): boolean {
-  const { repeat, payments, irregularityCount, meanOffsetDays } = fit;
-  const amounts = listAmounts(fit);
-  const [minMinor, maxMinor] = [Math.min(...amounts), Math.max(...amounts)];
-  if (payments.length === 0 || category === 'cash') return false;
-  if (irregularityCount > Math.floor(payments.length / 4)) return false;
+  const paymentCount = fit.payments.length;
+  const maxMinor = Math.max(...listAmounts(fit));
+  if (paymentCount === 0 || category === 'cash') return false;
+  if (fit.irregularityCount > Math.floor(paymentCount / 4)) return false;
   if (category === 'income' && maxMinor < history.monthlyOutflowMinor * MIN_PAYDAY_SHARE)
     return false;
-  if (payments.length === 1) return isPlausibleOnce(category, maxMinor, history);
-
-  const isFixed = hasFixedAmount(fit);
-  const isContract = CONTRACT_CATEGORIES.includes(category);
-  const isWeekly = repeat.frequency === 'weekly';
-  if (HABIT_CATEGORIES.includes(category)) {
-    return isFixed && meanOffsetDays <= 0.5 && payments.length >= (isWeekly ? 6 : 3);
-  }
-  if (payments.length === 2) {
-    const isLongPeriod = repeat.frequency === 'yearly' || (!isWeekly && (repeat.interval ?? 1) > 1);
-    const isComplete = isLongPeriod || history.dayCount < TWO_PAYMENT_HISTORY_DAYS;
-    if (isWeekly && category !== 'income') return false;
-    if (isContract)
-      return isFixed || (isComplete && maxMinor <= minMinor * 1.5 && meanOffsetDays <= 1);
-    return isFixed && isComplete && meanOffsetDays <= 0.5;
-  }
-  if (isFixed) return isContract || meanOffsetDays <= 1.5;
-  if (isContract) return maxMinor <= minMinor * MAX_CONTRACT_SPREAD;
-  return (
-    category === 'other' &&
-    !isWeekly &&
-    maxMinor <= minMinor * MAX_UNKNOWN_SPREAD &&
-    meanOffsetDays <= 0.7
-  );
+  if (paymentCount === 1) return isPlausibleOnce(category, maxMinor, history);
+  return paymentCount === 2
+    ? isPlausibleTwice(fit, category, history)
+    : isPlausibleSeries(fit, category);
 }

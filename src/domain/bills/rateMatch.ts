@@ -99,10 +99,13 @@ function rateSimilarPayee(
   input: MatchInput,
   deviation: number | undefined,
 ): MatchConfidence | undefined {
-  if (deviation === 0) return 'clear';
+  const { profile, entry } = input;
+  // "Amazon" is not "Amazon Prime", while "Netflix Los Gatos" is "Netflix".
+  const isBroaderPayee = profile.payeeKeys.some((key) => containsKey(key, entry.payeeKey));
+  const isPurchase = isContradictoryPurchase(input.occurrence, entry.transaction);
+  if (deviation === 0) return isBroaderPayee || isPurchase ? 'doubtful' : 'clear';
   if (deviation === undefined) return input.isSharedPayee ? undefined : 'doubtful';
-  return deviation <= (input.isSharedPayee ? FIXED_TOLERANCE : VARIABLE_TOLERANCE) &&
-    !isContradictoryPurchase(input.occurrence, input.entry.transaction)
+  return deviation <= (input.isSharedPayee ? FIXED_TOLERANCE : VARIABLE_TOLERANCE) && !isPurchase
     ? 'doubtful'
     : undefined;
 }

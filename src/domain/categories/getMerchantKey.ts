@@ -26,6 +26,8 @@ const BANK_WORDS = new Set(
   kartenzahlung lastschrift basislastschrift girocard ec ueberweisung uberweisung dauerauftrag
   carta addebito sdd bonifico presso acquisto favore di del`.split(/\s+/),
 );
+/** Bank words that only connect others. As the first word they belong to a name, as in `Con Edison`. */
+const CONNECTOR_WORDS = new Set(['con', 'da', 'de', 'del', 'di', 'du']);
 /** Words that start the details after the merchant. */
 const TRAILER_WORDS = new Set(['ref', 'reference', 'id', 'ppd', 'conf', 'parcela', 'parc']);
 
@@ -42,10 +44,11 @@ export function getMerchantKey(description: string): string {
     .split(WORD_SEPARATOR_PATTERN);
 
   const merchantWords: string[] = [];
-  for (const word of words) {
+  for (const [index, word] of words.entries()) {
     if (word === '') continue;
     const isDetail = REFERENCE_PATTERN.test(word) || TRAILER_WORDS.has(word);
-    if (merchantWords.length === 0 && (isDetail || BANK_WORDS.has(word))) continue;
+    const isBankWord = BANK_WORDS.has(word) && !(index === 0 && CONNECTOR_WORDS.has(word));
+    if (merchantWords.length === 0 && (isDetail || isBankWord)) continue;
     if (isDetail || merchantWords.length === MAX_WORD_COUNT) break;
     merchantWords.push(word);
   }

@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { showError, showUndoToast } from '../../components/feedback/toast';
-import { ListGroup } from '../../components/lists/ListGroup';
 import { Section } from '../../components/lists/Section';
+import { SuggestionCard } from '../../components/lists/SuggestionCard';
 import { TransactionRow } from '../../components/transactions/TransactionRow';
 import { getMatchDismissalId } from '../../domain/bills/dismissalIds';
 import type { PaymentMatch } from '../../domain/bills/matchPayments';
 import { useDoubtfulMatches } from '../../hooks/bills/useBillSuggestions';
 import { linkPayment } from '../../state/calendar/calendarActions';
 import { dismissSuggestion } from '../../state/dismissalActions';
-import { SPACING } from '../../theme/metrics';
 import { showPaidToast } from '../calendar/useTogglePaid';
 import { OccurrenceSummaryRow } from './OccurrenceSummaryRow';
 
@@ -37,34 +34,21 @@ export function DoubtfulMatches(): ReactElement | null {
   return (
     <Section title={t('projection.matches.doubtfulTitle')} detail={String(matches.length)}>
       {matches.slice(0, VISIBLE_MATCH_COUNT).map((match) => (
-        <ListGroup key={match.occurrence.key}>
+        <SuggestionCard
+          key={match.occurrence.key}
+          dismissAction={{
+            label: t('projection.matches.refuse'),
+            onPress: () => refuseMatch(match).catch(showError),
+          }}
+          acceptAction={{
+            label: t('projection.matches.confirm'),
+            onPress: () => confirmMatch(match).catch(showError),
+          }}
+        >
           <OccurrenceSummaryRow occurrence={match.occurrence} />
           <TransactionRow transaction={match.transaction} />
-          <View style={styles.actions}>
-            <Button
-              size="small"
-              variant="secondary"
-              label={t('projection.matches.refuse')}
-              onPress={() => refuseMatch(match).catch(showError)}
-            />
-            <Button
-              size="small"
-              label={t('projection.matches.confirm')}
-              onPress={() => confirmMatch(match).catch(showError)}
-            />
-          </View>
-        </ListGroup>
+        </SuggestionCard>
       ))}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: SPACING.sm,
-    padding: SPACING.md,
-  },
-});

@@ -1,0 +1,81 @@
+import { createBill } from '../../src/domain/calendar/testing/calendarFixtures';
+import { buildFundedAccount, buildPayday } from '../../src/domain/projection/testing/buildSource';
+import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
+import { importStatement, JANUARY_CSV, QUARTER_CSV } from '../e2e/support/projectionSteps';
+import { expect, test } from './support/fixtures';
+
+test('left to spend, projection and bills', async ({ app, page, capture }) => {
+  await app.open({ user: { plan: 'elite' }, hasSampleData: true });
+  await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
+  await capture('projection-home');
+  await page.getByTestId('left-to-spend-card').click();
+  await capture('left-to-spend');
+  await app.navigate('Projection');
+  await capture('projection');
+  await app.navigate('Bills');
+  await capture('bills');
+  await page.getByRole('button', { name: /^Electricity, Bill/ }).click();
+  await capture('bill-detail');
+});
+
+test('suggestions, a shortfall and matches', async ({ app, page, capture }) => {
+  test.slow();
+  await app.open({
+    now: '2027-01-02T10:00',
+    documents: { accounts: [buildAccount({ source: 'statement' })] },
+  });
+  await importStatement(app, page, 'quarter.csv', QUARTER_CSV);
+  await page.getByRole('button', { name: /^Add all/ }).scrollIntoViewIfNeeded();
+  await capture('recurring-suggestions');
+  await page.getByRole('button', { name: /^Add all/ }).click();
+  await app.navigate('Calendar', { day: '2027-01-06' });
+  await capture('calendar-shortfall');
+  await page.getByTestId('month-totals-card').scrollIntoViewIfNeeded();
+  await capture('calendar-month-totals');
+  await app.navigate('Projection');
+  await capture('projection-shortfall');
+  await app.setClock('2027-02-01T10:00');
+  await importStatement(app, page, 'january.csv', JANUARY_CSV);
+  await page.getByTestId('match-row').last().scrollIntoViewIfNeeded();
+  await capture('bills-matched');
+});
+
+test('an old balance, several currencies and a doubtful match', async ({ app, page, capture }) => {
+  const accounts = [
+    buildFundedAccount(200_000),
+    buildFundedAccount(123_456_789_000, {
+      id: 'idr',
+      name: 'Rekening tabungan keluarga Jakarta Pusat',
+      currency: 'IDR',
+      country: 'ID',
+    }),
+  ];
+  const transactions = [
+    buildTransaction({
+      date: '2027-01-15',
+      description: 'ZELLE TO M KOWALSKI',
+      amountMinor: -90_000,
+      category: 'other',
+      source: 'statement',
+    }),
+  ];
+  await app.open({
+    now: '2027-01-20T10:00',
+    documents: { accounts, transactions, calendarItems: [createBill(), buildPayday()] },
+  });
+  await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
+  await capture('projection-home-currencies');
+  await app.navigate('LeftToSpend');
+  await capture('left-to-spend-currencies');
+  await app.navigate('Bills');
+  await capture('bills-doubtful');
+});
+
+test('empty states', async ({ app, page, capture }) => {
+  await app.open();
+  await app.navigate('Bills');
+  await expect(page.getByText('No bills yet')).toBeVisible();
+  await capture('bills-empty');
+  await app.navigate('Projection');
+  await capture('projection-empty');
+});
