@@ -29,7 +29,7 @@ const STYLES = `
   dl { display: flex; gap: 24pt; text-align: right; white-space: nowrap; }
   dd { margin-top: 3pt; font-weight: 600; }
   table { width: 100%; border-collapse: collapse; }
-  tr, .totals, section { break-inside: avoid; page-break-inside: avoid; }
+  tr, footer, section { break-inside: avoid; page-break-inside: avoid; }
   th, td { padding: 6pt 0 6pt 18pt; text-align: right; vertical-align: top; white-space: nowrap; }
   th { border-bottom: 1.2pt solid #121212; }
   td { border-bottom: 0.5pt solid #d8d8d8; }
@@ -104,11 +104,13 @@ export function renderInvoiceHtml(invoice: InvoiceDocument, paper: PaperFormat):
     <thead>${renderLine('th', invoice.columns)}</thead>
     <tbody>${invoice.lines.map((line) => renderLine('td', line)).join('')}</tbody>
   </table>
-  <div class="totals">
-    ${invoice.subtotals.map((row) => renderTotal(row, 'muted')).join('')}
-    ${renderTotal(invoice.total, 'total')}
-  </div>
-  ${invoice.sections.map(renderSection).join('')}
+  <footer>
+    <div class="totals">
+      ${invoice.subtotals.map((row) => renderTotal(row, 'muted')).join('')}
+      ${renderTotal(invoice.total, 'total')}
+    </div>
+    ${invoice.sections.map(renderSection).join('')}
+  </footer>
 </body>
 </html>`;
 }
