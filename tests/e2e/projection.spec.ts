@@ -48,7 +48,6 @@ test('three imported months fill the calendar, warn of a shortfall, and the next
   await expect(page.getByTestId('match-row')).toHaveCount(4);
   await app.navigate('Calendar', { day: '2027-01-06' });
   await expect(page.getByRole('checkbox', { name: 'Paid: Oakwood Apartments Rent' })).toBeChecked();
-  await page.getByRole('tab', { name: 'Home' }).click();
   await app.navigate('Bills');
   await expect(page.getByText('Up from $15.49 to $17.99.').last()).toBeVisible();
 });
@@ -99,6 +98,22 @@ test('an undone automatic match does not come back', async ({ app, page }) => {
   });
 
   await expect(page.getByTestId('match-row')).toHaveText([/Comcast/]);
+});
+
+test('undoing an import reopens the bills that it paid', async ({ app, page }) => {
+  const rent = createBill({ start: '2026-10-06', rrule: 'FREQ=MONTHLY', amountMinor: 140_000 });
+  await app.open({ now: NOW, documents: { accounts: [buildAccount()], calendarItems: [rent] } });
+  await importStatement(app, page, 'quarter.csv', QUARTER_CSV);
+  await expect
+    .poll(() => app.readDocuments('calendarItems'))
+    .toMatchObject([{ paidOccurrences: ['2026-10-06', '2026-11-06', '2026-12-06'] }]);
+
+  await page.getByRole('button', { name: 'Undo import' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Undo import' }).click();
+
+  await expect
+    .poll(() => app.readDocuments('calendarItems'))
+    .toMatchObject([{ paidOccurrences: [] }]);
 });
 
 test('a doubtful match is paid only once the user confirms it', async ({ app, page }) => {

@@ -84,6 +84,17 @@ test('two subscriptions of one payee are two suggestions', () => {
   expect(listContents(transactions)).toMatchObject([{ amountMinor: 1549 }, { amountMinor: 299 }]);
 });
 
+test('a card payment is suggested although its description names no payee', () => {
+  const transactions = buildSeries(MONTHLY_DAYS, {
+    description: 'Card payment',
+    category: 'transfer',
+  });
+
+  expect(listContents(transactions)).toMatchObject([
+    { title: 'Card payment', category: 'transfer' },
+  ]);
+});
+
 test('instalments end with the last one', () => {
   const transactions = buildSeries(MONTHLY_DAYS, { category: 'shopping' }, (index) => ({
     description: `MAGALU PARCELA ${index + 1}/6`,

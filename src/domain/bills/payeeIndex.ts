@@ -1,6 +1,7 @@
 import type { Ledger } from '../accounts/ledger';
 import { getMerchantKey } from '../categories/getMerchantKey';
 import { type DayRange, getMonth, listMonths, toEpochDay } from '../dates/day';
+import { normalizeText } from '../text/normalizeText';
 import type { Transaction } from '../transactions/transaction';
 import type { Steps } from './steps';
 
@@ -13,6 +14,8 @@ const MONTH_NAMES = new Set(
   aprile maggio giugno luglio settembre ottobre dicembre`.split(/\s+/),
 );
 
+const BANK_WORDING_PATTERN = /^[a-z]{1,30}(?: [a-z]{1,30}){0,3}/;
+
 export interface PayeeEntry {
   transaction: Transaction;
   payeeKey: string;
@@ -23,7 +26,11 @@ export interface PayeeEntry {
 
 /** Returns the merchant key without the billing month or reference that follows the name. */
 export function getPayeeKey(description: string): string {
-  const words = getMerchantKey(description).split(' ');
+  // A description such as "Card payment" consists of bank wording, which is then its only name.
+  const key =
+    getMerchantKey(description) ||
+    (BANK_WORDING_PATTERN.exec(normalizeText(description))?.[0] ?? '');
+  const words = key.split(' ');
   const endIndex = words.findIndex(
     (word, index) => index > 0 && (MONTH_NAMES.has(word) || /\d/.test(word)),
   );

@@ -8,6 +8,7 @@ import type { CategoryId } from '../categories/categoryIds';
 import { getMerchantName } from '../categories/getMerchantKey';
 import { addDays, type Day } from '../dates/day';
 import { createDocument, type Write } from '../sync/writes';
+import type { Transaction } from '../transactions/transaction';
 import { countRemainingInstalments } from './countRemainingInstalments';
 import { getRecurringDismissalId } from './dismissalIds';
 import { getMedian, type ScheduledPayment, type ScheduleFit } from './fitSchedule';
@@ -42,12 +43,14 @@ function getKind(amountMinor: number, category: CategoryId): ItemKind {
   return SUBSCRIPTION_CATEGORIES.includes(category) ? 'subscription' : 'bill';
 }
 
-/** Keeps the statement's accents and capitals when its description is only the name. */
-function getTitle(description: string, payeeKey: string): string {
+/** Keeps a description that reads as a name: always the same, not in capitals, without numbers. */
+function getTitle(transactions: readonly Transaction[], payeeKey: string): string {
+  const [description = '', ...others] = new Set(
+    transactions.map((transaction) => transaction.description.trim()),
+  );
   const isName =
-    description !== description.toUpperCase() &&
-    description.split(' ').length === payeeKey.split(' ').length;
-  return isName && !/\d/.test(description) ? description : getMerchantName(payeeKey);
+    others.length === 0 && description !== description.toUpperCase() && !/\d/.test(description);
+  return isName ? description : getMerchantName(payeeKey);
 }
 
 /** Returns undefined when the last instalment is paid. `isSharedPayee`: the payee has other charges. */
@@ -78,7 +81,7 @@ export function createSuggestion(
     dismissalId: isSharedPayee ? id : getRecurringDismissalId(groupKey),
     content: {
       kind: endDay ? 'bill' : getKind(transaction.amountMinor, transaction.category),
-      title: getTitle(transaction.description.trim(), payeeKey),
+      title: getTitle(transactions, payeeKey),
       start: first.day,
       allDay: true,
       rrule: buildRrule({ ...fit.repeat, endDay }, first.day),

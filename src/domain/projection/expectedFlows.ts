@@ -67,6 +67,19 @@ function hasNewerBalance({ balance }: Account, { paidAtMs }: Payment, timeZone: 
   return balance.date >= getLocalDay(paidAtMs, timeZone);
 }
 
+/** Lists the accounts that may have paid: `account`, and those like it when it is only a guess. */
+function listPossiblePayers(
+  { content }: Occurrence,
+  account: Account,
+  context: FlowContext,
+): Account[] {
+  if (content.accountId === account.id) return [account];
+  return context.accounts.filter(
+    ({ type, currency, isBusiness }) =>
+      type === account.type && currency === account.currency && isBusiness === account.isBusiness,
+  );
+}
+
 function getFlowStatus(
   occurrence: Occurrence,
   account: Account,
@@ -82,7 +95,10 @@ function getFlowStatus(
   if (payment === undefined) return undefined;
   const isUncleared =
     payment.transactionId === undefined
-      ? isTracked(occurrence) && !hasNewerBalance(account, payment, context.timeZone)
+      ? isTracked(occurrence) &&
+        !listPossiblePayers(occurrence, account, context).some((payer) =>
+          hasNewerBalance(payer, payment, context.timeZone),
+        )
       : context.futureTransactions.some(({ id }) => id === payment.transactionId);
   return isUncleared ? 'uncleared' : undefined;
 }

@@ -4,6 +4,8 @@ import type { FundedAccount } from './projectionSource';
 
 const CARD_PATTERN =
   /\b(?:card|crd|cardmember|cartao|tarjeta|carte|carta|kreditkarte\w*)\b|(?:クレジット)?カード|信用卡/g;
+/** On a transfer, these words mean a card payment too. */
+const CARD_TRANSFER_PATTERN = /\b(?:fatura|e-?pay(?:ment)?|autopay|pymt)\b/;
 const BILL_PATTERN =
   /\b(?:my|credit[oa]?|bill|payment|statement|balance|autopay|pay|off|fatura|pagamento|pago|paiement|releve|abrechnung|rechnung|saldo|d[aeio]|la)\b|の?(?:支払い?|引き?落とし|請求)|还款|账单/g;
 
@@ -29,7 +31,9 @@ export function findBilledCard(
   if (linkedCard && -linkedCard.balanceMinor === content.amountMinor) return linkedCard;
 
   const title = normalizeText(content.title);
-  const mentionsCard = title.search(CARD_PATTERN) >= 0;
+  const mentionsCard =
+    title.search(CARD_PATTERN) >= 0 ||
+    (category === 'transfer' && CARD_TRANSFER_PATTERN.test(title));
   const nameWords = listWords(title.replace(CARD_PATTERN, ' ').replace(BILL_PATTERN, ' '));
   const candidates = linkedCard ? [linkedCard] : cards;
   if (nameWords.length === 0) {

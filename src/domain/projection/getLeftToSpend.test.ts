@@ -134,6 +134,13 @@ describe('marking the rent paid', () => {
     );
   });
 
+  test('stays settled when another checking account becomes the larger one', () => {
+    const balance = { amountMinor: 110_000, date: '2027-01-11', recordedAtMs: PAID_AT_MS + 1 };
+    const accounts = [{ ...checking, balance }, buildFundedAccount(150_000, { id: 'joint' })];
+
+    expect(getTotalMinor({ accounts, items: [markedRent] })).toBe(260_000);
+  });
+
   test('leaves 800 when a statement that ends before the payment is imported', () => {
     const balance = { amountMinor: 200_000, date: '2027-01-10', recordedAtMs: PAID_AT_MS + 1 };
 
@@ -148,6 +155,7 @@ describe("a card's own bill", () => {
     { title: 'Credit card bill' },
     { title: 'Visa' },
     { title: 'Fatura do cartão' },
+    { title: 'Pagamento da fatura', category: 'transfer' },
     { title: 'カードの支払い' },
     { title: 'Chase Credit Crd Epay', category: 'transfer', accountId: 'checking' },
     { title: 'Monthly', category: 'transfer', accountId: 'card' },

@@ -72,7 +72,12 @@ export function getLeftToSpend(source: ProjectionSource, plan: PlanId): LeftToSp
   const expected = getExpectedFlows(source);
   const accountLines = expected.accounts
     .filter(({ account }) => isIncludedAccount(account) && isInScope('personal', account))
-    .map((funded) => createBalanceLine(funded, source));
+    .map((funded) => createBalanceLine(funded, source))
+    .sort(
+      (left, right) =>
+        Number(right.currency === converter.currency) -
+        Number(left.currency === converter.currency),
+    );
   const balanceLines = accountLines.filter(({ account }) => isSpendingAccount(account));
   if (balanceLines.length === 0) return null;
 

@@ -62,7 +62,7 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactElement 
         <BillNoticeBanner key={notice.dismissalId} notice={notice} />
       ))}
       <DoubtfulMatches />
-      <RecurringSuggestions />
+      <RecurringSuggestions startsCollapsed={hasSeries} />
       <BillGroups series={series} />
       <RecentMatches />
       {hasSeries && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -15,11 +15,22 @@ import { dismissSuggestion } from '../../state/dismissalActions';
 import { getServices } from '../../state/serviceRegistry';
 import { SuggestionRow } from './SuggestionRow';
 
-export function RecurringSuggestions(): ReactElement | null {
+const COLLAPSED_COUNT = 3;
+
+/** `startsCollapsed` leaves room for the content below. */
+export function RecurringSuggestions({
+  startsCollapsed = false,
+}: {
+  startsCollapsed?: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const suggestions = useRecurringSuggestions();
   const { run } = useAsyncAction();
+  const [isCollapsed, setIsCollapsed] = useState(startsCollapsed);
   if (suggestions.length === 0) return null;
+
+  const visibleSuggestions = isCollapsed ? suggestions.slice(0, COLLAPSED_COUNT) : suggestions;
+  const hasMore = visibleSuggestions.length < suggestions.length;
 
   async function addToCalendar(accepted: RecurringSuggestion[]): Promise<void> {
     const { undo } = await acceptSuggestions(accepted);
@@ -34,10 +45,15 @@ export function RecurringSuggestions(): ReactElement | null {
   }
 
   return (
-    <Section title={t('projection.suggestions.title')}>
+    <Section
+      title={t('projection.suggestions.title')}
+      action={
+        hasMore ? { label: t('common.seeAll'), onPress: () => setIsCollapsed(false) } : undefined
+      }
+    >
       <Text variant="secondary">{t('projection.suggestions.explanation')}</Text>
       <ListGroup>
-        {suggestions.map((suggestion) => (
+        {visibleSuggestions.map((suggestion) => (
           <SuggestionRow
             key={suggestion.id}
             suggestion={suggestion}
@@ -46,7 +62,7 @@ export function RecurringSuggestions(): ReactElement | null {
           />
         ))}
       </ListGroup>
-      {suggestions.length > 1 && (
+      {!hasMore && suggestions.length > 1 && (
         <Button
           icon="calendar-outline"
           label={t('projection.suggestions.addAll', { total: suggestions.length })}

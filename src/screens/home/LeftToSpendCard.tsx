@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { MainFigure } from '../../components/MainFigure';
-import { MoneyText } from '../../components/MoneyText';
 import { Text } from '../../components/Text';
 import type { LeftToSpend } from '../../domain/projection/getLeftToSpend';
 import { useLeftToSpend } from '../../hooks/projection/useLeftToSpend';
@@ -56,9 +55,9 @@ function Figures({ leftToSpend }: { leftToSpend: LeftToSpend }): ReactElement {
         />
       )}
       {others.map(({ amountMinor, currency }) => (
-        <MoneyText
+        <MainFigure
           key={currency}
-          variant="secondaryStrong"
+          size={16}
           amountMinor={amountMinor}
           currency={currency}
           color={amountMinor < 0 ? 'negative' : 'text'}
