@@ -65,5 +65,5 @@ export function AssistantScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  disclaimer: { paddingHorizontal: SPACING.gutter },
+  disclaimer: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
 });

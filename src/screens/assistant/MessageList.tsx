@@ -39,14 +39,14 @@ export function MessageList({ chat }: { chat: Chat }): ReactElement {
       <ReplyMessage key={message.id} message={message} />
     ),
   );
-  const latestKey = `${messages.at(-1)?.id}-${pendingText}`;
+  const latestKey = `${messages.at(-1)?.id}-${pendingText}-${chat.error?.code}`;
   const isEmpty = messages.length === 0 && pendingText === undefined;
 
   function scrollToLatest({ nativeEvent }: LayoutChangeEvent): void {
     // Showing earlier messages moves the latest one too, and must not scroll.
     if (isEmpty || scrolledKeyRef.current === latestKey) return;
     scrolledKeyRef.current = latestKey;
-    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.lg, animated: false });
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.sm, animated: false });
   }
 
   return (
@@ -84,6 +84,6 @@ export function MessageList({ chat }: { chat: Chat }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingTop: SPACING.lg, paddingHorizontal: SPACING.gutter },
+  content: { gap: SPACING.lg, paddingTop: SPACING.sm, paddingHorizontal: SPACING.gutter },
   latest: { gap: SPACING.lg },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/feedback/Banner';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import type { AppError } from '../../domain/errors/AppError';
+import { useUsage } from '../../hooks/useUsage';
 import { translateError } from '../../i18n/translateError';
 import { SPACING } from '../../theme/metrics';
 
@@ -15,9 +16,10 @@ interface PendingReplyProps {
 
 export function PendingReply({ error, onRetry }: PendingReplyProps): ReactElement {
   const { t } = useTranslation();
+  const { remainingCount } = useUsage('questions');
 
   if (error) {
-    const isRetryable = error.code !== 'common/plan-limit';
+    const isRetryable = error.code !== 'common/plan-limit' || remainingCount > 0;
     return (
       <Banner
         tone="negative"

@@ -1,5 +1,6 @@
 import type { Reply } from '../../../../src/domain/assistant/chatMessage';
-import type { DayRange } from '../../../../src/domain/dates/day';
+import { getYear, type DayRange } from '../../../../src/domain/dates/day';
+import { createYearPeriod } from '../../../../src/domain/spending/period';
 import {
   createTrailingRange,
   isSameRange,
@@ -8,7 +9,7 @@ import {
 } from '../question/monthRanges';
 import { hasAnyCue, type ParsedQuestion } from '../question/parseQuestion';
 import { answerAverage, compareWithAverage } from './answerAverage';
-import { compareCategories, comparePeriods } from './answerComparison';
+import { compareCategories, comparePeriods, getAdjacentRange } from './answerComparison';
 import { rankCategories, rankMonths } from './answerRanking';
 import { answerPeriodTotals, answerTotal } from './answerTotal';
 import { declineMissingData, getCurrentMonthRange, type Metric } from './cashFlowFigures';
@@ -16,16 +17,19 @@ import { createDecline, type ReplyContext } from './replyContext';
 
 const DEFAULT_AVERAGE_MONTH_COUNT = 12;
 
-/** "More than last month" compares the current month with it. "More in May" compares May with April. */
-function listComparedRanges({ periods }: ParsedQuestion, context: ReplyContext): DayRange[] {
-  const [period, secondPeriod] = periods;
-  const isLastMonth =
-    period &&
-    !secondPeriod &&
-    isSameRange(period, createTrailingRange(context.aggregates.today, 1));
-  return isLastMonth && context.aggregates.months.length > 0
-    ? [getCurrentMonthRange(context.aggregates), period]
-    : periods;
+/** "More than in May" compares the current month with May. "More in May" compares May with April. */
+function listComparedRanges(
+  { periods, hasBaselinePeriod }: ParsedQuestion,
+  { aggregates }: ReplyContext,
+): DayRange[] {
+  const [period] = periods;
+  if (!period || !hasBaselinePeriod) return periods;
+  if (isSingleMonth(period)) return [getCurrentMonthRange(aggregates), period];
+  const isYear = isSameRange(period, createYearPeriod(getYear(period.start)));
+  return [
+    isYear ? createYearPeriod(getYear(aggregates.today)) : getAdjacentRange(period, 1),
+    period,
+  ];
 }
 
 function selectAnswer(context: ReplyContext, question: ParsedQuestion, metric: Metric): Reply {
@@ -59,8 +63,8 @@ function selectAnswer(context: ReplyContext, question: ParsedQuestion, metric: M
   const isAllSpending = metric.type === 'spending' && metric.categories.length === 0;
   if (isAllSpending && (isRanking || cues.has('byCategory')))
     return rankCategories(context, range, order);
-  if (isRanking && !isSingleMonth(range)) return rankMonths(context, metric, longRange, order);
-  if (isRanking && periods.length === 0) return rankMonths(context, metric, longRange, order);
+  if (isRanking && !periods.some(isSingleMonth))
+    return rankMonths(context, metric, longRange, order);
   // "More than I earned" and "more than 200" compare with no other period.
   const hasOwnBaseline =
     question.amount !== undefined || (cues.has('income') && cues.has('spending'));

@@ -36,18 +36,17 @@ function toPeriod(range: DayRange): Period {
   return { ...range, unit: isSingleMonth(range) ? 'month' : 'custom' };
 }
 
-function getPreviousRange(range: DayRange): DayRange {
-  if (!isWholeMonths(range)) return shiftPeriod(toPeriod(range), -1);
-  return createMonthRange(
-    addMonths(getMonth(range.start), -countMonths(range)),
-    countMonths(range),
-  );
+/** Returns the range of the same length before (-1) or after (1) `range`. */
+export function getAdjacentRange(range: DayRange, direction: -1 | 1): DayRange {
+  if (!isWholeMonths(range)) return shiftPeriod(toPeriod(range), direction);
+  const monthCount = countMonths(range);
+  return createMonthRange(addMonths(getMonth(range.start), direction * monthCount), monthCount);
 }
 
 /** Returns the two ranges to compare, the later one first. */
 function selectRanges(ranges: DayRange[], currentMonth: DayRange): [DayRange, DayRange] {
   const [first = currentMonth, second] = ranges;
-  if (!second || isSameRange(first, second)) return [first, getPreviousRange(first)];
+  if (!second || isSameRange(first, second)) return [first, getAdjacentRange(first, -1)];
   // "This month against last year" means the same month of that year.
   if (isSingleMonth(first) && countMonths(second) === 12 && getMonthNumber(second.start) === 1) {
     const sameMonth = createMonthRange(
@@ -89,7 +88,7 @@ export function comparePeriods(context: ReplyContext, metric: Metric, ranges: Da
   const sameDays = getComparisonRange(toPeriod(range), aggregates.today);
   const usesSameDays =
     isRunning &&
-    isSameRange(wholeOtherRange, getPreviousRange(range)) &&
+    isSameRange(wholeOtherRange, getAdjacentRange(range, -1)) &&
     sameDays.start === wholeOtherRange.start &&
     listTotals(aggregates, sameDays).length > 0;
   const otherRange = usesSameDays ? sameDays : wholeOtherRange;

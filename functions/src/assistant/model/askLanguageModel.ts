@@ -30,6 +30,8 @@ const modelReplySchema = z.object({
 });
 
 const FIGURE_REFERENCE = /\{f(\d{1,4})\}/g;
+/** A reference next to a digit would change its amount, so it stays in the prose and is refused. */
+const ISOLATED_REFERENCE = /(?<!\d)\{f\d{1,4}\}(?![.,]?\d)/g;
 /** A year, a month as Japanese and Chinese write it, and "one", which is also an article. */
 const NON_AMOUNT_NUMBER = /(?<![\d.,])(?:20[1-4]\d|\d{1,2}(?=月)|1)(?!\d|[.,]\d| ?%)/g;
 
@@ -78,7 +80,7 @@ export async function askLanguageModel(
     citedFigures.add(figure);
     return figure?.amountText ?? '';
   });
-  const prose = reply.data.text.replace(FIGURE_REFERENCE, ' ; ');
+  const prose = reply.data.text.replace(ISOLATED_REFERENCE, ' ; ');
   const isGrounded =
     citedFigures.size > 0 && citedFigures.size <= MAX_FIGURE_COUNT && !citedFigures.has(undefined);
   if (!isGrounded || hasOwnAmount(prose, input) || hasAdvice(prose, input)) return undefined;

@@ -33,19 +33,16 @@ const HOW_TO_CONCEPTS: readonly ConceptId[] = [
 ];
 
 export function isAdviceRequest(question: ParsedQuestion): boolean {
-  const { cues, amount, periods } = question;
-  if (cues.has('advice')) return true;
-  if (cues.has('decision') && cues.has('trade')) return true;
+  const { cues, amount, periods, isFullyRecognized } = question;
+  if (cues.has('advice') || (cues.has('decision') && cues.has('trade'))) return true;
+  const asksWhetherToBuy = cues.has('decision') && cues.has('buy');
   // "Should I buy a laptop for 900?" asks whether it is affordable.
-  if (cues.has('decision') && cues.has('buy') && (cues.has('asset') || !amount))
-    return !cues.has('afford') || cues.has('asset');
-  const isAboutPast = cues.has('howMuch') && periods.length > 0;
-  return (
-    cues.has('asset') &&
-    hasAnyCue(question, 'decision', 'buy', 'trade') &&
-    !cues.has('explain') &&
-    !isAboutPast
-  );
+  if (!cues.has('asset')) return asksWhetherToBuy && !amount && !cues.has('afford');
+  if (asksWhetherToBuy) return true;
+  if (cues.has('explain') || (cues.has('howMuch') && periods.length > 0)) return false;
+  if (hasAnyCue(question, 'decision', 'buy', 'trade', 'afford')) return true;
+  // Any other remark about an investment is taken as asking for an opinion of it.
+  return !isFullyRecognized && !hasAnyCue(question, 'define', 'howMuch', 'outOfScope', 'spending');
 }
 
 function isEducationRequest(question: ParsedQuestion): boolean {
@@ -73,73 +70,87 @@ function isAboutBills(question: ParsedQuestion, today: Day): boolean {
   if (periods.some(({ end }) => end < today) || cues.has('spending') || categories.length > 0)
     return false;
   const isFuture = cues.has('upcoming') || periods.some(({ start }) => start > today);
-  return cues.has('bills') || (isFuture && hasAnyCue(question, 'cost', 'debts'));
+  const asksForAmount =
+    cues.has('howMuch') &&
+    !question.hasUnknownWords &&
+    !hasAnyCue(question, 'income', 'savings', 'payday');
+  return cues.has('bills') || (isFuture && (asksForAmount || hasAnyCue(question, 'cost', 'debts')));
+}
+
+/** Without a word for spending, the question must be about the user and hold nothing unrelated. */
+function impliesSpending(question: ParsedQuestion): boolean {
+  const { cues, categories, periods, isCategoryInferred, hasUnknownWords } = question;
+  const hasPeriod = periods.length > 0;
+  const isAboutUser = cues.has('firstPerson') || hasPeriod;
+  const hasOperation = hasAnyCue(question, ...OPERATION_CUES);
+  if (cues.has('byCategory')) return isAboutUser || !hasUnknownWords;
+  if (cues.has('cost') && isAboutUser)
+    return categories.length > 0 || hasOperation || !hasUnknownWords;
+  const isClear = cues.has('firstPerson') || !hasUnknownWords;
+  if (categories.length === 0) return hasPeriod && (hasOperation || periods.length > 1) && isClear;
+  if (isCategoryInferred) return hasPeriod && cues.has('howMuch');
+  const asksForFigure = cues.has('howMuch') || hasOperation;
+  return (hasPeriod && asksForFigure) || (isClear && (hasPeriod || asksForFigure));
 }
 
 function classifyCashFlow(question: ParsedQuestion): Intent {
-  const { cues, categories, periods, isCategoryInferred, hasUnknownSubject, hasUnknownWords } =
-    question;
+  const { cues, categories, periods, hasUnknownSubject } = question;
+  const hasCategory = categories.length > 0;
+  if (cues.has('savings')) return 'savings';
+  if (cues.has('income') && !hasCategory) return cues.has('spending') ? 'savings' : 'income';
   if (
-    cues.has('savings') ||
-    (cues.has('income') && cues.has('spending') && categories.length === 0)
+    hasUnknownSubject ||
+    (cues.has('upcoming') && periods.length === 0) ||
+    (cues.has('bills') && !hasCategory)
   )
-    return 'savings';
-  if (cues.has('income') && categories.length === 0) return 'income';
-  if (hasUnknownSubject || cues.has('upcoming') || (cues.has('bills') && categories.length === 0))
     return 'unknown';
-  if (hasAnyCue(question, 'spending', 'byCategory')) return 'spending';
-
-  const isAboutUser = cues.has('firstPerson') || periods.length > 0;
-  const hasOperation = hasAnyCue(question, ...OPERATION_CUES);
-  if (cues.has('cost') && isAboutUser)
-    return categories.length > 0 || !hasUnknownWords || hasOperation ? 'spending' : 'unknown';
-  if (categories.length === 0)
-    return periods.length > 0 && hasOperation && !hasUnknownWords ? 'spending' : 'unknown';
-  if (isCategoryInferred) return isAboutUser && cues.has('howMuch') ? 'spending' : 'unknown';
-  return (isAboutUser && (cues.has('howMuch') || hasOperation)) ||
-    (!hasUnknownWords && (periods.length > 0 || hasOperation || cues.has('howMuch')))
-    ? 'spending'
+  // "How much should I spend?" asks for a judgement, not for a total.
+  if (cues.has('decision') && periods.length === 0 && !hasAnyCue(question, ...OPERATION_CUES))
+    return 'unknown';
+  if (cues.has('spending') || impliesSpending(question)) return 'spending';
+  // "How much …ed last month?" has an unknown direction, so the answer gives both.
+  const asksForAmount = cues.has('howMuch') && periods.length > 0 && !hasCategory;
+  return asksForAmount && (cues.has('firstPerson') || !question.hasUnknownWords)
+    ? 'savings'
     : 'unknown';
+}
+
+function isAboutGoals(question: ParsedQuestion): boolean {
+  const { cues, goals, amount, categories } = question;
+  if (cues.has('goal')) return true;
+  if (goals.length === 0 || cues.has('budget')) return false;
+  // A goal can share its name with a category or a purchase: "Travel", "Bike".
+  return (
+    hasAnyCue(question, 'savings', 'remaining') ||
+    (!amount && categories.length === 0 && !cues.has('spending'))
+  );
 }
 
 /** Decides what `question` asks for. The order of the checks is their priority. */
 export function classifyQuestion(question: ParsedQuestion, today: Day): Intent {
-  const { cues, goals, amount, categories, periods } = question;
+  const { cues, amount, categories, periods, hasUnknownWords } = question;
   if (isAdviceRequest(question)) return 'advice';
   if (isEducationRequest(question)) return 'education';
-  if (hasAnyCue(question, 'outOfScope', 'asset', 'trade')) return 'unknown';
+  if (hasAnyCue(question, 'outOfScope', 'asset')) return 'unknown';
+  if (cues.has('trade') && categories.length === 0) return 'unknown';
+  if (isAboutGoals(question)) return 'goals';
 
+  const hasCategory = categories.length > 0;
+  const isPast = periods.some(({ end }) => end < today);
   const asksToSpend = hasAnyCue(question, 'afford', 'leftToSpend');
-  if (
-    cues.has('goal') ||
-    (goals.length > 0 &&
-      !amount &&
-      !hasAnyCue(question, 'spending', 'budget') &&
-      categories.length === 0)
-  )
-    return 'goals';
-  if (
-    goals.length > 0 &&
-    hasAnyCue(question, 'savings', 'remaining') &&
-    !hasAnyCue(question, 'spending', 'budget')
-  )
-    return 'goals';
-  if (amount && (asksToSpend || (cues.has('decision') && hasAnyCue(question, 'buy', 'spending'))))
-    return 'afford';
+  const asksWhetherToSpend = cues.has('decision') && hasAnyCue(question, 'buy', 'spending');
+  if (amount && (asksToSpend || asksWhetherToSpend)) return 'afford';
   if (cues.has('budget')) return 'budgets';
-  if (categories.length > 0 && (cues.has('leftToSpend') || cues.has('remaining'))) return 'budgets';
-  if (isAboutBills(question, today) && !asksToSpend) return 'bills';
+  if (hasCategory && !isPast && hasAnyCue(question, 'leftToSpend', 'remaining')) return 'budgets';
   if (asksToSpend) return 'afford';
+  if (isAboutBills(question, today)) return 'bills';
   if (cues.has('payday')) return hasAnyCue(question, 'remaining', 'howMuch') ? 'afford' : 'payday';
-  if (hasAnyCue(question, 'netWorth', 'debts', 'assets'))
-    return categories.length === 0 ? 'netWorth' : 'unknown';
-  if (
-    cues.has('remaining') &&
-    cues.has('howMuch') &&
-    !question.hasUnknownWords &&
-    !cues.has('savings')
-  ) {
-    return periods.some(({ end }) => end < today) ? 'savings' : 'afford';
-  }
+  const asksForAssets = cues.has('assets') && !hasAnyCue(question, 'income', 'spending');
+  if (asksForAssets || hasAnyCue(question, 'netWorth', 'debts'))
+    return hasCategory ? 'unknown' : 'netWorth';
+
+  const asksWhatIsLeft =
+    cues.has('remaining') && cues.has('howMuch') && !hasCategory && !hasUnknownWords;
+  if (asksWhatIsLeft && !cues.has('savings')) return isPast ? 'savings' : 'afford';
   return classifyCashFlow(question);
 }

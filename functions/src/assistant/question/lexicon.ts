@@ -77,6 +77,8 @@ export interface PeriodLexicon {
   quarterOffsets: Record<number, Patterns>;
   /** Joins two periods into a range. `\0` is a period. */
   range: Patterns;
+  /** Makes a period the one to compare with: "than last month". */
+  baseline: Patterns;
   since: Patterns;
   /** Has no exact days: "last summer". */
   vague: Patterns;

@@ -30,10 +30,16 @@ export interface ParsedQuestion extends ConsumedPeriods {
   amount: SpokenAmount | undefined;
   /** It asks about spending on something that is no category. */
   hasUnknownSubject: boolean;
+  /** It compares with its only period, not that period with another. */
+  hasBaselinePeriod: boolean;
+  /** A long word was not recognized. */
   hasUnknownWords: boolean;
+  /** Nothing but short function words is left unrecognized. */
+  isFullyRecognized: boolean;
 }
 
 export const DEFAULT_FIRST_DAY_OF_WEEK = 1;
+const SHORT_WORD = /[a-z]{3}|[一-鿿]{2}/;
 const CONTENT_WORD = /[a-z]{6}|[ァ-ヶ]{3}|[一-鿿]{3}/;
 
 function consumeSpans(utterance: Utterance, spans: readonly Span[]): void {
@@ -63,15 +69,20 @@ export function parseQuestion(
   });
   const hasKeyword = (cue: Cue): boolean => allKeywords.some(({ key }) => key === cue);
 
+  const isAboutBills =
+    hasKeyword('bills') &&
+    !allKeywords.some(
+      ({ key }) => key === 'spending' || key === 'cost' || key in lexicon.categories,
+    );
+
   const amounts = consumeAmounts(utterance, aggregates.currency);
   const consumedPeriods = consumePeriods(utterance, lexicon.periods, {
     today: aggregates.today,
     firstDayOfWeek: aggregates.firstDayOfWeek ?? DEFAULT_FIRST_DAY_OF_WEEK,
-    isFuture:
-      hasKeyword('upcoming') ||
-      (hasKeyword('bills') && !hasKeyword('spending') && !hasKeyword('cost')),
+    isFuture: hasKeyword('upcoming') || isAboutBills,
     isComparison: hasKeyword('compare'),
   });
+  const hasBaselinePeriod = hasMatch(utterance, lexicon.periods.baseline);
   // "Next" in "next month" is part of the period and no cue.
   const keywords = allKeywords.filter(
     ({ start, end }) =>
@@ -102,6 +113,8 @@ export function parseQuestion(
     goals: findGoals(question, aggregates.goals, cues.has('goal')),
     amount: amounts[0] ?? bareAmounts[0],
     hasUnknownSubject: categories.length === 0 && hasMatch(utterance, lexicon.unknownSubject),
+    hasBaselinePeriod,
+    isFullyRecognized: !SHORT_WORD.test(utterance.text),
     hasUnknownWords: CONTENT_WORD.test(utterance.text),
   };
 }
