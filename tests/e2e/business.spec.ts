@@ -192,3 +192,40 @@ test('after a downgrade, invoices can be read and shared but not changed', async
     page.getByRole('button', { name: /Record payment|Void invoice|Duplicate|New invoice/ }),
   ).toHaveCount(0);
 });
+
+test('a duplicate is a new draft whose lines can be edited', async ({ app, page }) => {
+  await app.open({ user: BUSINESS_USER, documents: { invoices: [buildIssuedInvoice()] } });
+  await app.navigate('InvoiceDetail', { invoiceId: 'invoice' });
+  await getButton(page, 'Duplicate').click();
+  await getButton(page, 'Save draft').click();
+  await getButton(page, 'Edit').click();
+  await page.getByRole('dialog', { name: 'Edit draft' }).getByTestId('line-row').click();
+  await fillField(page, 'Quantity', '2');
+  await getButton(page, 'Done').click();
+  await expect(page.getByRole('dialog', { name: 'Edit line' })).toBeHidden();
+  await getButton(page, 'Save draft').click();
+
+  await expect
+    .poll(async () =>
+      (await app.readDocuments('invoices'))
+        .map(({ status, lines }) => `${status} ${lines[0].quantity}`)
+        .sort(),
+    )
+    .toEqual(['draft 2', 'sent 10']);
+});
+
+test('a full payment can add its own transaction to a business account', async ({ app, page }) => {
+  await app.open({
+    user: BUSINESS_USER,
+    documents: { accounts: [buildAccount({ isBusiness: true })], invoices: [buildIssuedInvoice()] },
+  });
+  await app.navigate('InvoiceDetail', { invoiceId: 'invoice' });
+  await getButton(page, 'Record payment').click();
+  await page.getByRole('radio', { name: 'Add new' }).click();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByTestId('invoice-summary')).toContainText('Paid');
+  expect(await app.readDocuments('transactions')).toMatchObject([
+    { amountMinor: 1_000_00, description: 'Northwind Studio' },
+  ]);
+});
