@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,6 +14,7 @@ import { translateError } from '../../i18n/translateError';
 import { useDataStore } from '../../state/dataStore';
 import { useDeviceStore } from '../../state/deviceStore';
 import { type ExportStep, shareDataExport } from '../../state/settings/exportActions';
+import { SPACING } from '../../theme/metrics';
 import type { ScreenProps } from '../routes';
 import { ExplanationRow } from './ExplanationRow';
 import { ExportProgress } from './ExportProgress';
@@ -47,7 +49,7 @@ export function ExportDataScreen({ navigation }: ScreenProps<'ExportData'>): Rea
 
   return (
     <Screen header={<StackHeader title={t('settings.export.title')} />} footer={footer}>
-      <Card variant="inverted">
+      <Card variant="inverted" style={styles.card}>
         <Text variant="title">{t('settings.export.headline')}</Text>
         <Text color="textSecondary">{t('settings.export.message')}</Text>
       </Card>
@@ -75,3 +77,5 @@ export function ExportDataScreen({ navigation }: ScreenProps<'ExportData'>): Rea
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.xs } });

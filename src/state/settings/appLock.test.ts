@@ -143,3 +143,15 @@ test('signing in needs no second authentication', () => {
 
   expect(isLocked()).toBe(false);
 });
+
+test('a relaunch that keeps the JavaScript state starts locked', async () => {
+  await unlockApp();
+  stopAppLock();
+  useSessionStore.setState({ status: 'signedOut' });
+
+  stopAppLock = startAppLock();
+  useSessionStore.setState({ authUser: { id: 'ana', email: '' } });
+  useSessionStore.setState({ status: 'ready' });
+
+  expect(isLocked()).toBe(true);
+});

@@ -87,16 +87,13 @@ export function setAppLockDelay(appLockDelayMinutes: number): void {
 export function startAppLock(): () => void {
   const { appSwitcher, logger } = getServices();
 
-  /** There is no data to cover, and signing in is itself an authentication. */
-  function unlockIfSignedOut(): void {
-    if (useSessionStore.getState().status === 'signedOut')
-      useAppLockStore.setState({ isLocked: false });
-  }
-
-  unlockIfSignedOut();
   appSwitcher.hideContent().catch(logger.logError);
   const subscriptions = [
-    useSessionStore.subscribe(unlockIfSignedOut),
+    // After a sign-out there is no data to cover, and signing in is itself an authentication.
+    useSessionStore.subscribe(({ status }, previous) => {
+      if (status === 'signedOut' && previous.status !== status)
+        useAppLockStore.setState({ isLocked: false });
+    }),
     useDeviceStore.subscribe(({ isForeground }, previous) => {
       if (isForeground === previous.isForeground) return;
       if (isForeground) handleForeground();
@@ -105,6 +102,8 @@ export function startAppLock(): () => void {
   ];
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
+    // Android can destroy the activity and keep this module's state for the next launch.
+    useAppLockStore.setState({ isLocked: true, isPromptDue: true });
     appSwitcher.showContent().catch(logger.logError);
   };
 }
