@@ -56,7 +56,8 @@ function selectAnswer(context: ReplyContext, question: ParsedQuestion, metric: M
   const decline = declineMissingData(context, periods.length > 0 ? periods : [range]);
   if (decline) return decline;
   const isComparison = cues.has('compare') || isRanking;
-  if (isComparison && periods.length === 2) return comparePeriods(context, metric, periods);
+  if ((isComparison || cues.has('explain')) && periods.length === 2)
+    return comparePeriods(context, metric, periods);
   if (periods.length > 1) return answerPeriodTotals(context, metric, periods);
   if (isComparison && metric.categories.length === 2)
     return compareCategories(context, metric, range);

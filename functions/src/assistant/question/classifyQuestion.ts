@@ -46,11 +46,12 @@ export function isAdviceRequest(question: ParsedQuestion): boolean {
 }
 
 function isEducationRequest(question: ParsedQuestion): boolean {
-  const { cues, concepts, periods, goals } = question;
+  const { cues, concepts, periods, goals, categories } = question;
   const [concept] = concepts;
   if (!concept) return false;
   if (FIGURE_CONCEPTS.includes(concept)) {
-    if (periods.length > 0 || cues.has('remaining')) return false;
+    const hasDetail = periods.length > 0 || cues.has('remaining');
+    if (hasDetail || (concept === 'budget' && categories.length > 0)) return false;
     return cues.has('firstPerson')
       ? cues.has('explain') && cues.has('define')
       : hasAnyCue(question, 'explain', 'define');
@@ -110,9 +111,7 @@ function classifyCashFlow(question: ParsedQuestion): Intent {
   if (cues.has('spending') || impliesSpending(question)) return 'spending';
   // "How much …ed last month?" has an unknown direction, so the answer gives both.
   const asksForAmount = cues.has('howMuch') && periods.length > 0 && !hasCategory;
-  return asksForAmount && (cues.has('firstPerson') || !question.hasUnknownWords)
-    ? 'savings'
-    : 'unknown';
+  return asksForAmount && cues.has('firstPerson') ? 'savings' : 'unknown';
 }
 
 function isAboutGoals(question: ParsedQuestion): boolean {

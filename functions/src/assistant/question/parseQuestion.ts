@@ -80,7 +80,8 @@ export function parseQuestion(
     today: aggregates.today,
     firstDayOfWeek: aggregates.firstDayOfWeek ?? DEFAULT_FIRST_DAY_OF_WEEK,
     isFuture: hasKeyword('upcoming') || isAboutBills,
-    isComparison: hasKeyword('compare'),
+    // "The difference between" is a cue for an explanation too.
+    isComparison: hasKeyword('compare') || hasKeyword('explain'),
   });
   const hasBaselinePeriod = hasMatch(utterance, lexicon.periods.baseline);
   // "Next" in "next month" is part of the period and no cue.

@@ -29,7 +29,8 @@ export const ENGLISH_LEXICON: Lexicon = {
       stand for, know about, why (is|are|does|do),
       how (do i|to|can i) (make|create|build|start|calculate), different from, the point of,
       hear(ing|d) about, in (simple|plain) (terms|english|words)`,
-    define: `what('s| is| are)( exactly)?, whats`,
+    define: `what('s| is| are)( exactly)?, whats, what (exactly|actually|really|even) (is|are),
+      what(?=…(is|are)(?![^?.]))`,
     firstPerson: 'i, my, me, we, our, im, mine',
     howMuch: 'how much, total*, sum, amount, add up, altogether, how (big|high|large)',
     spending: `spen(d|ds|t|ding|dings), expenses?, expenditures?, outgoings?, outflows?, blow,
@@ -119,7 +120,7 @@ export const ENGLISH_LEXICON: Lexicon = {
     other: 'other (things|stuff|category), miscellaneous, misc, uncategori[sz]ed',
   },
   periods: {
-    monthName: '(?!may i(?!@)){month}',
+    monthName: '(?!may i(?!@)|(?<!in )apr(?!@| 20)){month}',
     currentMonth: `(the )?current month, month to date, (start|beginning|end|rest) of the month,
       the month(?! (before|with))`,
     currentYear: 'year to date, ytd, (the )?current year, (start|beginning) of the year',
