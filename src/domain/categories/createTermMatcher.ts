@@ -5,6 +5,16 @@ interface IndexedTerm<Value> {
   isCjk: boolean;
   needsStartBoundary: boolean;
   needsEndBoundary: boolean;
+  /** Two initials, such as `C&A`, which must not match the region code `CA`. */
+  needsInnerBoundary: boolean;
+  value: Value;
+}
+
+export interface Term<Value> {
+  /** Syntax: see `TermsByCategory`. */
+  term: string;
+  /** Keeps a long term from matching as a prefix. */
+  isWholeWord?: boolean;
   value: Value;
 }
 
@@ -33,14 +43,17 @@ function splitTokens(text: string): string[] {
   );
 }
 
-function parseTerm<Value>(term: string, value: Value): IndexedTerm<Value> {
-  const text = splitTokens(term).join('');
+function parseTerm<Value>({ term, isWholeWord = false, value }: Term<Value>): IndexedTerm<Value> {
+  const tokens = splitTokens(term);
+  const text = tokens.join('');
   const isCjk = CJK_PATTERN.test(text);
   return {
     text,
     isCjk,
     needsStartBoundary: !isCjk && !term.startsWith('*'),
-    needsEndBoundary: !isCjk && !term.endsWith('*') && text.length < MIN_PREFIX_LENGTH,
+    needsEndBoundary:
+      isWholeWord || (!isCjk && !term.endsWith('*') && text.length < MIN_PREFIX_LENGTH),
+    needsInnerBoundary: !isCjk && tokens.length === 2 && text.length === 2,
     value,
   };
 }
@@ -51,17 +64,13 @@ function getBucketKey(text: string, index: number): number {
   return firstCode > 0x7f ? firstCode : -(firstCode * 0x10000 + text.charCodeAt(index + 1));
 }
 
-/**
- * Indexes `terms` (syntax: see `TermsByCategory`) and returns a function that lists their
- * occurrences in a text, in order of position.
- */
+/** Indexes `terms` and returns a function that lists their occurrences in a text, by position. */
 export function createTermMatcher<Value>(
-  terms: readonly { term: string; value: Value }[],
+  terms: readonly Term<Value>[],
 ): (text: string) => TermMatch<Value>[] {
   const wordStartBuckets = new Map<number, IndexedTerm<Value>[]>();
   const midWordBuckets = new Map<number, IndexedTerm<Value>[]>();
-  for (const { term, value } of terms) {
-    const indexedTerm = parseTerm(term, value);
+  for (const indexedTerm of terms.map(parseTerm)) {
     const key = getBucketKey(indexedTerm.text, 0);
     appendToBucket(wordStartBuckets, key, indexedTerm);
     if (!indexedTerm.needsStartBoundary) appendToBucket(midWordBuckets, key, indexedTerm);
@@ -79,6 +88,7 @@ export function createTermMatcher<Value>(
       const buckets = boundaries.has(start) ? wordStartBuckets : midWordBuckets;
       for (const term of buckets.get(getBucketKey(joinedText, start)) ?? []) {
         if (!joinedText.startsWith(term.text, start)) continue;
+        if (term.needsInnerBoundary && !boundaries.has(start + 1)) continue;
         const end = start + term.text.length;
         if (!term.needsEndBoundary || boundaries.has(end)) {
           matches.push({ start, end, isCjk: term.isCjk, value: term.value });

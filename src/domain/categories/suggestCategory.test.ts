@@ -34,9 +34,42 @@ test.each([
 test.each([
   ['US', 'ZELLE PAYMENT TO ANA LIMA'],
   ['US', 'WIRE TRANSFER JOHN DOE'],
+  ['GB', 'FASTER PAYMENT J CHURCH'],
+  ['DE', 'Ueberweisung Thomas Mueller'],
   ['BR', 'PIX TRANSFERENCIA MARIA SILVA'],
 ])('a payment to a person in %s (%s) is spending, not a transfer', (country, description) => {
   expect(suggestCategory({ description, amountMinor: -10_00, country })).toBe('other');
+});
+
+test.each([
+  ['US', 'LUCKY DRAGON RESTAURAN', 'food'],
+  ['US', 'SUNRISE SUPERMARKE', 'groceries'],
+  ['BR', 'SUPERM BOA VISTA', 'groceries'],
+  ['BR', 'SILVA CONSULTORIA', 'other'],
+])('a truncated trade in %s (%s) is %s', (country, description, expectedCategory) => {
+  expect(suggestCategory({ description, amountMinor: -10_00, country })).toBe(expectedCategory);
+});
+
+test.each([
+  ['US', 'JOHNSON LLC SAN JOSE CA'],
+  ['US', 'JOHNSON LLC BETHESDA MD'],
+  ['ES', 'GARCIA SL MADRID ES'],
+  ['US', 'ACH WITHDRAWAL JOHNSON LLC'],
+  ['US', 'JOHNSON LLC AUTOPAY'],
+  ['US', 'CASH APP*JOHN DOE'],
+  ['BR', 'PIX MARIA DAS DORES'],
+  ['IT', 'PAGAMENTO BANCOMAT ROSSI SNC'],
+])(
+  'a region code, name or payment method in %s (%s) assigns no category',
+  (country, description) => {
+    expect(suggestCategory({ description, amountMinor: -10_00, country })).toBe('other');
+  },
+);
+
+test('two initials match when they are written apart', () => {
+  const query = { description: 'C&A MODE 0231', amountMinor: -10_00, country: 'DE' };
+
+  expect(suggestCategory(query)).toBe('shopping');
 });
 
 test.each([

@@ -16,7 +16,14 @@ export interface CategoryQuery {
 
 /** Shorter Latin terms from another country's table collide with ordinary words and names. */
 const MIN_FOREIGN_TERM_LENGTH = 6;
-const RANK_BY_KIND = { qualifiers: 4, merchants: 3, keywords: 3, hints: 1, refund: 0 };
+const RANK_BY_KIND = {
+  qualifiers: 4,
+  merchants: 3,
+  keywords: 3,
+  hints: 1,
+  refund: 0,
+  personPayment: 0,
+};
 const FOREIGN_TERM_RANK = 2;
 /** Credits from these merchants are refunds even when the description does not say so. */
 const RETAIL_CATEGORIES: readonly CategoryId[] = ['shopping', 'groceries', 'food', 'travel'];
@@ -36,7 +43,9 @@ export function suggestCategory(query: CategoryQuery): CategoryId {
 }
 
 function classifyDebit(matches: CategoryTermMatch[], country: string): CategoryId {
-  const category = selectBestMatch(matches, country)?.value.category ?? 'other';
+  const isPersonPayment = matches.some((match) => match.value.kind === 'personPayment');
+  const candidates = isPersonPayment ? matches.filter((match) => !isPossibleName(match)) : matches;
+  const category = selectBestMatch(candidates, country)?.value.category ?? 'other';
   const isBankOperation = category === 'cash' || category === 'transfer';
   return isBankOperation && matches.some((match) => hasCategory(match, 'fees')) ? 'fees' : category;
 }
@@ -59,6 +68,13 @@ function hasCategory(match: CategoryTermMatch, category: CategoryId): boolean {
   return match.value.category === category;
 }
 
+/** Hints other than bank wording include surnames and given names. */
+function isPossibleName(match: CategoryTermMatch): boolean {
+  return (
+    match.value.kind === 'hints' && !hasCategory(match, 'fees') && !hasCategory(match, 'transfer')
+  );
+}
+
 function isLocal({ value }: CategoryTermMatch, country: string): boolean {
   return value.countries?.includes(country) ?? true;
 }
@@ -69,12 +85,13 @@ function isApplicable(match: CategoryTermMatch, country: string): boolean {
   return match.isCjk || match.end - match.start >= MIN_FOREIGN_TERM_LENGTH;
 }
 
-/** Keeps "uber eats" and drops the "uber" inside it. */
+/** Keeps "uber eats" and drops the "uber" inside it. A hint leaves a term of its category alone. */
 function removeContainedMatches(matches: CategoryTermMatch[]): CategoryTermMatch[] {
   return matches.filter(
     (inner) =>
       !matches.some(
         (outer) =>
+          (outer.value.kind !== 'hints' || !hasCategory(outer, inner.value.category)) &&
           outer.start <= inner.start &&
           outer.end >= inner.end &&
           outer.end - outer.start > inner.end - inner.start,

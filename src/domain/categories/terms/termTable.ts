@@ -20,4 +20,6 @@ export interface TermTable {
   hints?: TermsByCategory;
   /** Wording that marks a credit as a refund. */
   refundTerms?: string;
+  /** Ways of paying a person, whose name must not be read as a hint ("Zelle to J Church"). */
+  personPaymentTerms?: string;
 }
