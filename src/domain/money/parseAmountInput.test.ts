@@ -39,6 +39,16 @@ test.each([
   ['1200.00', 'JPY', 'ja-JP', 1200],
   ['1.234', 'KWD', 'en-US', 1234],
   ['1,234', 'KWD', 'en-US', 1234000],
+  ["1'500.000", 'COP', 'es-CO', 150000000],
+  ["1'234,567.50", 'MXN', 'es-MX', 123456750],
+  ['$1,234.00 MXN', 'MXN', 'es-MX', 123400],
+  ["12'50", 'EUR', 'es-ES', 1250],
+  ['12€50', 'EUR', 'fr-FR', 1250],
+  ['1.234,- €', 'EUR', 'de-DE', 123400],
+  ['12 Euro', 'EUR', 'de-DE', 1200],
+  ['Fr. 12.–', 'CHF', 'de-CH', 1200],
+  ['Rs. 500/-', 'INR', 'en-IN', 50000],
+  ['1200元', 'TWD', 'zh-TW', 120000],
   ['10000000000000', 'USD', 'en-US', 1e15],
 ])('parses "%s" in %s for %s as %d', (text, currency, locale, expectedMinor) => {
   expect(parseAmountInput({ text, currency, locale })).toBe(expectedMinor);

@@ -20,6 +20,17 @@ const MAX_TEXT_LENGTH = 64;
 /** Digits in groups of three (`1,234,567`), or in the Indian grouping (`12,34,567`). */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:\d{3}\1)*\d{3}$|^[1-9]\d?(?:,\d{2})+,\d{3}$/;
 
+/** Ways of writing a currency that its locale data lacks. */
+const INFORMAL_SYMBOLS: Partial<Record<string, string[]>> = {
+  BRL: ['$', 'real', 'reais'],
+  CHF: ['Fr.', 'Fr', 'SFr.'],
+  CNY: ['块'],
+  EUR: ['euro', 'euros'],
+  HKD: ['元'],
+  INR: ['Rs.', 'Rs'],
+  TWD: ['元'],
+};
+
 /** Maps the output of full-width, Arabic and Persian keypads to ASCII. */
 function normalizeCharacters(text: string): string {
   return (
@@ -36,17 +47,40 @@ function normalizeCharacters(text: string): string {
   );
 }
 
-/** Removes one code or symbol of `currency`. Another currency's symbol stays and fails the parse. */
+/**
+ * Removes the code and one symbol of `currency`, as in `$12 MXN`. Another currency's symbol stays
+ * and fails the parse.
+ */
 function removeCurrencySymbol(text: string, currency: string, locale: string): string {
-  const symbol = [currency, getCurrencySymbol(currency, locale), ...listCurrencySymbols(currency)]
+  const textWithoutCode = text.replace(
+    new RegExp(`^\\s*([-+]?)${currency}(?![A-Z])|${currency}\\s*$`),
+    '$1',
+  );
+  const symbol = [
+    getCurrencySymbol(currency, locale),
+    ...listCurrencySymbols(currency),
+    ...(INFORMAL_SYMBOLS[currency] ?? []),
+  ]
     .map(normalizeCharacters)
     .sort((a, b) => b.length - a.length)
-    .find((candidate) => text.includes(candidate));
-  if (symbol === undefined) return text;
-  const symbolIndex = text.indexOf(symbol);
-  const prefix = text.slice(0, symbolIndex);
-  const suffix = text.slice(symbolIndex + symbol.length);
+    .find((candidate) => textWithoutCode.includes(candidate));
+  if (symbol === undefined) return textWithoutCode;
+  const symbolIndex = textWithoutCode.indexOf(symbol);
+  const prefix = textWithoutCode.slice(0, symbolIndex);
+  const suffix = textWithoutCode.slice(symbolIndex + symbol.length);
   return /\d/.test(prefix) && /\d/.test(suffix) ? text : prefix + suffix;
+}
+
+/** Rewrites regional ways of writing an amount with plain separators. */
+function normalizeNotation(text: string, exponent: number): string {
+  const plainText = text
+    .trim()
+    // `12,-`, `12.--` and `500/-` are whole amounts.
+    .replace(/(\d)[.,/]-{1,2}$/, '$1')
+    // In Spain, `12'50` is 12.50.
+    .replace(/^([\d.]+)'(\d{2})$/, '$1,$2');
+  // In Colombia and Mexico, `1'500.000` is 1,500,000.
+  return exponent < 3 ? plainText.replace(/'(?=\d{3}([.,])\d{3}(?!\d))/, '$1') : plainText;
 }
 
 function parseIntegerDigits(text: string): string | null {
@@ -79,8 +113,11 @@ function splitDigits(text: string, exponent: number, locale: string): DecimalDig
  */
 export function parseAmountInput({ text, currency, locale }: AmountInput): number | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
-  const numberText = removeCurrencySymbol(normalizeCharacters(text), currency, locale);
-  return parseScaledInteger(numberText, getCurrencyExponent(currency), locale);
+  const exponent = getCurrencyExponent(currency);
+  // In France and Portugal, `12€50` is 12.50.
+  const amountText = normalizeCharacters(text).replace(/(\d) ?€ ?(\d{2})$/, '$1,$2€');
+  const numberText = removeCurrencySymbol(amountText, currency, locale);
+  return parseScaledInteger(normalizeNotation(numberText, exponent), exponent, locale);
 }
 
 /** Parses a typed number that is not money, such as a quantity, by the rules of `parseAmountInput`. */
