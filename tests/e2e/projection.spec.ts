@@ -45,7 +45,7 @@ test('three imported months fill the calendar, warn of a shortfall, and the next
   await app.setClock('2027-02-01T10:00');
   await importStatement(app, page, 'january.csv', JANUARY_CSV);
 
-  await expect(page.getByTestId('match-row')).toHaveCount(4);
+  await expect(page.getByRole('button', { name: /^Undo match/ })).toHaveCount(4);
   await app.navigate('Calendar', { day: '2027-01-06' });
   await expect(page.getByRole('checkbox', { name: 'Paid: Oakwood Apartments Rent' })).toBeChecked();
   await app.navigate('Bills');
@@ -136,7 +136,10 @@ test('a doubtful match is paid only once the user confirms it', async ({ app, pa
 
   await expect
     .poll(() => app.readDocuments('calendarItems'), { timeout: 20_000 })
-    .toMatchObject([{ payments: { '2027-01-15': { transactionId: transaction.id } } }]);
+    .toMatchObject([
+      { payments: { '2027-01-15': { transactionId: transaction.id } } },
+      { id: 'salary' },
+    ]);
 });
 
 test('a dismissed suggestion stays dismissed after a restart', async ({ app, page }) => {

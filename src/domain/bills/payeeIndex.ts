@@ -39,7 +39,7 @@ export function getPayeeKey(description: string): string {
 
 /** Whether all the words of `part` appear in `key`, in sequence. */
 export function containsKey(key: string, part: string): boolean {
-  return part !== '' && ` ${key} `.includes(` ${part} `);
+  return part !== '' && key.includes(part) && ` ${key} `.includes(` ${part} `);
 }
 
 // A month's array is replaced on every change, but its other transactions are the same objects.

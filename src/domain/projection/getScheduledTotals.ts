@@ -1,6 +1,7 @@
 import { isMoneyKind, type ItemContent } from '../calendar/calendarItem';
 import type { Occurrence } from '../calendar/occurrences';
 import type { Month } from '../dates/day';
+import { isInScope } from '../spending/moneyScope';
 import { type CurrencyAmount, sumByCurrency } from './currencyTotals';
 import { getExpectedFlows } from './expectedFlows';
 import { findBilledCard } from './findBilledCard';
@@ -19,7 +20,7 @@ export function isOwnTransfer(content: ItemContent, source: ProjectionSource): b
   return findBilledCard(content, getExpectedFlows(source).accounts) !== undefined;
 }
 
-/** Sums the paydays and the bills among one month's `occurrences`, paid or not. */
+/** Sums the personal paydays and bills among one month's `occurrences`, paid or not. */
 export function getScheduledTotals(
   source: ProjectionSource,
   occurrences: readonly Occurrence[],
@@ -30,7 +31,8 @@ export function getScheduledTotals(
   for (const { content } of occurrences) {
     const { kind, amountMinor, currency } = content;
     if (!isMoneyKind(kind) || amountMinor === undefined || currency === undefined) continue;
-    if (isOwnTransfer(content, source)) continue;
+    const account = source.accounts.find(({ id }) => id === content.accountId);
+    if (!isInScope('personal', account, content) || isOwnTransfer(content, source)) continue;
     (kind === 'payday' ? inflows : outflows).push({ currency, amountMinor });
   }
   const inflow = source.converter.convertTotal(sumByCurrency(inflows), { month });

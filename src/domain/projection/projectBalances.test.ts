@@ -90,8 +90,13 @@ test('card debt is not a shortfall', () => {
   expect(projectBalances(buildSource({ accounts: [card], items })).shortfalls).toEqual([]);
 });
 
-test("a month's money in and out leaves out transfers between own accounts", () => {
-  const items = [createBill(), buildPayday(), createBill({ id: 'saving', category: 'transfer' })];
+test("a month's money in and out leaves out business bills and own transfers", () => {
+  const items = [
+    createBill(),
+    buildPayday(),
+    createBill({ id: 'saving', category: 'transfer' }),
+    createBill({ id: 'office', isBusiness: true }),
+  ];
   const occurrences = listOccurrences({
     items,
     rangeStart: '2027-01-01',

@@ -1,6 +1,7 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScopeSwitch } from '../../components/business/ScopeSwitch';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Skeleton, SkeletonList } from '../../components/feedback/Skeleton';
 import { IconButton } from '../../components/IconButton';
@@ -8,12 +9,14 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { listBillSeries } from '../../domain/bills/billSeries';
+import { isInScope, type MoneyScope } from '../../domain/spending/moneyScope';
 import { useBillNotices } from '../../hooks/bills/useBillNotices';
 import { useRecurringSuggestions } from '../../hooks/bills/useBillSuggestions';
 import { useCalendarItems } from '../../hooks/calendar/useCalendarItems';
 import { useAreFiguresReady } from '../../hooks/useAreFiguresReady';
 import { useBillStore } from '../../state/bills/billStore';
 import { pullChanges } from '../../state/dataActions';
+import { useDataStore } from '../../state/dataStore';
 import { useDeviceStore } from '../../state/deviceStore';
 import { ProjectionLinkRow } from '../projection/ProjectionLinkRow';
 import type { ScreenProps } from '../routes';
@@ -32,8 +35,13 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactElement 
   const isAnalyzed = useBillStore((state) => state.isAnalyzed);
   const hasSuggestions = useRecurringSuggestions().length > 0;
   const notices = useBillNotices();
-  const series = useMemo(() => listBillSeries(items, today), [items, today]);
-  const hasSeries = series.length > 0;
+  const accounts = useDataStore((state) => state.accounts);
+  const [scope, setScope] = useState<MoneyScope>('all');
+  const allSeries = useMemo(() => listBillSeries(items, today), [items, today]);
+  const series = allSeries.filter(({ item }) =>
+    isInScope(scope, accounts[item.accountId ?? ''], item),
+  );
+  const hasSeries = allSeries.length > 0;
 
   const addAction = {
     label: t('projection.bills.add'),
@@ -57,6 +65,7 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactElement 
 
   return (
     <Screen header={header} onRefresh={pullChanges}>
+      {hasSeries && <ScopeSwitch value={scope} onChange={setScope} />}
       {hasSeries && <BillCostCard series={series} />}
       {notices.map((notice) => (
         <BillNoticeBanner key={notice.dismissalId} notice={notice} />
