@@ -23,3 +23,13 @@ test('one entry matches only the closest of two rows', () => {
 
   expect([...matchEntries(rows, [LUNCH]).keys()]).toEqual([rows[1]]);
 });
+
+test('a daily fare that posts two days late matches every entry', () => {
+  const createFares = (firstDay) =>
+    Array.from({ length: 10 }, (_, index) => ({
+      date: `2027-01-${firstDay + index}`,
+      amountMinor: -290,
+    }));
+
+  expect(matchEntries(createFares(12), createFares(10)).size).toBe(10);
+});

@@ -3,6 +3,9 @@ import { diffDays, type Day } from '../dates/day';
 /** How far a bank's date may be from the date that the user entered. */
 export const MATCH_WINDOW_DAYS = 7;
 
+/** How much earlier than the bank's posting date a statement may date the same transaction. */
+export const POSTING_DELAY_DAYS = 3;
+
 interface DatedAmount {
   date: Day;
   amountMinor: number;
@@ -21,11 +24,12 @@ function groupByAmount<Item extends DatedAmount>(items: readonly Item[]): Map<nu
 function pairClosestFirst<Row extends DatedAmount, Entry extends DatedAmount>(
   rows: readonly Row[],
   entries: readonly Entry[],
+  windowDays: number,
 ): Map<Row, Entry> {
   const candidates = rows.flatMap((row) =>
     entries
       .map((entry) => ({ row, entry, delayDays: diffDays(row.date, entry.date) }))
-      .filter(({ delayDays }) => Math.abs(delayDays) <= MATCH_WINDOW_DAYS),
+      .filter(({ delayDays }) => Math.abs(delayDays) <= windowDays),
   );
   // At an equal distance the later row wins, because a bank posts after the purchase.
   candidates.sort(
@@ -47,6 +51,7 @@ function pairClosestFirst<Row extends DatedAmount, Entry extends DatedAmount>(
 function pairInDateOrder<Row extends DatedAmount, Entry extends DatedAmount>(
   rows: readonly Row[],
   entries: readonly Entry[],
+  windowDays: number,
 ): Map<Row, Entry> {
   const compareDates = (first: DatedAmount, second: DatedAmount): number =>
     diffDays(first.date, second.date);
@@ -56,26 +61,27 @@ function pairInDateOrder<Row extends DatedAmount, Entry extends DatedAmount>(
     const row = sortedRows.find(
       (candidate) => candidate.date >= entry.date && !entryByRow.has(candidate),
     );
-    if (row && compareDates(row, entry) <= MATCH_WINDOW_DAYS) entryByRow.set(row, entry);
+    if (row && compareDates(row, entry) <= windowDays) entryByRow.set(row, entry);
   }
   return entryByRow;
 }
 
 /**
  * Pairs bank rows with one account's manual entries, one to one, on an equal amount within
- * `MATCH_WINDOW_DAYS`. The closest dates pair first, unless date order pairs more, as it does for a
+ * `windowDays`. The closest dates pair first, unless date order pairs more, as it does for a
  * daily fare that posts two days late. Returns the entry of each matched row.
  */
 export function matchEntries<Row extends DatedAmount, Entry extends DatedAmount>(
   rows: readonly Row[],
   entries: readonly Entry[],
+  windowDays: number = MATCH_WINDOW_DAYS,
 ): Map<Row, Entry> {
   const rowsByAmount = groupByAmount(rows);
   return new Map(
     [...groupByAmount(entries)].flatMap(([amountMinor, equalEntries]) => {
       const equalRows = rowsByAmount.get(amountMinor) ?? [];
-      const closestPairs = pairClosestFirst(equalRows, equalEntries);
-      const orderedPairs = pairInDateOrder(equalRows, equalEntries);
+      const closestPairs = pairClosestFirst(equalRows, equalEntries, windowDays);
+      const orderedPairs = pairInDateOrder(equalRows, equalEntries, windowDays);
       return [...(orderedPairs.size > closestPairs.size ? orderedPairs : closestPairs)];
     }),
   );

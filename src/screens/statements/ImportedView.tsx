@@ -11,7 +11,7 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import type { Account } from '../../domain/accounts/account';
-import type { Statement } from '../../domain/statements/statement';
+import { isInProgress, type Statement } from '../../domain/statements/statement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDeviceStore } from '../../state/deviceStore';
 import { undoImport } from '../../state/statements/statementActions';
@@ -33,7 +33,9 @@ export function ImportedView({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useDeviceStore((state) => state.isOnline);
-  const { run, isRunning } = useAsyncAction();
+  const { run, isRunning: isRequestRunning } = useAsyncAction();
+  const isRunning =
+    useDeviceStore((state) => isInProgress(statement, state.nowMs)) || isRequestRunning;
   const { id, status, period, addedCount = 0, matchedCount = 0 } = statement;
 
   async function confirmUndo(): Promise<void> {

@@ -34,7 +34,12 @@ export async function createStatementClient({ account = {}, documents = {} } = {
     ...account,
   };
   const user = await createTestUser({}, { accounts: [accountFields], ...documents });
-  const call = (name, input) => runCallable(functions[name], user.id, input);
+  return createStatementCalls(user.id);
+}
+
+/** Calls the statement functions as `userId`, for the account `checking`. */
+export function createStatementCalls(userId) {
+  const call = (name, input) => runCallable(functions[name], userId, input);
 
   async function upload(text, fields = {}) {
     const statementId = fields.statementId ?? randomUUID();
@@ -69,9 +74,9 @@ export async function createStatementClient({ account = {}, documents = {} } = {
     review,
     importReview,
     importFile: async (text, options) => importReview(await review(text, options)),
-    list: (collectionName) => listUserDocuments(user.id, collectionName),
+    list: (collectionName) => listUserDocuments(userId, collectionName),
     getReference: (collectionName, id) =>
-      getUserCollection(services.firestore, user.id, collectionName).doc(id),
-    readBalance: async () => (await listUserDocuments(user.id, 'accounts'))[0].balance,
+      getUserCollection(services.firestore, userId, collectionName).doc(id),
+    readBalance: async () => (await listUserDocuments(userId, 'accounts'))[0].balance,
   };
 }

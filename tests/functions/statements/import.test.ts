@@ -130,6 +130,14 @@ describe('the balance', () => {
     expect(await client.readBalance()).toEqual(balance);
   });
 
+  test('a closing balance dated in the future counts as of today', async () => {
+    const client = await createStatementClient();
+
+    await client.importFile(`Closing balance 2027-01-31,,95.50\n${TWO_COFFEES}`);
+
+    expect(await client.readBalance()).toMatchObject({ amountMinor: 9550, date: '2027-01-11' });
+  });
+
   test('an account without one takes the typed balance when the file has none', async () => {
     const client = await createStatementClient();
 
@@ -164,6 +172,21 @@ describe('undoing an import', () => {
     await client.call('undoImport', { statementId });
 
     expect(await client.list('transactions')).toEqual([LUNCH]);
+  });
+
+  test('unlinks the other side of a transfer', async () => {
+    const client = await createStatementClient();
+    const { statementId } = await client.importFile(CAFE_FILE);
+    const importedId = `${statementId}-0`;
+    const deposit = { ...LUNCH, id: 'deposit', accountId: 'savings', amountMinor: 1200 };
+    await client
+      .getReference('transactions', 'deposit')
+      .set({ ...deposit, transferPeerId: importedId });
+    await client.getReference('transactions', importedId).update({ transferPeerId: 'deposit' });
+
+    await client.call('undoImport', { statementId });
+
+    expect(await client.list('transactions')).toEqual([deposit]);
   });
 
   test('is refused once the account is connected to a bank', async () => {

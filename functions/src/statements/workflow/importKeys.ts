@@ -1,4 +1,5 @@
-import type { Day } from '../../../../src/domain/dates/day';
+import { addDays, diffDays, type Day } from '../../../../src/domain/dates/day';
+import { POSTING_DELAY_DAYS } from '../../../../src/domain/imports/matchEntries';
 import type { StatementRow } from './prepareRows';
 
 export interface KeyedRow extends StatementRow {
@@ -22,9 +23,21 @@ export function assignImportKeys(rows: readonly StatementRow[], isFlipped: boole
   });
 }
 
+/** Returns a function that consumes one occurrence of a key in `keys`, or returns false. */
+function createKeyConsumer(keys: readonly string[]): (key: string) => boolean {
+  const remainingCounts = new Map<string, number>();
+  for (const key of keys) remainingCounts.set(key, (remainingCounts.get(key) ?? 0) + 1);
+  return (key) => {
+    const remainingCount = remainingCounts.get(key) ?? 0;
+    if (remainingCount > 0) remainingCounts.set(key, remainingCount - 1);
+    return remainingCount > 0;
+  };
+}
+
 /**
- * Returns the rows that are not exact duplicates but share a day and an amount with a bank row that
- * the account already has. Each existing row accounts for at most one row of the file.
+ * Returns the rows that are not exact duplicates but share a day and an amount with another
+ * statement's row, or an amount with a synced row that posted within `POSTING_DELAY_DAYS`. Each
+ * existing row accounts for at most one row of the file.
  */
 export function findProbableDuplicates(
   rows: readonly KeyedRow[],
@@ -33,21 +46,27 @@ export function findProbableDuplicates(
 ): Set<KeyedRow> {
   const getKeyPrefix = (importKey: string): string => importKey.split('|', 2).join('|');
   const fileKeys = new Set(rows.map(({ importKey }) => importKey));
-  const unclaimedCounts = new Map<string, number>();
-  for (const prefix of [
-    ...[...importedKeys].filter((importKey) => !fileKeys.has(importKey)).map(getKeyPrefix),
-    ...liveTransactions.map(({ date, amountMinor }) => getDayAmountKey(date, amountMinor)),
-  ]) {
-    unclaimedCounts.set(prefix, (unclaimedCounts.get(prefix) ?? 0) + 1);
+  const consumeImportedKey = createKeyConsumer(
+    [...importedKeys].filter((importKey) => !fileKeys.has(importKey)).map(getKeyPrefix),
+  );
+  const consumeLiveKey = createKeyConsumer(
+    liveTransactions.map(({ date, amountMinor }) => getDayAmountKey(date, amountMinor)),
+  );
+
+  function consumeCounterpart({ importKey, date, amountMinor }: KeyedRow): boolean {
+    if (consumeImportedKey(getKeyPrefix(importKey))) return true;
+    if (liveTransactions.length === 0) return false;
+    for (let delayDays = 0; delayDays <= POSTING_DELAY_DAYS; delayDays += 1) {
+      if (consumeLiveKey(getDayAmountKey(addDays(date, delayDays), amountMinor))) return true;
+    }
+    return false;
   }
 
-  const probableDuplicates = new Set<KeyedRow>();
-  for (const row of rows) {
-    const prefix = getKeyPrefix(row.importKey);
-    const unclaimedCount = unclaimedCounts.get(prefix) ?? 0;
-    if (unclaimedCount === 0 || importedKeys.has(row.importKey)) continue;
-    unclaimedCounts.set(prefix, unclaimedCount - 1);
-    probableDuplicates.add(row);
-  }
-  return probableDuplicates;
+  // Oldest first, so that each row of a daily series takes the earliest posting that is left.
+  return new Set(
+    rows
+      .filter(({ importKey }) => !importedKeys.has(importKey))
+      .sort((first, second) => diffDays(first.date, second.date))
+      .filter(consumeCounterpart),
+  );
 }

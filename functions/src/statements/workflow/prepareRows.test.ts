@@ -42,3 +42,13 @@ test('a description is truncated to 200 characters', () => {
       .description,
   ).toHaveLength(200);
 });
+
+test('a second instalment printed on the first day of the billing cycle stays there', () => {
+  expect(listDates([createInstalment('2026-12-09', 2), COFFEE, LUNCH])[0]).toBe('2026-12-09');
+});
+
+test('instalments that are prepaid on one day stay on that day', () => {
+  expect(
+    listDates([createInstalment('2026-12-15', 4), createInstalment('2026-12-15', 5), COFFEE]),
+  ).toEqual(['2026-12-15', '2026-12-15', '2026-12-10']);
+});

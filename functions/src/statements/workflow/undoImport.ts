@@ -7,6 +7,7 @@ import {
 } from 'firebase-admin/firestore';
 
 import type { Account } from '../../../../src/domain/accounts/account';
+import { releaseSkippedRows } from '../../imports/skippedRows';
 import { runUserTransactions } from '../../imports/writeInBatches';
 import {
   createTombstone,
@@ -101,6 +102,7 @@ export async function undoImport(
       chunkReferences,
       (transaction, reference) => undoChunk(store, transaction, reference),
     );
+    await releaseSkippedRows(store.firestore, store.userId, statementId);
 
     await store.firestore.runTransaction(async (transaction) => {
       await lockActiveUser(transaction, store.firestore, store.userId);

@@ -1,28 +1,24 @@
 import { parseAmountCell } from '../values/amountCell';
-import { getMedian } from '../values/getMedian';
 import { classifyHeader, isAmountHeader } from '../vocabulary/classifyHeader';
 
+function isWord(cell = ''): boolean {
+  return /\p{L}/u.test(cell) && !parseAmountCell(cell);
+}
+
 /** Returns a function that rejoins a description which an unquoted delimiter split, shifting the amounts right. */
-export function createDescriptionJoiner(
-  headerCells: string[],
-  rows: string[][],
-): (cells: string[]) => string[] {
+export function createDescriptionJoiner(headerCells: string[]): (cells: string[]) => string[] {
   const roles = headerCells.map(classifyHeader);
-  const descriptionIndex = roles
-    .slice(0, roles.findIndex(isAmountHeader))
-    .findLastIndex(({ text }) => text === 'description' || text === 'payee');
-  const columnCount = Math.max(
-    headerCells.length,
-    getMedian(rows.map(({ length }) => length)) ?? 0,
+  const amountIndex = roles.findIndex(isAmountHeader);
+  const descriptionIndex = roles.findLastIndex(
+    ({ text }, index) => index < amountIndex && (text === 'description' || text === 'payee'),
   );
 
   return (cells) => {
-    if (descriptionIndex === -1 || cells.length <= columnCount) return cells;
-    const endIndex = descriptionIndex + 1 + cells.length - columnCount;
+    const surplusCount = cells.length - headerCells.length;
+    if (descriptionIndex === -1 || surplusCount <= 0 || !isWord(cells[amountIndex])) return cells;
+    const endIndex = descriptionIndex + 1 + surplusCount;
     const parts = cells.slice(descriptionIndex, endIndex);
-    const isShifted = cells.slice(columnCount).some(Boolean);
-    const areWords = parts.every((part) => /\p{L}/u.test(part) && !parseAmountCell(part));
-    return isShifted && areWords
+    return parts.every((part) => isWord(part))
       ? [...cells.slice(0, descriptionIndex), parts.join(', '), ...cells.slice(endIndex)]
       : cells;
   };

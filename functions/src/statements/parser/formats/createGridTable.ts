@@ -145,7 +145,7 @@ export function createGridTable(fullGrid: string[][]): StatementTable {
     unmappedLines: [],
   };
   const edgeRows = mainBlock.headerCells.length === 0 ? findWordlessEdgeRows(mainBlock.rows) : [];
-  const joinDescription = createDescriptionJoiner(mainBlock.headerCells, mainBlock.rows);
+  const joinDescription = createDescriptionJoiner(mainBlock.headerCells);
   for (const block of blocks) {
     const isTitleBlock = block === blocks[0];
     const isMainTable = !isTitleBlock && getHeaderKey(block) === getHeaderKey(mainBlock);

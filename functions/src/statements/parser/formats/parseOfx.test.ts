@@ -87,3 +87,27 @@ test.each([
 ])('fails with %s', async (errorCode, ofx) => {
   expect(await parseFixture(ofx)).toMatchObject({ status: 'failed', errorCode });
 });
+
+test.each([
+  ['ATM', 'ATM 0231', -6000],
+  ['ATM', 'ATM deposit', 6000],
+  ['PAYMENT', 'Power company', -6000],
+  ['XFER', 'Transfer to savings', -6000],
+])('an unsigned %s row named "%s" is %i', async (type, name, expected) => {
+  const { transactions } = await requireParsed(
+    createOfx(createStatement(createRow(type, '60.00', `<NAME>${name}`))),
+  );
+
+  expect(transactions).toMatchObject([{ amountMinor: expected }]);
+});
+
+test.each([
+  ['a debt', PURCHASE, -8750],
+  ['a credit when the rows overpay the card', PURCHASE + createRow('CREDIT', '100.00'), 8750],
+])("a card's positive ledger balance is %s", async (_name, rows, expected) => {
+  const ofx = createOfx(createStatement(rows, { tag: 'CCSTMTRS' }));
+
+  expect(await requireParsed(ofx, { type: 'card' })).toMatchObject({
+    closingBalanceMinor: expected,
+  });
+});

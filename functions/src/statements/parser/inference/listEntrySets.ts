@@ -3,11 +3,12 @@ import type { Entry } from './readEntries';
 
 const MAX_SINGLE_ADDITIONS = 20;
 
-/** True when the file prints a date once a day: undated rows lie between dated ones, which do not repeat a date. */
+/** True when the file prints a date once a day: dated rows do not repeat a date, and undated ones lie between them or have a running balance. */
 function isDatePrintedOnce(entries: Entry[], printed: Entry[]): boolean {
   const lastPrintedIndex = entries.findLastIndex(({ dateSource }) => dateSource === 'printed');
   const interleavedCount = entries.filter(
-    ({ dateSource }, index) => dateSource === 'carried' && index < lastPrintedIndex,
+    ({ dateSource, balance }, index) =>
+      dateSource === 'carried' && (index < lastPrintedIndex || balance !== undefined),
   ).length;
   const repeatCount = printed.filter(
     ({ epochDay }, index) => epochDay === printed[index - 1]?.epochDay,

@@ -42,10 +42,22 @@ function findRowLabel(
     : findSummaryLabel(description);
 }
 
+/** The running balance, with the CR or DR that some files give it in the next column. */
+function readBalance(
+  cells: string[],
+  { balanceColumn, directionColumn, numberFormat }: Layout,
+): PrintedBalance | undefined {
+  if (!balanceColumn) return undefined;
+  const [cell = '', marker = ''] = cells.slice(balanceColumn.index, balanceColumn.index + 2);
+  const isMarked =
+    /^(?:CR|DR)$/i.test(marker) && directionColumn?.index !== balanceColumn.index + 1;
+  return parseBalanceCell(isMarked ? `${cell} ${marker}` : cell, numberFormat);
+}
+
 export function readRowContent(row: TableRow, rowIndex: number, source: EntrySource): RowContent {
   const { cells } = row;
   const { layout } = source;
-  const { dateColumns, feeColumn, balanceColumn, plan, numberFormat } = layout;
+  const { dateColumns, feeColumn, plan, numberFormat } = layout;
   const printedDay = source.resolveDate(source.rowDates[rowIndex]);
   const description = readDescription(cells, layout);
   const feeMinor = Math.abs(
@@ -59,7 +71,7 @@ export function readRowContent(row: TableRow, rowIndex: number, source: EntrySou
     description,
     amount: amount === 'empty' && feeMinor > 0 ? { amountMinor: 0, hasPlusSign: false } : amount,
     feeMinor,
-    balance: balanceColumn && parseBalanceCell(cells[balanceColumn.index], numberFormat),
+    balance: readBalance(cells, layout),
     label: findRowLabel(cells, description, printedDay !== undefined),
   };
 }
@@ -73,7 +85,8 @@ export function isPendingRow(
     /^pending ?[:-]/i.test(description) ||
     statusColumns.some(({ index }) => isUnbookedStatus(cells[index] ?? '')) ||
     dateColumns.some(
-      ({ index }) => /^\D+$/.test(cells[index] ?? '') && isPendingCell(cells[index] ?? ''),
+      ({ index }) =>
+        /^\D{3}/.test(cells[index] ?? '') && isPendingCell(cells[index]?.replace(/\d/g, '') ?? ''),
     )
   );
 }

@@ -17,6 +17,24 @@ const MAX_SIGN_GAP = 1.1;
 /** Labels such as 摘要 are spread over their column. */
 const MAX_IDEOGRAPH_GAP = 2.2;
 const MAX_FINAL_SIGN_GAP = 4;
+const CHARACTER_WIDTH = 0.5;
+
+const DOT_LEADER = /(?:\. ?){5,}/;
+
+/** Removes a run of dots that leads to an amount. The text on each side gets an estimated width. */
+function splitAtLeader(fragment: TextFragment): TextFragment[] {
+  const leader = DOT_LEADER.exec(fragment.text);
+  if (!leader) return [fragment];
+  const { text, left, right, fontSize } = fragment;
+  const head = text.slice(0, leader.index).trim();
+  const tail = text.slice(leader.index + leader[0].length).trim();
+  const estimateWidth = ({ length }: string): number =>
+    Math.min(length * CHARACTER_WIDTH * fontSize, right - left);
+  return [
+    { ...fragment, text: head, right: left + estimateWidth(head) },
+    { ...fragment, text: tail, left: right - estimateWidth(tail) },
+  ].filter((part) => part.text !== '');
+}
 
 function mergeWords(fragments: TextFragment[]): PdfCell[] {
   const cells: PdfCell[] = [];
@@ -77,10 +95,10 @@ export function groupIntoLines(fragments: TextFragment[], pageNumber: number): P
   }
   return groups
     .map(({ y, fontSize, fragments: lineFragments }) => {
-      const cells = mergeAmountAffixes(mergeWords(lineFragments), fontSize).slice(
-        0,
-        MAX_STATEMENT_COLUMNS,
-      );
+      const cells = mergeAmountAffixes(
+        mergeWords(lineFragments.flatMap(splitAtLeader)),
+        fontSize,
+      ).slice(0, MAX_STATEMENT_COLUMNS);
       return { pageNumber, y, fontSize, cells };
     })
     .filter(({ cells }) => cells.length > 0);

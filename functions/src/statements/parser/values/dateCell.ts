@@ -25,6 +25,7 @@ const TIME =
 const WEEKDAY =
   /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]*\s+|^\p{L}[\p{L}-]+\.?,\s+|^\p{L}{2}\.?\s+(?=\d+\.\d)|\s*\(\p{L}{1,3}\)$/iu;
 const NUMERIC_DATE = /^(\d{1,4}) ?([-/.]| (?=\d+ \d)) ?(\d{1,2})(?: ?(?:\2|') ?(\d{1,4}))?\.?$/;
+const REFERENCE_AFTER_DATE = /(?<=^\d\d[-/.]\d\d[-/.]\d{4}) \d[\d -]*$/;
 const CJK_DATE = /^(?:(\d{2,4}) ?[年년] ?)?(\d{1,2}) ?[月월] ?(\d{1,2}) ?[日일]?$/;
 const REIWA_YEAR = /^(?:令和|R) ?(\d{1,2})(?=[年./])/;
 const FILLER_WORD = /^(?:de|del|of|st|nd|rd|th|er|o|г|r)$/;
@@ -110,7 +111,7 @@ function readDigits(digits: string): DateReadings {
 function readDate(text: string, isDateColumn: boolean): DateReadings {
   const digits = /^(\d{4,14})(?:\.\d+| \d{4,6})?$/.exec(text)?.[1];
   if (digits !== undefined) return isDateColumn || /^20\d{6}$/.test(text) ? readDigits(digits) : {};
-  const numeric = NUMERIC_DATE.exec(text);
+  const numeric = NUMERIC_DATE.exec(isDateColumn ? text.replace(REFERENCE_AFTER_DATE, '') : text);
   if (numeric) return readNumbers(numeric[1] ?? '', numeric[3] ?? '', numeric[4]);
   const cjk = CJK_DATE.exec(text);
   if (cjk)
