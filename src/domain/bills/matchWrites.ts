@@ -2,9 +2,12 @@ import type { CalendarItem, Payment } from '../calendar/calendarItem';
 import { findOccurrence, type Occurrence } from '../calendar/occurrences';
 import { createLinkPaymentWrites, createMarkUnpaidWrites } from '../calendar/paymentWrites';
 import { listSeries } from '../calendar/series';
+import { MS_PER_DAY } from '../dates/day';
 import { createDocument, type Write } from '../sync/writes';
 import { getMatchDismissalId } from './dismissalIds';
 import type { PaymentMatch } from './matchPayments';
+
+const REOPEN_WINDOW_MS = 31 * MS_PER_DAY;
 
 /** A bill that the user had already marked paid stays their own payment. */
 export function createAutomaticMatchWrites(
@@ -50,4 +53,28 @@ export function listAutomaticPayments(
           ([originalDay]) => findOccurrence([item], { itemId: item.id, originalDay }, 'UTC') ?? [],
         ),
     );
+}
+
+interface OrphanQuery {
+  items: readonly CalendarItem[];
+  hasTransaction: (id: string) => boolean;
+  hasAccount: (id: string) => boolean;
+  nowMs: number;
+}
+
+/**
+ * Lists the recent automatic payments whose transaction is gone, as after an import was undone.
+ * Deleting an account removes its transactions too, but its bills were still paid.
+ */
+export function listOrphanedPayments({
+  items,
+  hasTransaction,
+  hasAccount,
+  nowMs,
+}: OrphanQuery): Occurrence[] {
+  return listAutomaticPayments(
+    items,
+    ({ transactionId = '', paidAtMs }) =>
+      nowMs - paidAtMs <= REOPEN_WINDOW_MS && !hasTransaction(transactionId),
+  ).filter(({ content }) => content.accountId === undefined || hasAccount(content.accountId));
 }

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/shallow';
 
 import { analyzeBills } from '../../domain/bills/analyzeBills';
 import type { PaymentMatch } from '../../domain/bills/matchPayments';
-import { createAutomaticMatchWrites, listAutomaticPayments } from '../../domain/bills/matchWrites';
+import { createAutomaticMatchWrites, listOrphanedPayments } from '../../domain/bills/matchWrites';
 import type { CalendarItem } from '../../domain/calendar/calendarItem';
 import { createMarkUnpaidWrites } from '../../domain/calendar/paymentWrites';
 import type { Write } from '../../domain/sync/writes';
@@ -33,9 +33,14 @@ function canWriteMatches(): boolean {
   return isConsistent && !failedOperations.some((operation) => operation.label === label);
 }
 
-/** Reopens the bills whose matched transaction is gone, as after an import was undone. */
-function createReopenWrites(items: readonly CalendarItem[]): Write[] {
-  return listAutomaticPayments(items, ({ transactionId = '' }) => !getTransaction(transactionId))
+function createReopenWrites(items: readonly CalendarItem[], nowMs: number): Write[] {
+  const { accounts } = useDataStore.getState();
+  return listOrphanedPayments({
+    items,
+    nowMs,
+    hasTransaction: (id) => getTransaction(id) !== undefined,
+    hasAccount: (id) => id in accounts,
+  })
     .slice(0, MAX_CHANGES_PER_COMMIT)
     .flatMap((occurrence) => createMarkUnpaidWrites(items, occurrence));
 }
@@ -47,7 +52,7 @@ async function applyMatches(
   const nowMs = getServices().clock.getNowMs();
   const matches = clearMatches.slice(0, MAX_CHANGES_PER_COMMIT);
   const writes = [
-    ...createReopenWrites(items),
+    ...createReopenWrites(items, nowMs),
     ...matches.flatMap((match) => createAutomaticMatchWrites(items, match, nowMs)),
   ];
   if (writes.length === 0) return;
