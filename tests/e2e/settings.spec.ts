@@ -94,6 +94,12 @@ test('hidden amounts appear in no text or label of the money screens', async ({ 
     'NetWorth',
     'Budgets',
     'Goals',
+    'LeftToSpend',
+    'Projection',
+    'Bills',
+    'Business',
+    'Invoices',
+    'Forecast',
   ];
 
   for (const route of routes) {

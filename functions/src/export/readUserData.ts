@@ -2,7 +2,7 @@ import { FieldPath, type CollectionReference, type Firestore } from 'firebase-ad
 
 import { COLLECTION_NAMES, type StoredDocument } from '../../../src/domain/sync/collections';
 import type { User } from '../../../src/domain/users/user';
-import { getUserReference, readDocuments } from '../shared/userDocuments';
+import { getUserReference, readActiveUser, readDocuments } from '../shared/userDocuments';
 import { readChunks } from '../statements/workflow/statementChunks';
 import { StatementStore } from '../statements/workflow/storedStatement';
 
@@ -52,7 +52,8 @@ async function readStatementRows(
 
 /** Walks the user's collections. Tombstones and entities without a record are left out. */
 export async function readUserData(firestore: Firestore, user: User): Promise<UserData> {
-  const collections = await getUserReference(firestore, user.id).listCollections();
+  const userReference = getUserReference(firestore, user.id);
+  const collections = await userReference.listCollections();
   const data: UserData = { users: [user] };
   await Promise.all(
     collections.filter(isExportable).map(async (collection) => {
@@ -60,5 +61,7 @@ export async function readUserData(firestore: Firestore, user: User): Promise<Us
     }),
   );
   data.statementRows = await readStatementRows(new StatementStore(firestore, user.id), data);
+  // A deletion that started meanwhile would leave `data` incomplete.
+  readActiveUser(await userReference.get());
   return Object.fromEntries(Object.entries(data).filter(([, records]) => records.length > 0));
 }

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { createExportFunctions } from '../../../functions/src/export/createExportFunctions';
+import { readUserData } from '../../../functions/src/export/readUserData';
 import { COLLECTION_NAMES } from '../../../src/domain/sync/collections';
 import { createConnectedUser, withErrorCode } from '../banks/createBankUser';
 import { setUpLocalBanks } from '../banks/localBankFixtures';
@@ -78,6 +79,14 @@ test('a request that names another user exports only the caller', async () => {
 
   expect(Object.keys(files)).toEqual(['json/users.json', 'csv/users.csv']);
   expect(JSON.parse(files['json/users.json'])).toMatchObject([{ id: caller.id }]);
+});
+
+test('an export that a deletion overtakes fails instead of being incomplete', async () => {
+  const user = await createTestUser({ isDeleting: true });
+
+  await expect(readUserData(createTestServices().firestore, user)).rejects.toMatchObject({
+    code: 'common/user-deleted',
+  });
 });
 
 test('a request without an ID token is refused', async () => {
