@@ -83,3 +83,15 @@ Data          Estabelecimento         Parcela      Valor
 
   expect(transactions).toMatchObject([{ instalment: { number: 3, count: 6 } }]);
 });
+
+test('reads numbered rows in a table without a header', async () => {
+  const pdf = await typesetPdf(`
+0101    2026-11-02    Bakery            -45.20
+0102    2026-11-25    Payroll         2,000.00`);
+  const { transactions } = await requireParsed(pdf);
+
+  expect(transactions).toMatchObject([
+    { date: '2026-11-02', amountMinor: -4520 },
+    { date: '2026-11-25', amountMinor: 200_000 },
+  ]);
+});

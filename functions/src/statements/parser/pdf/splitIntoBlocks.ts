@@ -100,8 +100,13 @@ export function createHeaderlessBlock(
     const amount = parseAmountCell(text);
     return amount !== undefined && (!hasDecimals || hasFraction(amount));
   };
-  const findDateCell = ({ cells: [first] }: PdfLine): PdfCell | undefined =>
-    first && splitLeadingDate(first).find(({ text }, index) => index === 0 && parseDateCell(text));
+  const findDateCell = ({ cells }: PdfLine): PdfCell | undefined => {
+    // A sequence number can precede the date.
+    const cell = cells[/^\d{1,6}$/.test(cells[0]?.text ?? '') ? 1 : 0];
+    return (
+      cell && splitLeadingDate(cell).find(({ text }, index) => index === 0 && parseDateCell(text))
+    );
+  };
   const listMoneyCells = ({ cells }: PdfLine): PdfCell[] =>
     cells
       .slice(

@@ -2,7 +2,7 @@ import { compileTerms } from './terms';
 
 export const DATE_HEADER = compileTerms(`
   date, dates, dated, dt, =day, =posted, =posting, =post, =trans, =booked, =created, created at, created on, completed on, finished on,
-  posted on, datetime, timestamp, *datum*, *tag, =buchung, =beleg, =wert, wertstellung, =valuta, data, datas, =dia, fecha*,
+  posted on, datetime, timestamp, *datum*, *tag, =buchung, =beleg, umsatz vom, =wert, wertstellung, =valuta, data, datas, =dia, fecha*,
   f valor, f operacion, f contable, =valeur, *dato, *dag, *dagur, *paiva*, *pvm, *kuupaev, datums, tarih*, дата, ημερομηνια, ημ νια,
   tanggal, tgl, tarikh, ngay, תאריך, تاريخ, التاريخ, erteknap, 日付, 日期, 年月日, 日時, 取引日, 利用日, 取扱日, =日, 月日, 时间, 時間, 交易日, 记账日,
   入账日, 入帳日, 消費日, 帳務日, 일자, 일시, 날짜, 거래일, 이용일, วันที่`);

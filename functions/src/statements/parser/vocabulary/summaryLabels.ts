@@ -10,7 +10,7 @@ const OPENING_TERMS = `
   brought forward, balance b f, b f, balance at start, anfangssaldo, anfangsbestand, alter saldo, alter kontostand, saldovortrag, vortrag, eroffnungssaldo,
   ancien solde, solde precedent, solde initial, solde anterieur, solde d ouverture, solde de debut, saldo anterior, saldo inicial, fatura anterior, saldo iniziale,
   saldo precedente, beginsaldo, vorig saldo, oud saldo, ingaende saldo, inngaende saldo, startsaldo, alkusaldo, algsaldo, pradinis likutis, likutis pradziai, sakuma atlikums, saldo poczatkowe, pocatecni zustatek, nyito egyenleg,
-  входящий остаток, остаток на начало, saldo awal, 前月繰越, 前回残高, 前頁繰越, 繰越残高, =繰越, 期初余额, 上期余额, 期初餘額, 承前结余, 承前結餘, 上期結餘, 이월`;
+  входящий остаток, остаток на начало, saldo awal, 前月繰越, 前回残高, 前頁繰越, 繰越残高, =繰越, 期初余额, 上期余额, 期初餘額, 承前结余, 承前結餘, 上期結餘, 이월, ยอดยกมา`;
 
 const CLOSING_TERMS = `
   closing balance, ending balance, end balance, final balance, new balance, statement balance, balance at end, total amount due, total balance, endsaldo, schlusssaldo,
