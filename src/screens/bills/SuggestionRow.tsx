@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { KIND_APPEARANCE } from '../../components/calendar/kindAppearance';
 import { IconButton } from '../../components/IconButton';
@@ -19,11 +19,15 @@ interface SuggestionRowProps {
   onDismiss: () => void;
 }
 
+/** Below this width, in points at font scale 1, the two controls leave no room for the icon. */
+const MIN_ICON_WIDTH = 360;
+
 /** Opens the latest transaction of the series. */
 export function SuggestionRow({ suggestion, onAdd, onDismiss }: SuggestionRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const today = useDeviceStore((state) => state.today);
   const { content, isVariable, payments } = suggestion;
   const { kind, title, amountMinor, currency, rrule, start } = content;
@@ -41,7 +45,7 @@ export function SuggestionRow({ suggestion, onAdd, onDismiss }: SuggestionRowPro
   return (
     <ListRow
       testID="suggestion-row"
-      icon={KIND_APPEARANCE[kind].icon}
+      icon={width / fontScale < MIN_ICON_WIDTH ? undefined : KIND_APPEARANCE[kind].icon}
       iconColor={KIND_APPEARANCE[kind].color}
       title={title}
       onPress={() =>
