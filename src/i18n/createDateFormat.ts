@@ -14,6 +14,8 @@ import type { Language } from '../domain/users/user';
 import { i18n } from './i18n';
 
 const DAY_STYLES = {
+  /** 14/1, in any year */
+  numeric: { day: 'numeric', month: 'numeric', year: undefined },
   /** 14 Jan */
   short: { day: 'numeric', month: 'short' },
   /** Thu, 14 Jan */

@@ -4,7 +4,7 @@ import { startPullSchedule } from './pullSchedule';
 import { startRateSchedule } from './rates/rateSchedule';
 import { startNotificationScheduler } from './reminders/notificationScheduler';
 import { startStatementSession } from './statements/statementActions';
-import { startMonthTotals } from './spending/monthTotalsTask';
+import { startMonthCaches } from './transactions/monthCacheTask';
 import { startTimeZoneSync } from './timeZoneSync';
 
 /** Starts background work for a user whose data is open, and returns the function that stops it. */
@@ -15,7 +15,7 @@ export const SESSION_TASKS: SessionTask[] = [
   startStatementSession,
   startTimeZoneSync,
   startRateSchedule,
-  startMonthTotals,
+  startMonthCaches,
   startBillAnalysis,
   startNotificationScheduler,
   startAlertMonitor,

@@ -22,6 +22,10 @@ test('finance, spending and net worth', async ({ app, page, capture }) => {
   await capture('spending-period');
   await page.getByRole('button', { name: 'Show spending' }).click();
   await capture('spending-cards');
+  await page.getByRole('button', { name: 'Change the period' }).click();
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await page.getByRole('button', { name: 'Show spending' }).click();
+  await capture('spending-custom');
 
   await app.navigate('NetWorth');
   await expect(page.getByTestId('net-worth-total')).toBeVisible();

@@ -9,12 +9,16 @@ export function scaleParts(parts: readonly number[], ratio: Ratio): number[] {
   const { numerator, denominator } = ratio;
   const shares = parts.map((part) => {
     const product = BigInt(part) * numerator;
-    const remainder = ((product % denominator) + denominator) % denominator;
-    return { value: Number((product - remainder) / denominator), remainder };
+    const value = Number(product / denominator);
+    const remainder = product % denominator;
+    // BigInt division truncates, and a negative product needs the floor.
+    return remainder < 0n
+      ? { value: value - 1, remainder: Number(remainder + denominator) }
+      : { value, remainder: Number(remainder) };
   });
   const shortfall =
     multiplyByRatio(sumAmounts(parts), ratio) - sumAmounts(shares.map((share) => share.value));
-  const sharesByRemainder = [...shares].sort((a, b) => Number(b.remainder - a.remainder));
+  const sharesByRemainder = [...shares].sort((a, b) => b.remainder - a.remainder);
   for (const share of sharesByRemainder.slice(0, shortfall)) share.value += 1;
   return shares.map((share) => share.value);
 }

@@ -41,7 +41,10 @@ test('returns null when the result is not a safe integer', () => {
 });
 
 test('agrees with big.js for currencies of 0, 2 and 3 decimals', () => {
-  const amount = fc.integer({ min: -1e12, max: 1e12 });
+  const amount = fc.oneof(
+    fc.integer({ min: -1e4, max: 1e4 }),
+    fc.integer({ min: -1e12, max: 1e12 }),
+  );
   fc.assert(
     fc.property(amount, currency, currency, (amountMinor, sourceCurrency, targetCurrency) => {
       const expectedMinor = new Big(amountMinor)
@@ -61,6 +64,12 @@ test('agrees with big.js for currencies of 0, 2 and 3 decimals', () => {
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test('a tie that floating point puts just under the half still rounds away from zero', () => {
+  const conversion = { sourceCurrency: 'EUR', targetCurrency: 'USD', ratesUsd: { EUR: 1.005 } };
+
+  expect(convertAmount({ ...conversion, amountMinor: 100 })).toBe(101);
 });
 
 test('converted parts add up to the converted sum', () => {

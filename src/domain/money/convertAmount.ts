@@ -11,6 +11,10 @@ export interface Conversion {
   ratesUsd: RatesUsd;
 }
 
+/** Up to this magnitude, the floating-point error of an estimate is far under `TIE_MARGIN`. */
+const MAX_ESTIMATE_MINOR = 1e10;
+const TIE_MARGIN = 0.001;
+
 /** Returns the USD value of one unit of `currency`, or null when `ratesUsd` has no usable rate. */
 export function getRateUsd(currency: string, ratesUsd: RatesUsd): number | null {
   if (currency === 'USD') return 1;
@@ -32,11 +36,30 @@ function getMinorUnitRatio({ sourceCurrency, targetCurrency, ratesUsd }: Convers
 }
 
 /**
+ * Returns the conversion in floating point, which is several times faster without a JIT, or null
+ * when it could round differently from the exact result.
+ */
+function estimateConversion(amountMinor: number, conversion: Conversion): number | null {
+  const { sourceCurrency, targetCurrency, ratesUsd } = conversion;
+  const sourceRateUsd = getRateUsd(sourceCurrency, ratesUsd);
+  const targetRateUsd = getRateUsd(targetCurrency, ratesUsd);
+  if (sourceRateUsd === null || targetRateUsd === null) return null;
+  const scale = 10 ** (getCurrencyExponent(targetCurrency) - getCurrencyExponent(sourceCurrency));
+  const estimateMinor = (amountMinor * sourceRateUsd * scale) / targetRateUsd;
+  const roundedMinor = Math.round(estimateMinor);
+  const isNearTie = Math.abs(estimateMinor - roundedMinor) > 0.5 - TIE_MARGIN;
+  // Adding 0 turns -0 into 0.
+  return isNearTie || Math.abs(estimateMinor) > MAX_ESTIMATE_MINOR ? null : roundedMinor + 0;
+}
+
+/**
  * Converts `amountMinor` in exact decimal arithmetic, rounding half away from zero.
  * Returns null when a rate is missing or the result is not a safe integer.
  */
 export function convertAmount(input: Conversion & { amountMinor: number }): number | null {
   if (input.sourceCurrency === input.targetCurrency) return input.amountMinor;
+  const estimateMinor = estimateConversion(input.amountMinor, input);
+  if (estimateMinor !== null) return estimateMinor;
   const ratio = getMinorUnitRatio(input);
   if (ratio === null) return null;
   const convertedMinor = multiplyByRatio(input.amountMinor, ratio);

@@ -51,19 +51,25 @@ function getClosingRateUsd({ monthlyRatesUsd, rateUsd }: FxRate, month: Month): 
 export function createCurrencyConverter(input: ConverterInput): CurrencyConverter {
   const { rates, currency, currentMonth } = input;
 
+  function getRateUsd(code: string, month: Month): number | undefined {
+    const rate = rates[code];
+    return rate && (month < currentMonth ? getClosingRateUsd(rate, month) : rate.rateUsd);
+  }
+
   function getConversion(sourceCurrency: string, options: ConversionOptions = {}): Conversion {
     const { month = currentMonth, targetCurrency = currency } = options;
-    const ratesUsd: Record<string, number> = {};
-    for (const code of [sourceCurrency, targetCurrency]) {
-      const rate = rates[code];
-      if (rate === undefined) continue;
-      ratesUsd[code] = month < currentMonth ? getClosingRateUsd(rate, month) : rate.rateUsd;
+    const ratesUsd: Record<string, number | undefined> = {};
+    if (sourceCurrency !== targetCurrency) {
+      ratesUsd[sourceCurrency] = getRateUsd(sourceCurrency, month);
+      ratesUsd[targetCurrency] = getRateUsd(targetCurrency, month);
     }
     return { sourceCurrency, targetCurrency, ratesUsd };
   }
 
-  const convert: CurrencyConverter['convert'] = (amountMinor, sourceCurrency, options) =>
-    convertAmount({ amountMinor, ...getConversion(sourceCurrency, options) });
+  const convert: CurrencyConverter['convert'] = (amountMinor, sourceCurrency, options) => {
+    const { targetCurrency, ratesUsd } = getConversion(sourceCurrency, options);
+    return convertAmount({ amountMinor, sourceCurrency, targetCurrency, ratesUsd });
+  };
 
   return {
     currency,
@@ -73,7 +79,8 @@ export function createCurrencyConverter(input: ConverterInput): CurrencyConverte
     convertTotal(amounts, options) {
       let totalMinor = 0;
       const missingCurrencies: string[] = [];
-      for (const [sourceCurrency, amountMinor] of Object.entries(amounts)) {
+      for (const sourceCurrency in amounts) {
+        const amountMinor = amounts[sourceCurrency] ?? 0;
         if (amountMinor === 0) continue;
         const convertedMinor = convert(amountMinor, sourceCurrency, options);
         if (convertedMinor === null) missingCurrencies.push(sourceCurrency);

@@ -46,7 +46,7 @@ function getBreakdown<Fields>(
   range: DayRange,
   { getKey, getFields }: Dimension<Fields>,
 ): SpendingBreakdown<Fields & SpendingPart> {
-  const partsByKey = new Map<string, Fields & SpendingPart>();
+  const partsByKey: Record<string, Fields & SpendingPart> = Object.create(null);
   const missingCurrencies = new Set<string>();
 
   for (const { month, groups } of listMonthGroups(source, range)) {
@@ -54,7 +54,7 @@ function getBreakdown<Fields>(
     for (const group of groups) {
       if (!isSpendingCategory(group.category)) continue;
       const key = getKey(group);
-      if (!partsByKey.has(key)) partsByKey.set(key, { ...getFields(group), spentMinor: 0 });
+      partsByKey[key] ??= { ...getFields(group), spentMinor: 0 };
       const subtotals = (subtotalsByCurrency[group.currency] ??= Object.create(null));
       subtotals[key] = (subtotals[key] ?? 0) - group.amountMinor;
     }
@@ -66,13 +66,13 @@ function getBreakdown<Fields>(
       const convertedMinor = source.converter.convertParts(partsMinor, currency, { month });
       if (convertedMinor === null) missingCurrencies.add(currency);
       keys.forEach((key, index) => {
-        const part = partsByKey.get(key);
+        const part = partsByKey[key];
         if (part) part.spentMinor += convertedMinor?.[index] ?? 0;
       });
     }
   }
 
-  const parts = [...partsByKey.values()]
+  const parts = Object.values(partsByKey)
     .filter((part) => part.spentMinor !== 0)
     .sort((a, b) => b.spentMinor - a.spentMinor);
   return {

@@ -49,11 +49,13 @@ export function listMonthGroups(
 ): MonthGroups[] {
   const { start, end } = getElapsedRange(range, source.today);
   const [firstMonth, lastMonth] = [getMonth(start), getMonth(end)];
-  return Object.entries(source.transactionsByMonth)
-    .filter(([month]) => month >= firstMonth && month <= lastMonth)
-    .map(([month, transactions]) => {
+  return Object.keys(source.transactionsByMonth)
+    .filter((month) => month >= firstMonth && month <= lastMonth)
+    .map((month) => {
+      const transactions = source.transactionsByMonth[month] ?? [];
       const isWholeMonth =
-        start <= getFirstDay(month) && (month < lastMonth || end === getLastDay(month));
+        (month > firstMonth || start === getFirstDay(month)) &&
+        (month < lastMonth || end === getLastDay(month));
       // Grouping a part of a month would cost more than summing its rows once.
       const groups = isWholeMonth
         ? groupTransactions(transactions)[level]

@@ -27,3 +27,8 @@ export function getSearchTexts(transactions: readonly Transaction[]): readonly s
   }
   return searchTexts;
 }
+
+/** Whether `getSearchTexts` has a cached result for `transactions`. */
+export function hasSearchTexts(transactions: readonly Transaction[]): boolean {
+  return searchTextsByArray.has(transactions);
+}

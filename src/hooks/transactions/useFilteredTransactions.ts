@@ -1,14 +1,12 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { yieldToEventLoop } from '../../database/yieldToEventLoop';
 import { CATEGORY_IDS } from '../../domain/categories/categoryIds';
 import {
   filterTransactions,
   type MonthTransactions,
   type TransactionFilter,
 } from '../../domain/transactions/filterTransactions';
-import { getSearchTexts } from '../../domain/transactions/searchIndex';
 import { useDataStore } from '../../state/dataStore';
 import { useFormat } from '../useFormat';
 
@@ -20,22 +18,6 @@ export function useFilteredTransactions(
   const { locale } = useFormat();
   const transactionsByMonth = useDataStore((state) => state.transactionsByMonth);
   const accounts = useDataStore((state) => state.accounts);
-
-  // Indexes one month per task, so that the first keystroke has less to do.
-  useEffect(() => {
-    let isCancelled = false;
-    async function indexMonths(): Promise<void> {
-      for (const transactions of Object.values(transactionsByMonth)) {
-        await yieldToEventLoop();
-        if (isCancelled) return;
-        getSearchTexts(transactions);
-      }
-    }
-    void indexMonths();
-    return () => {
-      isCancelled = true;
-    };
-  }, [transactionsByMonth]);
 
   return useMemo(() => {
     const categoryNames = Object.fromEntries(

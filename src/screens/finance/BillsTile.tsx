@@ -24,6 +24,7 @@ export function BillsTile(): ReactElement {
 
   return (
     <FinanceTile
+      isWide
       icon="receipt-outline"
       label={t('projection.bills.groups.bill')}
       detail={areFiguresReady ? detail : undefined}

@@ -11,12 +11,20 @@ interface FinanceTileProps extends Action {
   icon: IconName;
   /** A short figure or status. Absent while it loads. */
   detail?: string;
+  /** Takes a whole row of the grid, with its content on one line. */
+  isWide?: boolean;
 }
 
 /** Below this width, in points at font scale 1, the grid has two columns instead of three. */
 const THREE_COLUMN_WIDTH = 360;
 
-export function FinanceTile({ icon, label, detail, onPress }: FinanceTileProps): ReactElement {
+export function FinanceTile({
+  icon,
+  label,
+  detail,
+  isWide,
+  onPress,
+}: FinanceTileProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const flexBasis = width / fontScale < THREE_COLUMN_WIDTH ? '45%' : '30%';
 
@@ -24,10 +32,15 @@ export function FinanceTile({ icon, label, detail, onPress }: FinanceTileProps):
     <Card
       accessibilityLabel={detail ? `${label}, ${detail}` : label}
       onPress={onPress}
-      style={[styles.tile, { flexBasis }]}
+      style={[styles.tile, isWide ? styles.wideTile : { flexBasis }]}
     >
       <Icon name={icon} size={22} />
-      <Text variant="secondaryStrong" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+      <Text
+        variant="secondaryStrong"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={isWide ? styles.wideLabel : styles.label}
+      >
         {label}
       </Text>
       <Text variant="caption" weight={400} numberOfLines={2}>
@@ -39,5 +52,7 @@ export function FinanceTile({ icon, label, detail, onPress }: FinanceTileProps):
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: SPACING.md },
+  wideTile: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   label: { marginTop: SPACING.sm },
+  wideLabel: { flex: 1 },
 });

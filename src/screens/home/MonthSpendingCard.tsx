@@ -29,6 +29,11 @@ export function MonthSpendingCard(): ReactElement {
     changeRatio >= MIN_CHANGE_RATIO && changeRatio <= MAX_CHANGE_RATIO
       ? format.formatPercent(changeRatio)
       : format.formatMoney(differenceMinor, currency, { sign: 'never' });
+  // The no-break space and the word joiner keep `Dec 1–11` on one line of the narrow card.
+  const rangeText = format
+    .formatDayRange(spending.previousRange)
+    .replaceAll(' ', '\u00a0')
+    .replace('–', '–\u2060');
 
   return (
     <Card
@@ -45,7 +50,11 @@ export function MonthSpendingCard(): ReactElement {
               {t('money.rates.missingShort', { currencies: missingCurrencies.join(', ') })}
             </Text>
           ) : (
-            <ComparisonText comparison={spending} differenceText={differenceText} />
+            <ComparisonText
+              comparison={spending}
+              differenceText={differenceText}
+              rangeText={rangeText}
+            />
           )}
         </>
       ) : (

@@ -9,6 +9,7 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet, type SheetVisibilityProps } from '../../components/sheets/Sheet';
 import { Text } from '../../components/Text';
+import type { Day } from '../../domain/dates/day';
 import {
   changePeriodUnit,
   countLaterPeriods,
@@ -32,6 +33,12 @@ export function PeriodSheet({ period, onChange, isOpen, onClose }: PeriodSheetPr
   const format = useFormat();
   const today = useDeviceStore((state) => state.today);
 
+  /** A range cannot start after today, because future transactions do not count yet. */
+  function changeStart(day: Day): void {
+    const start = day > today ? today : day;
+    onChange(createCustomPeriod(start, start > period.end ? start : period.end));
+  }
+
   return (
     <Sheet
       title={t('spending.period.title')}
@@ -47,13 +54,7 @@ export function PeriodSheet({ period, onChange, isOpen, onClose }: PeriodSheetPr
       />
       {period.unit === 'custom' ? (
         <ListGroup>
-          <DateRow
-            label={t('spending.period.start')}
-            value={period.start}
-            onChange={(day) =>
-              onChange(createCustomPeriod(day, day > period.end ? day : period.end))
-            }
-          />
+          <DateRow label={t('spending.period.start')} value={period.start} onChange={changeStart} />
           <DateRow
             label={t('spending.period.end')}
             value={period.end}

@@ -56,9 +56,7 @@ export function SpendingContent({
         onPeriodPress={onPeriodPress}
         onTotalPress={() => openTransactions()}
       >
-        {period.unit !== 'custom' && (
-          <SpendingTrend source={source} period={period} onPeriodChange={onPeriodChange} />
-        )}
+        <SpendingTrend source={source} period={period} onPeriodChange={onPeriodChange} />
       </SpendingSummaryCard>
       <MissingRatesBanner currencies={comparison.missingCurrencies} />
       {items.length > 0 && (

@@ -5,24 +5,35 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
 import { MissingRatesBanner } from '../../components/rates/MissingRatesBanner';
+import { findBreakdownAmount } from '../../domain/spending/findBreakdownAmount';
 import {
   countTransactions,
   type MonthTransactions,
+  type TransactionFilter,
 } from '../../domain/transactions/filterTransactions';
 import { sumTransactions } from '../../domain/transactions/sumTransactions';
-import { useCurrencyConverter } from '../../hooks/rates/useCurrencyConverter';
+import { useSpendingSource } from '../../hooks/spending/useSpendingSource';
 import { useFormat } from '../../hooks/useFormat';
-import { useDeviceStore } from '../../state/deviceStore';
 import { SPACING } from '../../theme/metrics';
 
-export function FilteredTotal({ months }: { months: readonly MonthTransactions[] }): ReactElement {
+interface FilteredTotalProps {
+  months: readonly MonthTransactions[];
+  /** The filter that selected `months`. Absent when a search narrowed them further. */
+  filter?: TransactionFilter;
+}
+
+export function FilteredTotal({ months, filter }: FilteredTotalProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const converter = useCurrencyConverter();
-  const today = useDeviceStore((state) => state.today);
+  const source = useSpendingSource();
+  const { converter, today } = source;
   const { spentMinor, incomeMinor, missingCurrencies } = useMemo(
     () => sumTransactions(months, converter, today),
     [months, converter, today],
+  );
+  const breakdownMinor = useMemo(
+    () => filter && findBreakdownAmount(source, filter),
+    [source, filter],
   );
 
   const countFigure = {
@@ -31,7 +42,7 @@ export function FilteredTotal({ months }: { months: readonly MonthTransactions[]
   };
   const spentFigure = {
     label: t('transactions.list.spent'),
-    value: format.formatMoney(spentMinor, converter.currency),
+    value: format.formatMoney(breakdownMinor ?? spentMinor, converter.currency),
   };
   const incomeFigure = {
     label: t('transactions.list.income'),

@@ -126,7 +126,7 @@ export function TransactionsScreen({
             {isFiltered &&
               hasRows &&
               (isHistoryLoaded ? (
-                <FilteredTotal months={months} />
+                <FilteredTotal months={months} filter={deferredSearchText ? undefined : filter} />
               ) : (
                 <Banner icon="time-outline" message={t('transactions.list.loadingHistory')} />
               ))}

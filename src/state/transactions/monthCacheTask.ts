@@ -1,30 +1,36 @@
 import { yieldToEventLoop } from '../../database/yieldToEventLoop';
 import { groupTransactions, isGrouped } from '../../domain/spending/groupTransactions';
+import { getSearchTexts, hasSearchTexts } from '../../domain/transactions/searchIndex';
 import type { Transaction } from '../../domain/transactions/transaction';
 import { useDataStore } from '../dataStore';
 
-function findUngroupedMonth(): readonly Transaction[] | undefined {
+function findUnpreparedMonth(): readonly Transaction[] | undefined {
   return Object.values(useDataStore.getState().transactionsByMonth).find(
-    (transactions) => !isGrouped(transactions),
+    (transactions) => !isGrouped(transactions) || !hasSearchTexts(transactions),
   );
 }
 
-/** Fills the cache of `groupTransactions`, one month per event loop turn, until no month is left. */
-export async function prepareMonthTotals(): Promise<void> {
-  for (let transactions = findUngroupedMonth(); transactions; transactions = findUngroupedMonth()) {
+/** Builds each month's totals and search index, one month per event loop turn. */
+export async function prepareMonthCaches(): Promise<void> {
+  for (
+    let transactions = findUnpreparedMonth();
+    transactions;
+    transactions = findUnpreparedMonth()
+  ) {
     await yieldToEventLoop();
     groupTransactions(transactions);
+    getSearchTexts(transactions);
   }
 }
 
-/** Keeps the totals of every loaded month ready, so that no tap has to read years of transactions. */
-export function startMonthTotals(): () => void {
+/** Keeps every loaded month prepared, so that no tap or keystroke has to process years of rows. */
+export function startMonthCaches(): () => void {
   let isRunning = false;
 
   async function prepareIfIdle(): Promise<void> {
     if (isRunning) return;
     isRunning = true;
-    await prepareMonthTotals();
+    await prepareMonthCaches();
     isRunning = false;
   }
 
