@@ -19,6 +19,8 @@ export function createPendingQuestion(typedText: string): PendingQuestion {
 
 /** The question and its reply arrive in `chatMessages`. Sending it again is safe. */
 export async function sendQuestion(pendingQuestion: PendingQuestion): Promise<void> {
+  // The aggregates of a long history take several frames, so the question is rendered first.
+  await new Promise((resolve) => setTimeout(resolve, 0));
   const messages = sortMessages(Object.values(useDataStore.getState().chatMessages));
   await callServer(assistantCallable, {
     ...pendingQuestion,
