@@ -1,8 +1,11 @@
 import type { BillingConfiguration } from '../../functions/src/billing/billingConfiguration';
-import { PORTS } from '../stack/addresses';
+import { MS_PER_DAY } from '../../src/domain/dates/day';
+import { LOOPBACK_HOST, PORTS } from '../stack/addresses';
 import { getPublicHost } from '../stack/publicAddresses';
 
 const baseUrl = `http://${getPublicHost()}:${PORTS.checkout}`;
+
+export const PERIOD_MS = { month: 30 * MS_PER_DAY, year: 365 * MS_PER_DAY };
 
 /** Shared by the dev functions and the local checkout. The prices are examples. */
 export const LOCAL_BILLING_CONFIGURATION: BillingConfiguration = {
@@ -10,6 +13,7 @@ export const LOCAL_BILLING_CONFIGURATION: BillingConfiguration = {
   linkSecret: 'local-checkout-link-secret-for-development',
   checkoutUrl: `${baseUrl}/checkout`,
   manageUrl: `${baseUrl}/manage`,
+  cancelUrl: `http://${LOOPBACK_HOST}:${PORTS.checkout}/cancel`,
   termsUrl: `${baseUrl}/terms`,
   privacyUrl: `${baseUrl}/privacy`,
   priceLists: [

@@ -4,16 +4,14 @@ import { text as readText } from 'node:stream/consumers';
 
 import type { BillingEventPayload } from '../../functions/src/billing/billingEvent';
 import { getUserReference, readActiveUser } from '../../functions/src/shared/userDocuments';
-import { MS_PER_DAY } from '../../src/domain/dates/day';
 import { planIdSchema, type PlanId } from '../../src/domain/plans/planLimits';
 import type { User } from '../../src/domain/users/user';
 import { adminFirestore } from '../seed/emulatorAdmin';
 import { renderCheckoutPage, renderManagePage, renderMessagePage } from './checkoutPages';
-import { LOCAL_BILLING_CONFIGURATION } from './localBillingConfiguration';
+import { LOCAL_BILLING_CONFIGURATION, PERIOD_MS } from './localBillingConfiguration';
 import { sendBillingEvent } from './sendBillingEvent';
 import { verifyLink, type BillingLink } from './verifyLink';
 
-const PERIOD_MS = { month: 30 * MS_PER_DAY, year: 365 * MS_PER_DAY };
 const LEGAL_PAGE_TITLES = new Map([
   ['/terms', 'Terms of service'],
   ['/privacy', 'Privacy policy'],
@@ -56,6 +54,9 @@ async function submitForm(form: URLSearchParams, link: BillingLink, user: User):
 async function answerRequest(request: IncomingMessage): Promise<PageResponse> {
   const { checkoutUrl, linkSecret } = LOCAL_BILLING_CONFIGURATION;
   const url = new URL(request.url ?? '/', checkoutUrl);
+  // The local checkout stores no subscriptions, so a deleted user's has nothing left to end.
+  if (url.pathname === '/cancel') return { status: 204 };
+
   const legalTitle = LEGAL_PAGE_TITLES.get(url.pathname);
   if (legalTitle) {
     return {

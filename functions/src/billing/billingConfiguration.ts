@@ -12,6 +12,8 @@ export const billingConfigurationSchema = z.object({
   linkSecret: z.string().min(32),
   checkoutUrl: secureUrlSchema,
   manageUrl: secureUrlSchema,
+  /** Receives a signed POST when a user with a subscription deletes their account. */
+  cancelUrl: secureUrlSchema,
   termsUrl: secureUrlSchema,
   privacyUrl: secureUrlSchema,
   /** The first list applies to users whose home currency has none. */

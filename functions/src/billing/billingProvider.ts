@@ -16,6 +16,8 @@ export interface BillingProvider {
   getOffer(user: User): BillingOffer;
   createCheckoutUrl(request: BillingLinkRequest): string;
   createManageUrl(request: BillingLinkRequest): string;
+  /** Asks the provider to end the subscription of `userId` at once. */
+  cancelSubscription(userId: string, nowMs: number): Promise<void>;
   /** Returns the event's id, or `undefined` when the signature is invalid or expired. */
   verifyWebhook(request: WebhookRequest): string | undefined;
 }

@@ -5,6 +5,7 @@ const provider = createBillingProvider({
   linkSecret: 'a-link-secret-of-thirty-two-bytes',
   checkoutUrl: 'https://pay.example.com/checkout',
   manageUrl: 'https://pay.example.com/manage',
+  cancelUrl: 'https://pay.example.com/cancel',
   termsUrl: 'https://example.com/terms',
   privacyUrl: 'https://example.com/privacy',
   priceLists: [{ currency: 'USD', month: { pro: 1, elite: 2, business: 3 } }],
