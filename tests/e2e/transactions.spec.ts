@@ -122,6 +122,24 @@ test('swiping a row opens the category picker', async ({ app, page }) => {
   await expect(page.getByRole('dialog')).toHaveAccessibleName('Choose a category');
 });
 
+test('an abandoned swipe opens nothing, and the next tap opens the editor', async ({
+  app,
+  page,
+}) => {
+  await openTransactions(app, [buildTransaction()]);
+  await getRow(page, 'Lunch').hover();
+  const { x, y, width, height } = (await getRow(page, 'Lunch').boundingBox())!;
+
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 - 20, y + height / 2, { steps: 10 });
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+  // An editor that the swipe opened would cover the row.
+  await getRow(page, 'Lunch').click();
+
+  await expect(page.getByRole('button', { name: 'Delete transaction' })).toBeVisible();
+});
+
 test('Undo brings a deleted transaction back', async ({ app, page }) => {
   await openTransactions(app, [buildTransaction()]);
 

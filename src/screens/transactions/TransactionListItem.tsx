@@ -36,7 +36,7 @@ export const TransactionListItem = memo(function TransactionListItem(
   const format = useFormat();
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
-  const isSwiping = useRef(false);
+  const hasSwiped = useRef(false);
   const isEditable = useDataStore(
     (state) => state.accounts[transaction.accountId]?.isArchived === false,
   );
@@ -46,10 +46,16 @@ export const TransactionListItem = memo(function TransactionListItem(
     if (isEditable) onToggle(transaction);
   }
 
+  /** Observes the touch without becoming its responder. */
+  function handleTouchStart(): false {
+    hasSwiped.current = false;
+    return false;
+  }
+
   function handlePress(): void {
     // The release that ends a swipe can also arrive as a press.
-    if (isSwiping.current) return;
-    if (isSelecting) toggleSelection();
+    if (hasSwiped.current) hasSwiped.current = false;
+    else if (isSelecting) toggleSelection();
     else navigation.navigate('TransactionEditor', { transactionId: transaction.id });
   }
 
@@ -59,7 +65,7 @@ export const TransactionListItem = memo(function TransactionListItem(
   }
 
   return (
-    <View>
+    <View onStartShouldSetResponderCapture={handleTouchStart}>
       {isFirstOfDay && (
         <View style={styles.dayHeader}>
           <SectionHeader
@@ -73,9 +79,8 @@ export const TransactionListItem = memo(function TransactionListItem(
           enabled={isEditable && !isSelecting}
           overshootRight={false}
           childrenContainerStyle={styles.row}
-          onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+          onSwipeableOpenStartDrag={() => (hasSwiped.current = true)}
           onSwipeableWillOpen={handleSwipe}
-          onSwipeableClose={() => (isSwiping.current = false)}
           renderRightActions={() => (
             <View aria-hidden style={styles.swipeAction}>
               <Icon name="pricetag-outline" color="background" size={24} />
