@@ -8,6 +8,8 @@ import type { Configuration, KoaContextWithOIDC } from 'oidc-provider';
 import type { BankConfigurationInput } from '../../functions/src/banks/bankConfiguration';
 import { LOOPBACK_HOST } from '../stack/addresses';
 import type { RsaKey } from './bankKeys';
+import type { BankStore } from './bankStore';
+import { createOidcAdapter } from './createOidcAdapter';
 import type { GetCustomer } from './localCustomer';
 
 const DAY_SECONDS = 86_400;
@@ -46,8 +48,10 @@ export function createBaseConfiguration(
   bankId: string,
   signingKey: RsaKey,
   getCustomer: GetCustomer,
+  store: BankStore,
 ): Configuration {
   return {
+    adapter: (modelName) => createOidcAdapter(store.getMap(`${bankId}/${modelName}`)),
     jwks: { keys: [signingKey.privateJwk] },
     // Browsers share cookies between the ports of one host.
     cookies: { keys: [signingKey.privateKey], names: { session: `${bankId}-session` } },

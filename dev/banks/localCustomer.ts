@@ -64,8 +64,10 @@ function personalizeAccount(account: SampleAccount, username: string): LocalAcco
 }
 
 /** A customer is created at the first use of a username, so tests do not share state. */
-export function createCustomerRegistry(createAccounts: () => SampleAccount[]): GetCustomer {
-  const customers = new Map<string, LocalCustomer>();
+export function createCustomerRegistry(
+  customers: Map<string, LocalCustomer>,
+  createAccounts: () => SampleAccount[],
+): GetCustomer {
   return (username) => {
     const customer = customers.get(username) ?? {
       accounts: createAccounts().map((account) => personalizeAccount(account, username)),

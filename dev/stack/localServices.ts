@@ -1,4 +1,5 @@
 import { spawnLocalBanks } from '../banks/spawnLocalBanks';
+import { renewSubscriptions } from '../billing/renewSubscriptions';
 import { startLocalCheckout } from '../billing/startLocalCheckout';
 import { PORTS } from './addresses';
 import { expireLocalPlans } from './expireLocalPlans';
@@ -9,8 +10,8 @@ import { syncLocalBanks } from './syncLocalBanks';
 export interface LocalServer {
   name: string;
   port: number;
-  /** Resolves once the server listens on `host`. It stops when the process exits. */
-  start(host: string): Promise<unknown>;
+  /** Resolves once the server listens on `listenHost`. It stops when the process exits. */
+  start(options: { listenHost: string; bankStorePath?: string }): Promise<unknown>;
 }
 
 /** Stands in for a scheduled function, which the emulator never triggers. It also runs at startup. */
@@ -21,17 +22,22 @@ export interface PeriodicJob {
 }
 
 export const LOCAL_SERVERS: LocalServer[] = [
-  { name: 'local banks', port: PORTS.banks, start: () => spawnLocalBanks(PORTS.banks) },
+  {
+    name: 'local banks',
+    port: PORTS.banks,
+    start: ({ bankStorePath }) => spawnLocalBanks(PORTS.banks, bankStorePath),
+  },
   {
     name: 'local checkout',
     port: PORTS.checkout,
-    start: (host) => startLocalCheckout(PORTS.checkout, host),
+    start: ({ listenHost }) => startLocalCheckout(PORTS.checkout, listenHost),
   },
 ];
 
 export const PERIODIC_JOBS: PeriodicJob[] = [
   { name: 'fxRefresh', intervalMs: 15 * 60_000, run: refreshFixedRates },
-  // Hourly, so that it never syncs the connections of a test run.
+  // Hourly, so that these never change the connections or plans of a test run.
   { name: 'bankScheduledSync', intervalMs: 60 * 60_000, run: syncLocalBanks },
+  { name: 'local renewals', intervalMs: 60 * 60_000, run: renewSubscriptions },
   { name: 'billingLapse', intervalMs: 60 * 60_000, run: expireLocalPlans },
 ];

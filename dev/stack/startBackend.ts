@@ -7,12 +7,12 @@ import { startLocalServices } from './startLocalServices';
 
 /** Builds the functions and starts the emulators and local services. Returns the emulators' process. */
 export async function startBackend(
-  options: EmulatorOptions & { shouldWatch: boolean },
+  options: EmulatorOptions & { shouldWatch: boolean; bankStorePath?: string },
 ): Promise<Child> {
   assertEmulatorPrerequisites();
   await assertPortsFree([...EMULATORS, ...LOCAL_SERVERS]);
   await buildDevFunctions(options);
   const emulators = await startEmulators(options);
-  await startLocalServices(options.listenHost);
+  await startLocalServices(options.listenHost, options.bankStorePath);
   return emulators;
 }

@@ -6,7 +6,7 @@ import { seedTestLogins } from '../seed/seedTestLogins';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import { APP_URL, LOOPBACK_HOST, PORTS } from './addresses';
 import { runScript, startChild } from './childProcesses';
-import { EMULATOR_DATA_DIRECTORY } from './paths';
+import { BANK_STORE_PATH, EMULATOR_DATA_DIRECTORY } from './paths';
 import { assertPortsFree } from './prerequisites';
 import { startBackend } from './startBackend';
 
@@ -29,12 +29,16 @@ async function startDevelopment(): Promise<number> {
     process.env.KALENDS_LAN_HOST ??= findLanHost();
     process.env.REACT_NATIVE_PACKAGER_HOSTNAME = process.env.KALENDS_LAN_HOST;
   }
-  if (flags.reset) rmSync(EMULATOR_DATA_DIRECTORY, { recursive: true, force: true });
+  if (flags.reset) {
+    rmSync(EMULATOR_DATA_DIRECTORY, { recursive: true, force: true });
+    rmSync(BANK_STORE_PATH, { force: true });
+  }
   mkdirSync(EMULATOR_DATA_DIRECTORY, { recursive: true });
 
   const emulators = await startBackend({
     listenHost: flags.phone ? ALL_INTERFACES_HOST : LOOPBACK_HOST,
     dataDirectory: EMULATOR_DATA_DIRECTORY,
+    bankStorePath: BANK_STORE_PATH,
     shouldWatch: true,
   });
   await seedTestLogins();

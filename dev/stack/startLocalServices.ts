@@ -8,8 +8,11 @@ async function runJob(job: PeriodicJob): Promise<void> {
   }
 }
 
-export async function startLocalServices(listenHost: string): Promise<void> {
-  await Promise.all(LOCAL_SERVERS.map((server) => server.start(listenHost)));
+export async function startLocalServices(
+  listenHost: string,
+  bankStorePath?: string,
+): Promise<void> {
+  await Promise.all(LOCAL_SERVERS.map((server) => server.start({ listenHost, bankStorePath })));
   for (const job of PERIODIC_JOBS) {
     await runJob(job);
     setInterval(() => runJob(job), job.intervalMs);

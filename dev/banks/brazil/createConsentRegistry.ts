@@ -34,9 +34,8 @@ interface ConsentRegistry {
 export function createConsentRegistry(
   provider: Provider,
   getCustomer: GetCustomer,
+  consents: Map<string, Consent>,
 ): ConsentRegistry {
-  const consents = new Map<string, Consent>();
-
   async function getStatus({ grant, isDeleted }: Consent): Promise<string> {
     if (isDeleted) return 'REJECTED';
     if (!grant) return 'AWAITING_AUTHORISATION';

@@ -8,6 +8,7 @@ import { LOOPBACK_HOST } from '../../stack/addresses';
 import { addConsentRoute } from '../addConsentRoute';
 import { authenticateCustomer } from '../authenticateCustomer';
 import { createRsaKey, createTlsIdentity } from '../bankKeys';
+import type { BankStore } from '../bankStore';
 import {
   CLIENT_ID,
   createBaseConfiguration,
@@ -99,6 +100,7 @@ export async function startBrazilBank(
   port: number,
   tlsPort: number,
   redirectUri: string,
+  store: BankStore,
 ): Promise<LocalBank> {
   const [bankKey, signingKey, encryptionKey, serverIdentity, clientIdentity] = await Promise.all([
     createRsaKey('ipe-signing', 'sig'),
@@ -117,11 +119,14 @@ export async function startBrazilBank(
   const issuer = `http://${LOOPBACK_HOST}:${await listenOnLoopback(httpServer, port)}`;
   const tlsOrigin = `https://${LOOPBACK_HOST}:${await listenOnLoopback(tlsServer, tlsPort)}`;
   const apiBaseUrl = `${tlsOrigin}${API_PATH}`;
-  const getCustomer = createCustomerRegistry(createBrazilAccounts);
+  const getCustomer = createCustomerRegistry(
+    store.getMap(`${BANK_ID}/customers`),
+    createBrazilAccounts,
+  );
 
   const jwks = { keys: [signingKey.publicJwk, encryptionKey.publicJwk] };
   const provider = new Provider(issuer, {
-    ...createBaseConfiguration(BANK_ID, bankKey, getCustomer),
+    ...createBaseConfiguration(BANK_ID, bankKey, getCustomer, store),
     clients: [{ ...CLIENT_METADATA, redirect_uris: [redirectUri], jwks }],
     acrValues: ['urn:brasil:openbanking:loa2'],
     responseTypes: ['code id_token'],
@@ -135,7 +140,11 @@ export async function startBrazilBank(
     },
     features: createFeatures(apiBaseUrl),
   });
-  const consents = createConsentRegistry(provider, getCustomer);
+  const consents = createConsentRegistry(
+    provider,
+    getCustomer,
+    store.getMap(`${BANK_ID}/consents`),
+  );
   addConsentRoute(provider, {
     content: CONSENT_PAGE,
     getCustomer,

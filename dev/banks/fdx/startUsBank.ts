@@ -7,6 +7,7 @@ import { LOOPBACK_HOST } from '../../stack/addresses';
 import { addConsentRoute } from '../addConsentRoute';
 import { authenticateCustomer } from '../authenticateCustomer';
 import { createRsaKey } from '../bankKeys';
+import type { BankStore } from '../bankStore';
 import {
   CLIENT_ID,
   createBaseConfiguration,
@@ -35,15 +36,27 @@ const CONSENT_PAGE = {
 };
 
 /** An OAuth 2 server with rotating refresh tokens and the FDX 6.4 data API. */
-export async function startUsBank(port: number, redirectUri: string): Promise<LocalBank> {
+export async function startUsBank(
+  port: number,
+  redirectUri: string,
+  store: BankStore,
+): Promise<LocalBank> {
   const server = createServer();
   const issuer = `http://${LOOPBACK_HOST}:${await listenOnLoopback(server, port)}`;
   const apiBaseUrl = `${issuer}${API_PATH}`;
   const clientSecret = randomUUID();
-  const getCustomer = createCustomerRegistry(createUsAccounts);
+  const getCustomer = createCustomerRegistry(
+    store.getMap(`${BANK_ID}/customers`),
+    createUsAccounts,
+  );
 
   const provider = new Provider(issuer, {
-    ...createBaseConfiguration(BANK_ID, await createRsaKey('harbor-signing', 'sig'), getCustomer),
+    ...createBaseConfiguration(
+      BANK_ID,
+      await createRsaKey('harbor-signing', 'sig'),
+      getCustomer,
+      store,
+    ),
     clients: [
       {
         client_id: CLIENT_ID,

@@ -16,11 +16,16 @@ export const VALID_CPF = '52998224725';
 let localBanks: LocalBanksProcess;
 
 /** Gives the test file its own local banks on free ports. */
-export function setUpLocalBanks() {
+export function setUpLocalBanks(storePath?: string) {
   beforeAll(async () => {
-    localBanks = await spawnLocalBanks(0);
+    localBanks = await spawnLocalBanks(0, storePath);
   });
   afterAll(() => localBanks.stop());
+}
+
+export async function restartLocalBanks(storePath: string) {
+  await localBanks.stop();
+  localBanks = await spawnLocalBanks(0, storePath);
 }
 
 export function getLocalBankGateway() {
