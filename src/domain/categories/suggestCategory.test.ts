@@ -98,6 +98,18 @@ test('the latest remembered category overrides the tables', () => {
   expect(suggestCategory({ ...query, rememberedCategories })).toBe('groceries');
 });
 
+test.each([
+  ['loan', 'PAYMENT RECEIVED', 90_000, 'transfer'],
+  ['loan', 'PRINCIPAL AND INTEREST', 90_000, 'transfer'],
+  ['loan', 'LATE FEE', -2_500, 'fees'],
+  ['investment', 'BOUGHT 10 STARBUCKS CORP', -90_000, 'transfer'],
+  ['investment', 'SOLD 10 VTI', 90_000, 'transfer'],
+  ['investment', 'DIVIDEND VTI', 1_200, 'income'],
+  ['investment', 'ACCOUNT MAINTENANCE FEE', -2_500, 'fees'],
+])('on a %s account, %s of %d is %s', (accountType, description, amountMinor, expected) => {
+  expect(suggestCategory({ description, amountMinor, country: 'US', accountType })).toBe(expected);
+});
+
 test('money out is never income, even to a remembered payer', () => {
   const rememberedCategories = new Map([['acme inc', 'income' as const]]);
   const query = { description: 'Acme Inc', amountMinor: -10_00, country: 'GB' };

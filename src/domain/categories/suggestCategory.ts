@@ -39,7 +39,21 @@ export function suggestCategory(query: CategoryQuery): CategoryId {
       (match) => isApplicable(match, query.country) && (isCredit || !hasCategory(match, 'income')),
     ),
   );
-  return isCredit ? classifyCredit(matches, query) : classifyDebit(matches, query.country);
+  const category = isCredit
+    ? classifyCredit(matches, query)
+    : classifyDebit(matches, query.country);
+  return isPrincipalMovement(query, category, matches) ? 'transfer' : category;
+}
+
+/** A trade or a loan's repayment is neither spending nor income; fees, taxes and dividends are. */
+function isPrincipalMovement(
+  { accountType, amountMinor }: CategoryQuery,
+  category: CategoryId,
+  matches: CategoryTermMatch[],
+): boolean {
+  if (accountType === 'loan') return amountMinor > 0 || category === 'other';
+  if (accountType !== 'investment' || category === 'fees' || category === 'taxes') return false;
+  return !matches.some((match) => hasCategory(match, 'income'));
 }
 
 function classifyDebit(matches: CategoryTermMatch[], country: string): CategoryId {
