@@ -43,7 +43,7 @@ export function createBudgetFigures(context: ReplyContext, budget: BudgetAggrega
 
 export function answerBudgets(
   context: ReplyContext,
-  { categories, periods, hasUnknownSubject }: ParsedQuestion,
+  { categories, periods, hasUnknownQualifier }: ParsedQuestion,
 ): Reply {
   const { aggregates } = context;
   const currentMonth = getCurrentMonthRange(aggregates);
@@ -78,7 +78,7 @@ export function answerBudgets(
   const listed = budgets.slice(0, MAX_FIGURE_COUNT - 1);
   const overCount = budgets.filter(({ leftMinor }) => leftMinor < 0).length;
   const hasTotal =
-    !hasUnknownSubject && budgets.every(({ limit }) => limit.currency === first.limit.currency);
+    !hasUnknownQualifier && budgets.every(({ limit }) => limit.currency === first.limit.currency);
   const total = context.createFigure({
     label: context.translate('budgetsLeftLabel'),
     amountMinor: budgets.reduce((sumMinor, { leftMinor }) => sumMinor + leftMinor, 0),

@@ -92,7 +92,7 @@ export function answerCashFlow(
 
   const categories = type === 'spending' ? question.categories : [];
   const reply = selectAnswer(context, question, { type, categories });
-  const needsNote = reply.type === 'answer' && categories.length > 0 && question.isCategoryInferred;
+  const needsNote = reply.type === 'answer' && categories.length > 0 && question.hasCategoryMember;
   return needsNote
     ? { ...reply, text: context.joinSentences([context.translate('categoriesOnly'), reply.text]) }
     : reply;

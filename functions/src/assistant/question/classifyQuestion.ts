@@ -32,6 +32,9 @@ const HOW_TO_CONCEPTS: readonly ConceptId[] = [
   'emergencyFund',
 ];
 
+/** Intents whose reply is a total. The others name their subject, or allow any: "afford a bike". */
+const TOTAL_INTENTS: readonly Intent[] = ['spending', 'income', 'savings', 'netWorth', 'bills'];
+
 export function isAdviceRequest(question: ParsedQuestion): boolean {
   const { cues, amount, periods, isFullyRecognized } = question;
   if (cues.has('advice') || (cues.has('decision') && cues.has('trade'))) return true;
@@ -60,7 +63,7 @@ function isEducationRequest(question: ParsedQuestion): boolean {
   if (goals.length > 0 && hasAnyCue(question, 'firstPerson', 'goal', 'remaining', 'howMuch'))
     return false;
   if (HOW_TO_CONCEPTS.includes(concept)) return true;
-  if (cues.has('outOfScope') || periods.length > 0) return false;
+  if (hasAnyCue(question, 'outOfScope', 'budget') || periods.length > 0) return false;
   return !(
     cues.has('firstPerson') && hasAnyCue(question, 'howMuch', 'define', 'spending', 'debts')
   );
@@ -95,15 +98,21 @@ function impliesSpending(question: ParsedQuestion): boolean {
 }
 
 function classifyCashFlow(question: ParsedQuestion): Intent {
-  const { cues, categories, periods, hasUnknownSubject } = question;
+  const { cues, categories, concepts, periods, hasUnknownWords } = question;
   const hasCategory = categories.length > 0;
+  // Interest, dividends and the like have no total of their own.
+  if (!hasCategory && concepts.some((concept) => !FIGURE_CONCEPTS.includes(concept)))
+    return 'unknown';
   if (cues.has('savings')) return 'savings';
-  if (cues.has('income') && !hasCategory) return cues.has('spending') ? 'savings' : 'income';
-  if (
-    hasUnknownSubject ||
-    (cues.has('upcoming') && periods.length === 0) ||
-    (cues.has('bills') && !hasCategory)
-  )
+  // Income has no categories, so "rent that I received" has no total.
+  if (cues.has('income') && hasCategory && !hasAnyCue(question, 'spending', 'cost', 'share'))
+    return 'unknown';
+  if (cues.has('income') && !hasCategory) {
+    // "A programmer's average salary" is not the user's.
+    if (hasUnknownWords && !cues.has('firstPerson') && periods.length === 0) return 'unknown';
+    return cues.has('spending') ? 'savings' : 'income';
+  }
+  if ((cues.has('upcoming') && periods.length === 0) || (cues.has('bills') && !hasCategory))
     return 'unknown';
   // "How much should I spend?" asks for a judgement, not for a total.
   if (cues.has('decision') && periods.length === 0 && !hasAnyCue(question, ...OPERATION_CUES))
@@ -111,7 +120,7 @@ function classifyCashFlow(question: ParsedQuestion): Intent {
   if (cues.has('spending') || impliesSpending(question)) return 'spending';
   // "How much …ed last month?" has an unknown direction, so the answer gives both.
   const asksForAmount = cues.has('howMuch') && periods.length > 0 && !hasCategory;
-  return asksForAmount && cues.has('firstPerson') ? 'savings' : 'unknown';
+  return asksForAmount && cues.has('firstPerson') && !cues.has('cost') ? 'savings' : 'unknown';
 }
 
 function isAboutGoals(question: ParsedQuestion): boolean {
@@ -125,8 +134,8 @@ function isAboutGoals(question: ParsedQuestion): boolean {
   );
 }
 
-/** Decides what `question` asks for. The order of the checks is their priority. */
-export function classifyQuestion(question: ParsedQuestion, today: Day): Intent {
+/** The order of the checks is their priority. */
+function selectIntent(question: ParsedQuestion, today: Day): Intent {
   const { cues, amount, categories, periods, hasUnknownWords } = question;
   if (isAdviceRequest(question)) return 'advice';
   if (isEducationRequest(question)) return 'education';
@@ -152,4 +161,10 @@ export function classifyQuestion(question: ParsedQuestion, today: Day): Intent {
     cues.has('remaining') && cues.has('howMuch') && !hasCategory && !hasUnknownWords;
   if (asksWhatIsLeft && !cues.has('savings')) return isPast ? 'savings' : 'afford';
   return classifyCashFlow(question);
+}
+
+/** Decides what `question` asks for. A total that ignored a qualifier would be a wrong answer. */
+export function classifyQuestion(question: ParsedQuestion, today: Day): Intent {
+  const intent = selectIntent(question, today);
+  return question.hasUnknownQualifier && TOTAL_INTENTS.includes(intent) ? 'unknown' : intent;
 }

@@ -58,6 +58,8 @@ export type Cue =
   | 'followUp'
   /** Asks for what the aggregates do not hold, such as a merchant, a price or an action. */
   | 'outOfScope'
+  /** Another person, whose money the aggregates do not hold or do not separate. */
+  | 'thirdParty'
   /** Means nothing here, and hides the shorter cues and category words inside it. */
   | 'neutral';
 
@@ -90,8 +92,10 @@ export interface Lexicon {
   /** Words for a whole category. Words for one thing in it come from the shared vocabulary. */
   categories: Record<SpendingCategory, Patterns>;
   periods: PeriodLexicon;
-  /** An object of spending that is left once the known words are `\0`: "on my dog". */
+  /** A qualifier that is left once the known words are `\0`: "on my dog", "in town". */
   unknownSubject: Patterns;
+  /** A capital letter then does not mark a name. */
+  capitalizesNouns?: boolean;
   /** The positions at which a compound is split with `·`, so that both of its words are found. */
   compoundHeads?: RegExp;
   /** A question about several concepts gets the first two. */

@@ -17,6 +17,7 @@ import {
 import { consumePeriods, type ConsumedPeriods } from './consumePeriods';
 import { findGoals } from './findGoals';
 import { getLexicon } from './getLexicon';
+import { hasUnknownQualifier } from './hasUnknownQualifier';
 import type { ConceptId, Cue, SpendingCategory } from './lexicon';
 
 /** What was recognized in a question, before it is classified. */
@@ -26,10 +27,12 @@ export interface ParsedQuestion extends ConsumedPeriods {
   categories: CategoryId[];
   /** The categories were inferred from a thing in them, such as coffee. */
   isCategoryInferred: boolean;
+  /** It names a thing or a shop in its categories, whose total is then too broad. */
+  hasCategoryMember: boolean;
   goals: GoalAggregate[];
   amount: SpokenAmount | undefined;
-  /** It asks about spending on something that is no category. */
-  hasUnknownSubject: boolean;
+  /** It narrows its figure by something that the aggregates do not hold: a shop, a place, a person. */
+  hasUnknownQualifier: boolean;
   /** It compares with its only period, not that period with another. */
   hasBaselinePeriod: boolean;
   /** A long word was not recognized. */
@@ -100,10 +103,18 @@ export function parseQuestion(
     utterance,
     keywords.filter(({ key }) => key !== 'firstPerson'),
   );
-  const categories =
-    namedCategories.length > 0
+  // "Which category hit my wallet most?" asks for a category, so no word in it implies one.
+  const asksForCategory = cues.has('byCategory') && cues.has('highest');
+  const categories: CategoryId[] =
+    namedCategories.length > 0 || asksForCategory
       ? namedCategories
       : findCategories(utterance).filter(isSpendingCategory);
+  const isFullyRecognized = !SHORT_WORD.test(utterance.text);
+  const hasUnknownWords = CONTENT_WORD.test(utterance.text);
+  const memberKeywords = findKeywords(utterance, utterance.vocabulary.categories).filter(
+    ({ key }) => categories.includes(key),
+  );
+  consumeSpans(utterance, memberKeywords);
 
   return {
     ...consumedPeriods,
@@ -111,12 +122,13 @@ export function parseQuestion(
     concepts,
     categories,
     isCategoryInferred: categories.length > namedCategories.length,
+    hasCategoryMember: memberKeywords.length > 0,
     goals: findGoals(question, aggregates.goals, cues.has('goal')),
     amount: amounts[0] ?? bareAmounts[0],
-    hasUnknownSubject: categories.length === 0 && hasMatch(utterance, lexicon.unknownSubject),
+    hasUnknownQualifier: cues.has('thirdParty') || hasUnknownQualifier(utterance, lexicon),
     hasBaselinePeriod,
-    isFullyRecognized: !SHORT_WORD.test(utterance.text),
-    hasUnknownWords: CONTENT_WORD.test(utterance.text),
+    isFullyRecognized,
+    hasUnknownWords,
   };
 }
 

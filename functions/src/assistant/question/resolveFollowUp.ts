@@ -38,6 +38,7 @@ export function resolveFollowUp(
     periods: keepsPeriods ? [...previous.periods, ...periods] : periods,
     categories: subject.categories,
     isCategoryInferred: subject.isCategoryInferred,
+    hasCategoryMember: subject.hasCategoryMember,
     goals: previous.goals,
   };
 }
