@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { connect } from 'node:net';
 import path from 'node:path';
 
-export function findExecutable(name: string): string | undefined {
+function findExecutable(name: string): string | undefined {
   const searchPath: string = process.env.PATH ?? '';
   return searchPath
     .split(path.delimiter)

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createAppointment, createBill } from '../../src/domain/calendar/testing/calendarFixtures';
 import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/getButton';
 
 const now = '2027-01-12T10:00';
 const rent = createBill({ accountId: 'checking', reminderOffsets: [1440] });
@@ -12,7 +13,7 @@ function getRow(page: Page, name: RegExp) {
 }
 
 async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
+  await getButton(page, name).click();
 }
 
 test('a long press on a day adds an appointment that shows in the time grid', async ({

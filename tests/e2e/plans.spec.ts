@@ -4,6 +4,7 @@ import { sendBillingEvent } from '../../dev/billing/sendBillingEvent';
 import { buildAccount } from '../../src/domain/testing/ledgerBuilders';
 import { addRefusedAccount } from './support/addRefusedAccount';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/getButton';
 import {
   endSubscription,
   failCallable,
@@ -14,10 +15,6 @@ import {
 } from './support/planSteps';
 import { DECEMBER_CSV, uploadStatement } from './support/statementSteps';
 import { submitTranscript } from './support/voice';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function upgradeFromPrompt(page: Page) {
   await page.getByRole('button', { name: 'See plans' }).click();

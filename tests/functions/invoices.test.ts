@@ -7,6 +7,7 @@ import {
   TEST_ISSUER,
 } from '../../src/domain/business/testing/invoiceBuilders';
 import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
+import { buildErrorMatcher } from './support/buildErrorMatcher';
 import {
   createTestServices,
   createTestUser,
@@ -34,10 +35,6 @@ async function createOwner(invoices, documents = {}, plan = 'business') {
     call: (callable, input) => runCallable(callable, user.id, input),
     list: (collectionName) => listUserDocuments(user.id, collectionName),
   };
-}
-
-function withCode(code) {
-  return { details: { code } };
 }
 
 describe('issueInvoice', () => {
@@ -110,14 +107,14 @@ describe('issueInvoice', () => {
 
     await expect(
       owner.call(issueInvoice, { invoiceId: 'invoice', totalMinor }),
-    ).rejects.toMatchObject(withCode(code));
+    ).rejects.toMatchObject(buildErrorMatcher(code));
   });
 
   test('needs a business profile', async () => {
     const owner = await createOwner([buildDraftInvoice()], { businessProfiles: [] });
 
     await expect(owner.call(issueInvoice, ISSUE_REQUEST)).rejects.toMatchObject(
-      withCode('business/missing-profile'),
+      buildErrorMatcher('business/missing-profile'),
     );
   });
 });
@@ -174,7 +171,7 @@ describe('recordInvoicePayment', () => {
         invoiceId: 'invoice',
         payment: { ...PAYMENT, ...paymentFields },
       }),
-    ).rejects.toMatchObject(withCode(code));
+    ).rejects.toMatchObject(buildErrorMatcher(code));
   });
 });
 
@@ -216,7 +213,9 @@ describe.each([
   test('is refused after a downgrade', async () => {
     const owner = await createOwner([buildIssuedInvoice()], {}, 'elite');
 
-    await expect(owner.call(callable, input)).rejects.toMatchObject(withCode('common/plan-limit'));
+    await expect(owner.call(callable, input)).rejects.toMatchObject(
+      buildErrorMatcher('common/plan-limit'),
+    );
   });
 
   test('does not find the invoice of another user', async () => {
@@ -224,7 +223,7 @@ describe.each([
     const otherOwner = await createOwner([]);
 
     await expect(otherOwner.call(callable, input)).rejects.toMatchObject(
-      withCode('common/not-found'),
+      buildErrorMatcher('common/not-found'),
     );
   });
 });

@@ -20,7 +20,7 @@ import type { SyncCursor } from './providers/bankProvider';
 
 /** No client can read these collections, and an export leaves them out. */
 export const CREDENTIALS_COLLECTION = 'bankCredentials';
-export const AUTHORIZATIONS_COLLECTION = 'bankAuthorizations';
+const AUTHORIZATIONS_COLLECTION = 'bankAuthorizations';
 
 /** The server's side of a connection, under the connection's id. */
 export interface CredentialsDocument {

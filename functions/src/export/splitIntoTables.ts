@@ -1,3 +1,4 @@
+import { appendToGroup } from '../../../src/domain/lists/groupBy';
 import type { ExportRecord } from './readUserData';
 
 function isObject(value: unknown): value is ExportRecord {
@@ -24,12 +25,6 @@ export function splitIntoTables(
   records: readonly ExportRecord[],
 ): Map<string, ExportRecord[]> {
   const tables = new Map<string, ExportRecord[]>();
-  function addRow(tableName: string, row: ExportRecord): void {
-    const rows = tables.get(tableName) ?? [];
-    rows.push(row);
-    tables.set(tableName, rows);
-  }
-
   for (const record of records) {
     const row: ExportRecord = {};
     for (const [field, value] of Object.entries(record)) {
@@ -38,7 +33,7 @@ export function splitIntoTables(
         continue;
       }
       for (const [key, child] of Object.entries(value)) {
-        addRow(`${entityName}.${field}`, {
+        appendToGroup(tables, `${entityName}.${field}`, {
           parentId: record.id,
           key,
           currency: record.currency,
@@ -46,7 +41,7 @@ export function splitIntoTables(
         });
       }
     }
-    addRow(entityName, row);
+    appendToGroup(tables, entityName, row);
   }
   return tables;
 }

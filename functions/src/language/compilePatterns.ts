@@ -28,12 +28,12 @@ function translateOperators(pattern: string): string {
 }
 
 /** Returns one alternation for a list without slots. Longer entries come first, so they win. */
-export function toAlternationSource(patterns: Patterns): string {
+function toAlternationSource(patterns: Patterns): string {
   const entries = splitEntries(patterns).sort((left, right) => right.length - left.length);
   return entries.length === 0 ? '(?!)' : entries.map(translateOperators).join('|');
 }
 
-export function createWordExpression(source: string): RegExp {
+function createWordExpression(source: string): RegExp {
   return new RegExp(`${BOUNDARY}(?:${source})${BOUNDARY}`, 'g');
 }
 

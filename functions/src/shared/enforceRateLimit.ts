@@ -5,7 +5,7 @@ import { AppError } from '../../../src/domain/errors/AppError';
 import type { CoreServices } from './serverServices';
 import { getUserCollection } from './userDocuments';
 
-export const MAX_REQUESTS_PER_MINUTE = 60;
+const MAX_REQUESTS_PER_MINUTE = 60;
 
 /**
  * Counts one request in the current minute. An increment followed by a read needs no transaction,

@@ -1,4 +1,5 @@
 import { getLastDay, getMonth, type Day } from '../dates/day';
+import { groupBy } from '../lists/groupBy';
 import { isUserEntered, type Transaction } from '../transactions/transaction';
 import type { Account, RecordedBalance } from './account';
 import type { Ledger } from './ledger';
@@ -13,12 +14,7 @@ function listAccountTransactions(ledger: Ledger, accountId: string, day: Day): T
   if (!transactions) return [];
   let transactionsByAccount = transactionsByAccountCache.get(transactions);
   if (!transactionsByAccount) {
-    transactionsByAccount = new Map();
-    for (const transaction of transactions) {
-      const group = transactionsByAccount.get(transaction.accountId);
-      if (group) group.push(transaction);
-      else transactionsByAccount.set(transaction.accountId, [transaction]);
-    }
+    transactionsByAccount = groupBy(transactions, (transaction) => transaction.accountId);
     transactionsByAccountCache.set(transactions, transactionsByAccount);
   }
   return transactionsByAccount.get(accountId) ?? [];

@@ -11,7 +11,7 @@ function computeCheckDigit(digits: string): number {
 }
 
 /** Removes the separators of `000.000.000-00` and converts full-width digits. */
-export function normalizeCpf(text: string): string {
+function normalizeCpf(text: string): string {
   return text.normalize('NFKC').replace(/[\s.\-/]/g, '');
 }
 

@@ -9,7 +9,7 @@ import {
 import { getScheduleEnd, listScheduledDays } from '../calendar/schedule';
 import { listSeries } from '../calendar/series';
 import type { Day } from '../dates/day';
-import { sumByCurrency } from '../projection/currencyTotals';
+import { sumByCurrency } from '../money/sumByCurrency';
 import { isOwnTransfer } from '../projection/getScheduledTotals';
 import type { ProjectionSource } from '../projection/projectionSource';
 import { getYearlyCount } from './cadence';

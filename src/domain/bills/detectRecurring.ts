@@ -2,12 +2,14 @@ import { type CalendarItem, isMoneyKind } from '../calendar/calendarItem';
 import { listLinkedTransactionIds } from '../calendar/linkCandidates';
 import { getScheduleEnd } from '../calendar/schedule';
 import { addDays, type Day, toEpochDay } from '../dates/day';
+import { getLowerMedian } from '../lists/getLowerMedian';
+import { groupBy } from '../lists/groupBy';
 import { isSpendingAccount } from '../projection/projectionSource';
 import { isImported } from '../transactions/transaction';
 import type { BillSource } from './billSource';
 import { getYearlyCount } from './cadence';
 import { getRecurringDismissalId } from './dismissalIds';
-import { fitSchedule, getMedian } from './fitSchedule';
+import { fitSchedule } from './fitSchedule';
 import { type AccountHistory, isRecurring } from './isRecurring';
 import type { PaymentMatch } from './matchPayments';
 import { getPayeeKey, groupByPayee, type PayeeEntry } from './payeeIndex';
@@ -74,7 +76,9 @@ function findSeries(
 /** Leaves out amounts far from the usual one, such as a bonus or a joining fee. */
 function omitOutliers(entries: PayeeEntry[]): PayeeEntry[] {
   const recentEntries = entries.slice(-FITTED_PAYMENT_COUNT);
-  const medianMinor = getMedian(recentEntries.map(({ transaction }) => transaction.amountMinor));
+  const medianMinor = getLowerMedian(
+    recentEntries.map(({ transaction }) => transaction.amountMinor),
+  );
   const usualEntries = recentEntries.filter(
     ({ transaction }) => Math.abs(transaction.amountMinor / medianMinor - 1) <= SAME_ITEM_TOLERANCE,
   );
@@ -83,12 +87,7 @@ function omitOutliers(entries: PayeeEntry[]): PayeeEntry[] {
 }
 
 function listEqualAmountGroups(entries: PayeeEntry[], span: AccountSpan): PayeeEntry[][] {
-  const groups = new Map<number, PayeeEntry[]>();
-  for (const entry of entries) {
-    const group = groups.get(entry.transaction.amountMinor);
-    if (group) group.push(entry);
-    else groups.set(entry.transaction.amountMinor, [entry]);
-  }
+  const groups = groupBy(entries, ({ transaction }) => transaction.amountMinor);
   // Among a payee's many charges, two equal ones are chance, except in a subscription store.
   const isStore = entries.at(-1)?.transaction.category === 'subscriptions';
   const minCount = isStore && span.dayCount < THREE_PAYMENT_HISTORY_DAYS ? 2 : 3;

@@ -11,6 +11,7 @@ import {
   getWeekday,
   toEpochDay,
 } from '../dates/day';
+import { getLowerMedian } from '../lists/getLowerMedian';
 import type { PayeeEntry } from './payeeIndex';
 
 const WEEKLY_TOLERANCE_DAYS = 2;
@@ -39,10 +40,6 @@ interface Hypothesis {
   repeat: Repeat;
   /** Before the first transaction, and in phase with the interval. */
   start: Day;
-}
-
-export function getMedian(values: readonly number[]): number {
-  return [...values].sort((left, right) => left - right)[Math.floor((values.length - 1) / 2)] ?? 0;
 }
 
 function listWeeklyHypotheses(days: Day[], interval: number): Hypothesis[] {
@@ -93,7 +90,7 @@ function listTwiceMonthlyHypotheses(days: Day[]): Hypothesis[] {
 function listHypotheses(entries: readonly PayeeEntry[]): Hypothesis[] {
   const days = entries.map(({ transaction }) => transaction.date);
   if (days.length === 1) return listMonthlyHypotheses(days, 1);
-  const gapDays = getMedian(
+  const gapDays = getLowerMedian(
     entries.slice(1).map(({ epochDay }, index) => epochDay - (entries[index]?.epochDay ?? 0)),
   );
   const isNear = (periodDays: number, marginDays: number): boolean =>

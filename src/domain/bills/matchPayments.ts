@@ -10,6 +10,7 @@ import { listOccurrences, type Occurrence } from '../calendar/occurrences';
 import { listSeries } from '../calendar/series';
 import { addDays, type Day, toEpochDay } from '../dates/day';
 import { getLocalDay } from '../dates/timeZone';
+import { appendToGroup } from '../lists/groupBy';
 import type { Transaction } from '../transactions/transaction';
 import type { BillSource } from './billSource';
 import { getPeriodDays } from './cadence';
@@ -61,10 +62,8 @@ function* createMatchIndex({ ledger, items, today }: BillSource): Steps<MatchInd
     for (const entry of entries) {
       minGapDays = Math.min(minGapDays, entry.epochDay - previousDay);
       previousDay = entry.epochDay;
-      const dayEntries = index.unlinkedByDay.get(entry.epochDay) ?? [];
-      index.unlinkedByDay.set(entry.epochDay, dayEntries);
       if (linkedIds.has(entry.transaction.id)) index.linkedById.set(entry.transaction.id, entry);
-      else dayEntries.push(entry);
+      else appendToGroup(index.unlinkedByDay, entry.epochDay, entry);
     }
     index.minGapDaysByGroup.set(groupKey, minGapDays);
     yield;

@@ -1,6 +1,7 @@
 import type { Ledger } from '../accounts/ledger';
 import { getMerchantKey } from '../categories/getMerchantKey';
 import { type DayRange, getMonth, listMonths, toEpochDay } from '../dates/day';
+import { appendToGroup } from '../lists/groupBy';
 import { normalizeText } from '../text/normalizeText';
 import type { Transaction } from '../transactions/transaction';
 import type { Steps } from './steps';
@@ -45,7 +46,7 @@ export function containsKey(key: string, part: string): boolean {
 // A month's array is replaced on every change, but its other transactions are the same objects.
 const entryCache = new WeakMap<Transaction, PayeeEntry>();
 
-export function getPayeeEntry(transaction: Transaction): PayeeEntry {
+function getPayeeEntry(transaction: Transaction): PayeeEntry {
   const cached = entryCache.get(transaction);
   if (cached) return cached;
   const payeeKey = getPayeeKey(transaction.description);
@@ -66,9 +67,7 @@ export function* groupByPayee(ledger: Ledger, range: DayRange): Steps<Map<string
       if (index % ROWS_PER_STEP === 0) yield;
       if (transaction.date < range.start || transaction.date > range.end) continue;
       const entry = getPayeeEntry(transaction);
-      const group = groups.get(entry.groupKey);
-      if (group) group.push(entry);
-      else groups.set(entry.groupKey, [entry]);
+      appendToGroup(groups, entry.groupKey, entry);
     }
   }
   return groups;

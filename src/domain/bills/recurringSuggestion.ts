@@ -7,11 +7,12 @@ import { listScheduledDays } from '../calendar/schedule';
 import type { CategoryId } from '../categories/categoryIds';
 import { getMerchantName } from '../categories/getMerchantKey';
 import { addDays, type Day } from '../dates/day';
+import { getLowerMedian } from '../lists/getLowerMedian';
 import { createDocument, type Write } from '../sync/writes';
 import type { Transaction } from '../transactions/transaction';
 import { countRemainingInstalments } from './countRemainingInstalments';
 import { getRecurringDismissalId } from './dismissalIds';
-import { getMedian, type ScheduledPayment, type ScheduleFit } from './fitSchedule';
+import type { ScheduledPayment, ScheduleFit } from './fitSchedule';
 import { hasFixedAmount } from './isRecurring';
 
 const SUBSCRIPTION_CATEGORIES: CategoryId[] = [
@@ -85,7 +86,7 @@ export function createSuggestion(
       start: first.day,
       allDay: true,
       rrule: buildRrule({ ...fit.repeat, endDay }, first.day),
-      amountMinor: getMedian(recentAmounts),
+      amountMinor: getLowerMedian(recentAmounts),
       currency: transaction.currency,
       accountId: transaction.accountId,
       category: transaction.category,

@@ -1,3 +1,4 @@
+import { sumByCurrency } from '../money/sumByCurrency';
 import type { CurrencyConverter } from '../rates/createCurrencyConverter';
 import type { BudgetStatus } from './budgetStatus';
 
@@ -15,13 +16,18 @@ export function sumBudgets(
   statuses: readonly BudgetStatus[],
   converter: CurrencyConverter,
 ): BudgetTotals {
-  const limitsByCurrency: Record<string, number> = {};
-  const spentByCurrency: Record<string, number> = {};
-  for (const { budget, spentMinor } of statuses) {
-    const { currency, monthlyLimitMinor } = budget;
-    limitsByCurrency[currency] = (limitsByCurrency[currency] ?? 0) + monthlyLimitMinor;
-    spentByCurrency[currency] = (spentByCurrency[currency] ?? 0) + spentMinor;
-  }
+  const limitsByCurrency = sumByCurrency(
+    statuses.map(({ budget }) => ({
+      currency: budget.currency,
+      amountMinor: budget.monthlyLimitMinor,
+    })),
+  );
+  const spentByCurrency = sumByCurrency(
+    statuses.map(({ budget, spentMinor }) => ({
+      currency: budget.currency,
+      amountMinor: spentMinor,
+    })),
+  );
   const limit = converter.convertTotal(limitsByCurrency);
   const spentMinor = converter.convertTotal(spentByCurrency).totalMinor;
   const missingCurrencies = new Set([

@@ -2,6 +2,7 @@ import type { Account, AccountType } from '../accounts/account';
 import { createBalanceReader, getCurrentBalance } from '../accounts/balances';
 import type { Ledger } from '../accounts/ledger';
 import { type Day, getLastDay, type Month } from '../dates/day';
+import { sumByCurrency } from '../money/sumByCurrency';
 import type { ConvertedTotal, CurrencyConverter } from '../rates/createCurrencyConverter';
 
 /** The input of the business figures, which are in `converter.currency`. */
@@ -23,13 +24,12 @@ export function listCashAccounts(accounts: BusinessSource['accounts']): Account[
 
 /** Returns the business cash today, or at the end of the past `month`. */
 export function getBusinessCash(source: BusinessSource, month?: Month): ConvertedTotal {
-  const balances: Record<string, number> = {};
-  for (const account of listCashAccounts(source.accounts)) {
+  const balances = listCashAccounts(source.accounts).map((account) => {
     const balanceMinor =
       month === undefined
         ? getCurrentBalance(account, source, source.today)
         : createBalanceReader(account, source)?.(getLastDay(month));
-    balances[account.currency] = (balances[account.currency] ?? 0) + (balanceMinor ?? 0);
-  }
-  return source.converter.convertTotal(balances, { month });
+    return { currency: account.currency, amountMinor: balanceMinor ?? 0 };
+  });
+  return source.converter.convertTotal(sumByCurrency(balances), { month });
 }

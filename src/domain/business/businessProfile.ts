@@ -9,7 +9,7 @@ export const DEFAULT_TERM_DAYS = 30;
 // firestore.rules enforces the same limits.
 export const MAX_ADDRESS_LENGTH = 500;
 export const MAX_TERM_DAYS = 365;
-export const MAX_FIRST_NUMBER = 999_999_999;
+const MAX_FIRST_NUMBER = 999_999_999;
 
 /** The fields that an invoice prints. Optional text is empty, not absent. */
 export const issuerSchema = z.object({

@@ -8,7 +8,9 @@ import {
   type Day,
   type Month,
 } from '../dates/day';
+import { groupBy } from '../lists/groupBy';
 import { multiplyByRatio } from '../money/ratio';
+import { sumByCurrency } from '../money/sumByCurrency';
 import { type BurnRate, getBurnRate, getRunway, type Runway } from './burnRate';
 import { getBusinessCash } from './businessCash';
 import { type ForecastEntry, type ForecastSource, listForecastEntries } from './forecastEntries';
@@ -59,21 +61,10 @@ function prorateAfter(today: Day, monthlyMinor: number): number {
 function groupEntriesByMonth(
   source: ForecastSource,
   lastMonth: Month,
-): Record<Month, ForecastEntry[]> {
-  const entriesByMonth: Record<Month, ForecastEntry[]> = {};
-  for (const entry of listForecastEntries(source, getLastDay(lastMonth))) {
-    const month = getMonth(entry.day < source.today ? source.today : entry.day);
-    (entriesByMonth[month] ??= []).push(entry);
-  }
-  return entriesByMonth;
-}
-
-function sumByCurrency(entries: readonly ForecastEntry[]): Record<string, number> {
-  const amounts: Record<string, number> = {};
-  for (const { currency, amountMinor } of entries) {
-    amounts[currency] = (amounts[currency] ?? 0) + amountMinor;
-  }
-  return amounts;
+): Map<Month, ForecastEntry[]> {
+  return groupBy(listForecastEntries(source, getLastDay(lastMonth)), ({ day }) =>
+    getMonth(day < source.today ? source.today : day),
+  );
 }
 
 export function getForecast(source: ForecastSource): Forecast {
@@ -88,7 +79,7 @@ export function getForecast(source: ForecastSource): Forecast {
 
   let balanceMinor = cash.totalMinor;
   const months = listMonths(currentMonth, lastMonth).map((month, index) => {
-    const entries = entriesByMonth[month] ?? [];
+    const entries = entriesByMonth.get(month) ?? [];
     const net = converter.convertTotal(sumByCurrency(entries));
     missingCurrencies.push(...net.missingCurrencies);
     balanceMinor += net.totalMinor;

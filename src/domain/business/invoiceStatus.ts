@@ -1,4 +1,5 @@
 import type { Day } from '../dates/day';
+import { sumByCurrency } from '../money/sumByCurrency';
 import type { ConvertedTotal, CurrencyConverter } from '../rates/createCurrencyConverter';
 import type { Invoice, IssuedInvoice } from './invoice';
 import { getRemainderMinor } from './invoiceTotals';
@@ -53,11 +54,11 @@ export function sumRemainders(
   invoices: readonly Invoice[],
   converter: CurrencyConverter,
 ): ConvertedTotal {
-  const remainders: Record<string, number> = {};
-  for (const invoice of invoices) {
-    remainders[invoice.currency] = (remainders[invoice.currency] ?? 0) + getRemainderMinor(invoice);
-  }
-  return converter.convertTotal(remainders);
+  const remainders = invoices.map((invoice) => ({
+    currency: invoice.currency,
+    amountMinor: getRemainderMinor(invoice),
+  }));
+  return converter.convertTotal(sumByCurrency(remainders));
 }
 
 export function indexOpenInvoicesByDueDate(

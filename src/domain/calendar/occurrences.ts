@@ -1,4 +1,5 @@
 import { addDays, type Day, diffDays } from '../dates/day';
+import { appendToGroup } from '../lists/groupBy';
 import { type CalendarItem, getSeriesId, type ItemContent, type Payment } from './calendarItem';
 import { convertTimeZone, type DayOrTime, getDayPart, getTimePart } from './dayOrTime';
 import { applyException, moveToDay } from './itemDetails';
@@ -134,9 +135,7 @@ export function listOccurrencesByDay(query: OccurrenceQuery): Map<Day, Occurrenc
     const lastDay = occurrence.lastDay < query.rangeEnd ? occurrence.lastDay : query.rangeEnd;
     let day = occurrence.day > query.rangeStart ? occurrence.day : query.rangeStart;
     for (;;) {
-      const dayOccurrences = occurrencesByDay.get(day);
-      if (dayOccurrences) dayOccurrences.push(occurrence);
-      else occurrencesByDay.set(day, [occurrence]);
+      appendToGroup(occurrencesByDay, day, occurrence);
       if (day >= lastDay) break;
       day = addDays(day, 1);
     }

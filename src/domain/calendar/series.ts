@@ -1,4 +1,5 @@
 import type { Day } from '../dates/day';
+import { groupBy } from '../lists/groupBy';
 import { adoptMovedPayments } from './adoptMovedPayments';
 import { type CalendarItem, getSeriesId } from './calendarItem';
 import { filterOccurrenceData } from './occurrenceData';
@@ -69,10 +70,5 @@ export function resolveSeries(storedItems: readonly CalendarItem[]): CalendarIte
 
 /** Groups stored items by series; each group is resolved and in chronological order. */
 export function listSeries(storedItems: readonly CalendarItem[]): CalendarItem[][] {
-  const itemsBySeriesId = new Map<string, CalendarItem[]>();
-  for (const item of storedItems) {
-    const seriesId = getSeriesId(item);
-    itemsBySeriesId.set(seriesId, [...(itemsBySeriesId.get(seriesId) ?? []), item]);
-  }
-  return [...itemsBySeriesId.values()].map(resolveSeries);
+  return [...groupBy(storedItems, getSeriesId).values()].map(resolveSeries);
 }

@@ -1,3 +1,4 @@
+import { appendToGroup } from '../lists/groupBy';
 import { normalizeText } from '../text/normalizeText';
 
 interface IndexedTerm<Value> {
@@ -72,8 +73,8 @@ export function createTermMatcher<Value>(
   const midWordBuckets = new Map<number, IndexedTerm<Value>[]>();
   for (const indexedTerm of terms.map(parseTerm)) {
     const key = getBucketKey(indexedTerm.text, 0);
-    appendToBucket(wordStartBuckets, key, indexedTerm);
-    if (!indexedTerm.needsStartBoundary) appendToBucket(midWordBuckets, key, indexedTerm);
+    appendToGroup(wordStartBuckets, key, indexedTerm);
+    if (!indexedTerm.needsStartBoundary) appendToGroup(midWordBuckets, key, indexedTerm);
   }
 
   return (text) => {
@@ -97,10 +98,4 @@ export function createTermMatcher<Value>(
     }
     return matches;
   };
-}
-
-function appendToBucket<Item>(buckets: Map<number, Item[]>, key: number, item: Item): void {
-  const bucket = buckets.get(key);
-  if (bucket) bucket.push(item);
-  else buckets.set(key, [item]);
 }

@@ -1,4 +1,5 @@
 import { diffDays, type Day } from '../dates/day';
+import { groupBy } from '../lists/groupBy';
 
 /** How far a bank's date may be from the date that the user entered. */
 export const MATCH_WINDOW_DAYS = 7;
@@ -9,16 +10,6 @@ export const POSTING_DELAY_DAYS = 3;
 interface DatedAmount {
   date: Day;
   amountMinor: number;
-}
-
-function groupByAmount<Item extends DatedAmount>(items: readonly Item[]): Map<number, Item[]> {
-  const itemsByAmount = new Map<number, Item[]>();
-  for (const item of items) {
-    const group = itemsByAmount.get(item.amountMinor) ?? [];
-    itemsByAmount.set(item.amountMinor, group);
-    group.push(item);
-  }
-  return itemsByAmount;
 }
 
 function pairClosestFirst<Row extends DatedAmount, Entry extends DatedAmount>(
@@ -76,9 +67,10 @@ export function matchEntries<Row extends DatedAmount, Entry extends DatedAmount>
   entries: readonly Entry[],
   windowDays: number = MATCH_WINDOW_DAYS,
 ): Map<Row, Entry> {
-  const rowsByAmount = groupByAmount(rows);
+  const getAmount = ({ amountMinor }: DatedAmount): number => amountMinor;
+  const rowsByAmount = groupBy(rows, getAmount);
   return new Map(
-    [...groupByAmount(entries)].flatMap(([amountMinor, equalEntries]) => {
+    [...groupBy(entries, getAmount)].flatMap(([amountMinor, equalEntries]) => {
       const equalRows = rowsByAmount.get(amountMinor) ?? [];
       const closestPairs = pairClosestFirst(equalRows, equalEntries, windowDays);
       const orderedPairs = pairInDateOrder(equalRows, equalEntries, windowDays);

@@ -1,6 +1,7 @@
 import type { Account } from '../accounts/account';
 import { addMonths, diffDays, MS_PER_DAY, type Month } from '../dates/day';
 import type { Dismissal } from '../dismissals/dismissal';
+import { appendToGroup } from '../lists/groupBy';
 import { patchDocument, type Write } from '../sync/writes';
 import type { Transaction } from '../transactions/transaction';
 
@@ -35,11 +36,7 @@ function getCandidates(transactions: readonly Transaction[]): MonthCandidates {
   for (const transaction of transactions) {
     if (transaction.importId === undefined || transaction.transferPeerId !== undefined) continue;
     if (transaction.amountMinor > 0) candidates.inflows.push(transaction);
-    else
-      candidates.outflowsByAmount.set(-transaction.amountMinor, [
-        ...(candidates.outflowsByAmount.get(-transaction.amountMinor) ?? []),
-        transaction,
-      ]);
+    else appendToGroup(candidates.outflowsByAmount, -transaction.amountMinor, transaction);
   }
   candidateCache.set(transactions, candidates);
   return candidates;

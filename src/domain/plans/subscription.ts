@@ -6,7 +6,7 @@ export type Subscription = Pick<User, 'plan' | 'planRenewsAtMs' | 'isPlanCancele
 export type SubscriptionStatus = 'none' | 'active' | 'canceled' | 'past-due';
 
 /** How long a plan outlasts its renewal date, while the provider retries the payment. */
-export const GRACE_PERIOD_MS = 3 * MS_PER_DAY;
+const GRACE_PERIOD_MS = 3 * MS_PER_DAY;
 
 /** Returns when the plan becomes Free unless it is renewed, or `undefined` if it never does. */
 export function getLapseTimeMs({

@@ -1,10 +1,6 @@
+import { sumByCurrency, type CurrencyAmount } from '../money/sumByCurrency';
 import { PLAN_LIMITS, type PlanId } from '../plans/planLimits';
 import type { ConvertedTotal, CurrencyConverter } from '../rates/createCurrencyConverter';
-
-export interface CurrencyAmount {
-  currency: string;
-  amountMinor: number;
-}
 
 export interface CurrencyTotals {
   /** One for each currency: the display currency first, then in alphabetical order. */
@@ -13,14 +9,6 @@ export interface CurrencyTotals {
   isTotalLocked: boolean;
   /** A single currency is not converted. Null when locked, empty or without any rate. */
   total: (CurrencyAmount & Pick<ConvertedTotal, 'missingCurrencies'>) | null;
-}
-
-export function sumByCurrency(amounts: readonly CurrencyAmount[]): Record<string, number> {
-  const sums: Record<string, number> = {};
-  for (const { currency, amountMinor } of amounts) {
-    sums[currency] = (sums[currency] ?? 0) + amountMinor;
-  }
-  return sums;
 }
 
 /** Sums `amounts` per currency, and across currencies where `plan` allows it. */

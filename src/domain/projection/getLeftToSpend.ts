@@ -2,10 +2,11 @@ import type { Account } from '../accounts/account';
 import { isPayableKind } from '../calendar/calendarItem';
 import type { Occurrence } from '../calendar/occurrences';
 import { addDays, type Day, diffDays, getLastDay, getMonth } from '../dates/day';
+import type { CurrencyAmount } from '../money/sumByCurrency';
 import type { PlanId } from '../plans/planLimits';
 import { isInScope } from '../spending/moneyScope';
 import { getLastCoveredDay } from './accountActivity';
-import { type CurrencyAmount, type CurrencyTotals, getCurrencyTotals } from './currencyTotals';
+import { type CurrencyTotals, getCurrencyTotals } from './currencyTotals';
 import { type ExpectedFlow, getExpectedFlows } from './expectedFlows';
 import { type FundedAccount, isSpendingAccount, type ProjectionSource } from './projectionSource';
 

@@ -1,8 +1,8 @@
 import { isMoneyKind, type ItemContent } from '../calendar/calendarItem';
 import type { Occurrence } from '../calendar/occurrences';
 import type { Month } from '../dates/day';
+import { type CurrencyAmount, sumByCurrency } from '../money/sumByCurrency';
 import { isInScope } from '../spending/moneyScope';
-import { type CurrencyAmount, sumByCurrency } from './currencyTotals';
 import { getExpectedFlows } from './expectedFlows';
 import { findBilledCard } from './findBilledCard';
 import type { ProjectionSource } from './projectionSource';

@@ -9,7 +9,7 @@ import { PROJECTION_DAY_COUNT } from './projectionSource';
 export const LOOKBACK_DAY_COUNT = 45;
 
 /** Lists the occurrences that were marked paid without a transaction, whatever their day. */
-export function listUnlinkedPayments(items: readonly CalendarItem[]): Occurrence[] {
+function listUnlinkedPayments(items: readonly CalendarItem[]): Occurrence[] {
   const occurrences: Occurrence[] = [];
   for (const item of listSeries(items).flat()) {
     for (const day in item.payments) {

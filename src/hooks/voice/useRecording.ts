@@ -19,7 +19,7 @@ export interface RecordingControls {
   discard(): void;
 }
 
-export const LEVEL_COUNT = 24;
+const LEVEL_COUNT = 24;
 export const POLL_INTERVAL_MS = 100;
 const NO_PROGRESS = { levels: Array<number>(LEVEL_COUNT).fill(0), durationMs: 0 };
 

@@ -13,6 +13,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useUsage } from '../../hooks/useUsage';
 import { useDataStore } from '../../state/dataStore';
 import { useDeviceStore } from '../../state/deviceStore';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { Composer } from './Composer';
 
 export function ChatFooter({ chat }: { chat: Chat }): ReactElement {
@@ -47,7 +48,7 @@ export function ChatFooter({ chat }: { chat: Chat }): ReactElement {
 
   return (
     <>
-      {!isOnline && <Banner icon="cloud-offline-outline" message={t('assistant.offline')} />}
+      <OfflineBanner message={t('assistant.offline')} />
       {isOnline && !isReady && <Banner icon="sync-outline" message={t('assistant.loading')} />}
       {isOnline && isReady && (
         <ChipRow>

@@ -16,8 +16,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { linkBankAccounts } from '../../state/banks/bankActions';
 import { useDataStore } from '../../state/dataStore';
 import { useDeviceStore } from '../../state/deviceStore';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { BankAccountChoice } from './BankAccountChoice';
-import { BankOfflineBanner } from './BankOfflineBanner';
 
 interface BankAccountsFormProps {
   connection: BankConnection;
@@ -51,7 +51,7 @@ export function BankAccountsForm({ connection, onLinked }: BankAccountsFormProps
       header={<StackHeader title={t('banks.accounts.title')} />}
       footer={
         <>
-          <BankOfflineBanner />
+          <OfflineBanner message={t('banks.offline')} />
           <Button
             label={t('banks.accounts.submit', { count: links.length })}
             isLoading={isRunning}

@@ -12,8 +12,8 @@ import { useOpenConnections } from '../../hooks/banks/useOpenConnections';
 import { pullChanges } from '../../state/dataActions';
 import { useDataStore } from '../../state/dataStore';
 import type { ScreenProps } from '../routes';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { checkConnectionLimit } from './bankNavigation';
-import { BankOfflineBanner } from './BankOfflineBanner';
 import { ConnectionCard } from './ConnectionCard';
 
 export function BankConnectionsScreen({
@@ -71,7 +71,7 @@ export function BankConnectionsScreen({
       }
       onRefresh={pullChanges}
     >
-      <BankOfflineBanner />
+      <OfflineBanner message={t('banks.offline')} />
       {renderContent()}
     </Screen>
   );

@@ -19,9 +19,9 @@ import { authorizeBank } from '../../state/banks/bankActions';
 import { useDeviceStore } from '../../state/deviceStore';
 import { SPACING } from '../../theme/metrics';
 import type { ScreenProps } from '../routes';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { BankLogo } from './BankLogo';
 import { replaceFlowSteps } from './bankNavigation';
-import { BankOfflineBanner } from './BankOfflineBanner';
 import { ConsentExplanation } from './ConsentExplanation';
 import { continueAfterConsent } from './continueAfterConsent';
 
@@ -63,7 +63,7 @@ export function BankConsentScreen({ route, navigation }: ScreenProps<'BankConsen
       footer={
         <>
           {error && !isCpfError && <Banner tone="negative" message={translateError(error)} />}
-          <BankOfflineBanner />
+          <OfflineBanner message={t('banks.offline')} />
           <Button
             label={t('banks.consent.continue')}
             trailingIcon="open-outline"

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/feedback/Banner';
 import { showError, showToast } from '../../components/feedback/toast';
 import { AmountField } from '../../components/fields/AmountField';
 import { IconButton } from '../../components/IconButton';
@@ -18,6 +17,7 @@ import { saveConverterPair } from '../../state/rates/converterStore';
 import { pullRates } from '../../state/rates/rateActions';
 import { useRatesStore } from '../../state/rates/ratesStore';
 import { SPACING } from '../../theme/metrics';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { ConversionCard } from './ConversionCard';
 import { OtherCurrencies } from './OtherCurrencies';
 import { UnitRateText } from './UnitRateText';
@@ -83,7 +83,7 @@ export function ConverterScreen(): ReactElement {
         onTargetChange={(currency) => changeCurrency('targetCurrency', currency)}
       />
       <StaleRatesBanner currencies={currencies} />
-      {!isOnline && <Banner icon="cloud-offline-outline" message={t('money.converter.offline')} />}
+      <OfflineBanner message={t('money.converter.offline')} />
       <OtherCurrencies
         pair={pair}
         amountMinor={amountMinor}

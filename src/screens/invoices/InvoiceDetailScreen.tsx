@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SkeletonList } from '../../components/feedback/Skeleton';
 import { showError } from '../../components/feedback/toast';
@@ -18,8 +17,8 @@ import { shareInvoicePdf } from '../../state/business/businessActions';
 import { selectHasBusinessPlan } from '../../state/business/businessSelectors';
 import { pullChanges } from '../../state/dataActions';
 import { useDataStore } from '../../state/dataStore';
-import { useDeviceStore } from '../../state/deviceStore';
 import type { ScreenProps } from '../routes';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { InvoiceButtons } from './InvoiceButtons';
 import { InvoiceMenu } from './InvoiceMenu';
 import { InvoicePayments } from './InvoicePayments';
@@ -47,7 +46,6 @@ export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>): Re
 function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation();
   const hasBusinessPlan = useDataStore(selectHasBusinessPlan);
-  const isOnline = useDeviceStore((state) => state.isOnline);
   const sharing = useAsyncAction();
   const [selectedLanguage, setSelectedLanguage] = useState<Language>();
   const language = selectedLanguage ?? invoice.language;
@@ -78,9 +76,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
     <Screen header={header} onRefresh={pullChanges}>
       <ReadOnlyBanner />
       <InvoiceSummaryCard invoice={invoice} />
-      {hasBusinessPlan && !isOnline && (
-        <Banner icon="cloud-offline-outline" message={t('business.detail.offline')} />
-      )}
+      {hasBusinessPlan && <OfflineBanner message={t('business.detail.offline')} />}
       <InvoiceButtons invoice={invoice} isSharing={sharing.isRunning} onShare={sharePdf} />
       {invoice.status !== 'draft' && invoice.payments.length > 0 && (
         <InvoicePayments invoice={invoice} />

@@ -8,7 +8,6 @@ import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { FigureStrip } from '../../components/FigureStrip';
-import { IconButton } from '../../components/IconButton';
 import { Screen, useContentPadding } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useRefreshControl } from '../../components/layout/useRefreshControl';
@@ -18,20 +17,17 @@ import { INVOICE_STATUSES, type InvoiceStatus } from '../../domain/business/invo
 import { useInvoiceSummary } from '../../hooks/business/useInvoiceSummary';
 import { useAreFiguresReady } from '../../hooks/useAreFiguresReady';
 import { useFormat } from '../../hooks/useFormat';
-import { selectHasBusinessPlan } from '../../state/business/businessSelectors';
 import { pullChanges } from '../../state/dataActions';
-import { useDataStore } from '../../state/dataStore';
 import { RADII, SPACING } from '../../theme/metrics';
-import type { ScreenProps } from '../routes';
+import { AddInvoiceButton } from './AddInvoiceButton';
 import { NoInvoices } from './NoInvoices';
 import { ReadOnlyBanner } from './ReadOnlyBanner';
 
-export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>): ReactElement {
+export function InvoicesScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(pullChanges);
-  const hasBusinessPlan = useDataStore(selectHasBusinessPlan);
   const areFiguresReady = useAreFiguresReady();
   const { groups, open, overdue, currency } = useInvoiceSummary();
   const [selectedFilter, setSelectedFilter] = useState<InvoiceStatus | 'all'>('all');
@@ -79,17 +75,10 @@ export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>): ReactEl
       )}
     </View>
   );
-  const addButton = hasBusinessPlan && (
-    <IconButton
-      icon="add"
-      label={t('business.invoices.new')}
-      onPress={() => navigation.navigate('InvoiceEditor')}
-    />
-  );
 
   return (
     <Screen
-      header={<StackHeader title={t('business.invoices.title')} actions={addButton} />}
+      header={<StackHeader title={t('business.invoices.title')} actions={<AddInvoiceButton />} />}
       isScrollable={false}
     >
       <FlashList

@@ -18,6 +18,7 @@ import { useDataStore } from '../../state/dataStore';
 import { useDeviceStore } from '../../state/deviceStore';
 import { fetchBillingOffer } from '../../state/plans/billingActions';
 import type { ScreenProps } from '../routes';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { BillingTerms } from './BillingTerms';
 import { ComparisonTable } from './ComparisonTable';
 import { CurrentPlanCard } from './CurrentPlanCard';
@@ -63,13 +64,7 @@ function PlansContent({ user, reachedLimitName, onClose }: PlansContentProps): R
       );
     }
     if (!isOnline)
-      return (
-        <Banner
-          icon="cloud-offline-outline"
-          title={t('common.offlineTitle')}
-          message={t('plans.offline')}
-        />
-      );
+      return <OfflineBanner title={t('common.offlineTitle')} message={t('plans.offline')} />;
     if (hasErrorCode(error, 'common/not-configured'))
       return <Banner message={t('plans.unavailable')} />;
     if (error) {

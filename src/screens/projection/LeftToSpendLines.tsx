@@ -6,7 +6,7 @@ import { ACCOUNT_TYPE_ICONS } from '../../components/accounts/accountIcons';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { Section } from '../../components/lists/Section';
-import { type CurrencyAmount, sumByCurrency } from '../../domain/projection/currencyTotals';
+import { type CurrencyAmount, sumByCurrency } from '../../domain/money/sumByCurrency';
 import type {
   BalanceLine,
   LeftToSpend,

@@ -15,6 +15,7 @@ import { translateError } from '../../i18n/translateError';
 import { useDataStore } from '../../state/dataStore';
 import { useDeviceStore } from '../../state/deviceStore';
 import type { ScreenProps } from '../routes';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { deleteUserWithToast } from './deleteUserWithToast';
 import { ExplanationRow } from './ExplanationRow';
 
@@ -33,9 +34,7 @@ export function DeleteUserScreen({ navigation }: ScreenProps<'DeleteUser'>): Rea
       header={<StackHeader title={t('settings.deletion.title')} />}
       footer={
         <>
-          {!isOnline && (
-            <Banner icon="cloud-offline-outline" message={t('settings.deletion.offline')} />
-          )}
+          <OfflineBanner message={t('settings.deletion.offline')} />
           {isOnline && error && <Banner tone="negative" message={translateError(error)} />}
           <Button
             variant="destructive"

@@ -16,6 +16,7 @@ import { useDeviceStore } from '../../state/deviceStore';
 import { type ExportStep, shareDataExport } from '../../state/settings/exportActions';
 import { SPACING } from '../../theme/metrics';
 import type { ScreenProps } from '../routes';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { ExplanationRow } from './ExplanationRow';
 import { ExportProgress } from './ExportProgress';
 
@@ -36,7 +37,7 @@ export function ExportDataScreen({ navigation }: ScreenProps<'ExportData'>): Rea
     <ExportProgress step={step} />
   ) : (
     <>
-      {!isOnline && <Banner icon="cloud-offline-outline" message={t('settings.export.offline')} />}
+      <OfflineBanner message={t('settings.export.offline')} />
       {isOnline && error && <Banner tone="negative" message={translateError(error)} />}
       <Button
         icon="share-outline"

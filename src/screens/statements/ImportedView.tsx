@@ -18,8 +18,8 @@ import { undoImport } from '../../state/statements/statementActions';
 import { DoubtfulMatches } from '../bills/DoubtfulMatches';
 import { RecentMatches } from '../bills/RecentMatches';
 import { RecurringSuggestions } from '../bills/RecurringSuggestions';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { StatementCard } from './StatementCard';
-import { OfflineBanner } from './StatementNotices';
 import { SuggestedTransfers } from './SuggestedTransfers';
 
 /** The result of an import, with what to do next and the way to undo it. */
@@ -51,7 +51,7 @@ export function ImportedView({
 
   return (
     <Screen header={<StackHeader title={t('statements.imported.title')} />}>
-      <OfflineBanner />
+      <OfflineBanner tone="caution" message={t('statements.offline')} />
       <StatementCard statement={statement}>
         {status === 'undoing' && !isRunning ? (
           <Banner tone="caution" message={t('statements.undo.interrupted')} />

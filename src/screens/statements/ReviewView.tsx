@@ -19,12 +19,12 @@ import { getServices } from '../../state/serviceRegistry';
 import { flipReviewSigns, useReviewDraft } from '../../state/statements/reviewStore';
 import { importStatement } from '../../state/statements/statementActions';
 import { SPACING } from '../../theme/metrics';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { CurrentBalanceSheet } from './CurrentBalanceSheet';
 import { ReviewList } from './ReviewList';
 import { ReviewSummary } from './ReviewSummary';
 import { StatementCard } from './StatementCard';
 import { StatementMenu } from './StatementMenu';
-import { OfflineBanner } from './StatementNotices';
 
 /** The rows of a parsed statement, or of one whose import was interrupted, ready to import. */
 export function ReviewView({
@@ -95,7 +95,7 @@ export function ReviewView({
         currency={account.currency}
         header={
           <View style={styles.header}>
-            <OfflineBanner />
+            <OfflineBanner tone="caution" message={t('statements.offline')} />
             {statement.status === 'importing' && !isRunning && (
               <Banner tone="caution" message={t('statements.review.interrupted')} />
             )}

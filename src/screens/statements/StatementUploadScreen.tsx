@@ -23,10 +23,11 @@ import {
   useUploadStore,
 } from '../../state/statements/uploadStore';
 import type { ScreenProps } from '../routes';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { describeFailure } from './describeFailure';
 import { FileCard } from './FileCard';
 import { LayoutQuestionFields } from './LayoutQuestionFields';
-import { OfflineBanner, StatementUsage } from './StatementNotices';
+import { StatementUsage } from './StatementUsage';
 import { UploadAccountFields } from './UploadAccountFields';
 
 export function StatementUploadScreen({
@@ -88,7 +89,7 @@ export function StatementUploadScreen({
         />
       }
     >
-      <OfflineBanner />
+      <OfflineBanner tone="caution" message={t('statements.offline')} />
       {error && <Banner tone="negative" message={translateError(error)} />}
       {failure && !error && (
         <Banner

@@ -10,7 +10,8 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { pullChanges } from '../../state/dataActions';
 import { useDataStore } from '../../state/dataStore';
 import type { ScreenProps } from '../routes';
-import { OfflineBanner, StatementUsage } from './StatementNotices';
+import { OfflineBanner } from '../sync/OfflineBanner';
+import { StatementUsage } from './StatementUsage';
 import { StatementRow } from './StatementRow';
 import { SuggestedTransfers } from './SuggestedTransfers';
 
@@ -41,7 +42,7 @@ export function StatementsScreen({ navigation }: ScreenProps<'Statements'>): Rea
       }
       onRefresh={pullChanges}
     >
-      <OfflineBanner />
+      <OfflineBanner tone="caution" message={t('statements.offline')} />
       {!isDownloadComplete && <SkeletonList rowCount={3} />}
       {isDownloadComplete && statements.length === 0 && (
         <EmptyState

@@ -1,5 +1,5 @@
 import { applyConnectionLimit } from '../../../functions/src/banks/connectionLimit';
-import { createBankConnection } from '../../../src/domain/banks/testing/bankFixtures';
+import { buildConnectionDocuments } from '../billing/billingFixtures';
 import { createBankUser, createConnectedUser } from './createBankUser';
 import { createCustomer, createLocalAccount, setUpLocalBanks } from './localBankFixtures';
 
@@ -8,14 +8,6 @@ setUpLocalBanks();
 const PLAN_LIMIT_ERROR = {
   details: { code: 'common/plan-limit', details: { limit: 'connections' } },
 };
-
-function createConnectionDocuments(count: number) {
-  const ids = Array.from({ length: count }, (_, index) => `connection-${index}`);
-  return {
-    bankConnections: ids.map((id, createdAtMs) => createBankConnection({ id, createdAtMs })),
-    bankCredentials: ids.map((id) => ({ id })),
-  };
-}
 
 async function listPausedIds(user) {
   return (await user.list('bankConnections'))
@@ -29,19 +21,19 @@ test.each([
   ['elite', 7],
   ['business', 12],
 ])('a %s user with %i connections cannot start another', async (plan, count) => {
-  const user = await createBankUser({ plan }, createConnectionDocuments(count));
+  const user = await createBankUser({ plan }, buildConnectionDocuments(count));
 
   await expect(user.start('US')).rejects.toMatchObject(PLAN_LIMIT_ERROR);
 });
 
 test('a user at the limit can renew a connection', async () => {
-  const user = await createBankUser({}, createConnectionDocuments(5));
+  const user = await createBankUser({}, buildConnectionDocuments(5));
 
   await expect(user.start('US', { connectionId: 'connection-4' })).resolves.toHaveProperty('url');
 });
 
 test('of three parallel completions for the last free connection, one succeeds and two are revoked', async () => {
-  const user = await createBankUser({}, createConnectionDocuments(4));
+  const user = await createBankUser({}, buildConnectionDocuments(4));
   const customers = await Promise.all(
     ['0001', '0002', '0003'].map((last4) =>
       createCustomer('US', { accounts: [createLocalAccount({ id: last4, last4 })] }),
@@ -69,7 +61,7 @@ test('a downgrade during the consent refuses its completion', async () => {
 });
 
 test('a downgrade from Elite to Pro pauses the two newest of seven connections', async () => {
-  const user = await createBankUser({ plan: 'pro' }, createConnectionDocuments(7));
+  const user = await createBankUser({ plan: 'pro' }, buildConnectionDocuments(7));
 
   await applyConnectionLimit(user.services, user.id);
 
@@ -77,7 +69,7 @@ test('a downgrade from Elite to Pro pauses the two newest of seven connections',
 });
 
 test('disconnecting one bank resumes the oldest paused connection', async () => {
-  const user = await createBankUser({ plan: 'pro' }, createConnectionDocuments(7));
+  const user = await createBankUser({ plan: 'pro' }, buildConnectionDocuments(7));
   await applyConnectionLimit(user.services, user.id);
 
   await user.call('bankDisconnect', { connectionId: 'connection-0' });

@@ -7,7 +7,7 @@ export interface KeyedRow extends StatementRow {
   importKey: string;
 }
 
-export function getDayAmountKey(day: Day, amountMinor: number): string {
+function getDayAmountKey(day: Day, amountMinor: number): string {
   return `${day}|${amountMinor}`;
 }
 

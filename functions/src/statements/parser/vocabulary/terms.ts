@@ -1,3 +1,5 @@
+import { appendToGroup } from '../../../../../src/domain/lists/groupBy';
+
 /** Scripts in which a term matches inside a word, because words are not separated by spaces. */
 const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
 
@@ -36,7 +38,7 @@ export function compileTerms(termList: string, flags = ''): RegExp {
   const labelsByTemplate = new Map<string, string[]>();
   for (const term of longestFirst) {
     const template = getBoundaries(term).join('(?:%)');
-    labelsByTemplate.set(template, [...(labelsByTemplate.get(template) ?? []), foldLabel(term)]);
+    appendToGroup(labelsByTemplate, template, foldLabel(term));
   }
   const patterns = [...labelsByTemplate].map(([template, labels]) =>
     template.replace('%', labels.join('|')),

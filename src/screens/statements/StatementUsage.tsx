@@ -1,19 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/feedback/Banner';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useUsage } from '../../hooks/useUsage';
-import { useDeviceStore } from '../../state/deviceStore';
-
-export function OfflineBanner(): ReactElement | null {
-  const { t } = useTranslation();
-  const isOnline = useDeviceStore((state) => state.isOnline);
-  return isOnline ? null : (
-    <Banner tone="caution" icon="cloud-offline-outline" message={t('statements.offline')} />
-  );
-}
 
 export function StatementUsage(): ReactElement | null {
   const { t } = useTranslation();
