@@ -33,6 +33,22 @@ test('a spoken monthly bill is saved to the calendar', async ({ app, page }) => 
     ]);
 });
 
+test('a spoken bill keeps the end of its repeat', async ({ app, page }) => {
+  await app.open({
+    documents,
+    now: '2027-03-15T10:00',
+    devSettings: createSpeechSettings('Car payment 385 a month on the 20th until December'),
+  });
+
+  await page.getByRole('button', { name: 'Add by voice' }).click();
+  await finishRecording(page);
+  await page.getByRole('button', { name: 'Save event' }).click();
+
+  await expect
+    .poll(() => app.readDocuments('calendarItems'))
+    .toMatchObject([{ start: '2027-03-20', rrule: 'FREQ=MONTHLY;BYMONTHDAY=20;UNTIL=20271231' }]);
+});
+
 test('an expense in another currency converts into the chosen account', async ({ app, page }) => {
   await app.open({ documents, devSettings: createSpeechSettings('Spent 12 euros on lunch') });
   await page.getByRole('button', { name: 'Add by voice' }).click();

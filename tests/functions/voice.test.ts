@@ -28,6 +28,10 @@ async function setUp({
 
   return {
     recognize,
+    readDocument: (collection, id) =>
+      getUserCollection(services.firestore, user.id, collection).doc(id).get(),
+    captureId,
+    nowMs: services.getNowMs(),
     transcribe: (base64 = 'YXVkaW8=') =>
       runCallable(functions.transcribe, user.id, {
         ...capture,
@@ -65,6 +69,18 @@ describe('counting', () => {
 
     expect(draft).toMatchObject({ amountMinor: -1200, currency: 'EUR', category: 'food' });
     expect(await readUsedCount()).toBe(1);
+  });
+
+  test('the documents of a capture expire after 30 days', async () => {
+    const { parse, readDocument, captureId, nowMs } = await setUp();
+    const expectedMs = nowMs + 30 * 24 * 60 * 60_000;
+
+    await parse(LUNCH);
+
+    const capture = await readDocument('serverState', `voiceCapture-${captureId}`);
+    const request = await readDocument('usageRequests', `voice-${captureId}-0`);
+    expect(capture.get('expiresAt').toMillis()).toBe(expectedMs);
+    expect(request.get('expiresAt').toMillis()).toBe(expectedMs);
   });
 
   test('a transcription alone counts nothing', async () => {

@@ -27,8 +27,10 @@ export function readMonthNumber(slots: Slots, vocabulary: Vocabulary): number | 
 
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function readWeekdays(slots: Slots, vocabulary: Vocabulary): number[] {
-  const text = slots.weekdays ?? slots.weekday ?? '';
-  return listPositions(text, vocabulary.dates.weekdays, vocabulary).map((position) => position % 7);
+  const { weekdays, weekdayInitials = '' } = vocabulary.dates;
+  const text = slots.weekdayInitials ?? slots.weekdays ?? slots.weekday ?? '';
+  const words = slots.weekdayInitials === undefined ? weekdays : weekdayInitials;
+  return listPositions(text, words, vocabulary).map((position) => position % 7);
 }
 
 export interface Duration {

@@ -66,6 +66,7 @@ export function createSlotSources(
     year: ',? ?(?<![0-9])(?<year>20[1-4][0-9])(?![0-9])',
     weekday: `(?<weekday>${weekday})`,
     weekdays: `(?<weekdays>(?:${weekday})(?:${weekdaySeparator}(?:${weekday})){0,6})`,
+    weekday_initials: `(?<weekdayInitials>(?:(?:${toSource(dates.weekdayInitials ?? '')})[・、と]?){2,7})`,
     hour: `${NUMBER_START}(?<hour>${HOUR}${articles.join('')})(?![0-9${ORDINAL_MARK}]|,[0-9]|\\.[0-9]{3})`,
     minute: `(?<![0-9])(?<minute>${MINUTE})(?![0-9${ORDINAL_MARK}]|[.,][0-9])`,
     minute_digits: `(?<![0-9])(?<minute>[0-5][0-9])(?![0-9${ORDINAL_MARK}]|[.,][0-9])`,

@@ -25,6 +25,8 @@ export interface Utterance {
 
 const SPACE_BETWEEN_DIGIT_AND_CJK = /(?<=[0-9]) (?=[぀-鿿])|(?<=[぀-鿿]) (?=[0-9]+ ?[分角毛日号])/g;
 const SPACE_IN_GROUPED_DIGITS = /(?<=(?<![0-9.,:h])[0-9]{1,3}) (?=[0-9]{3}(?![0-9]))/g;
+/** Swiss grouping: 6'200. */
+const APOSTROPHE_IN_GROUPED_DIGITS = /(?<=[0-9])['’](?=[0-9]{3}(?![0-9]))/g;
 const SPACE_BEFORE_ZERO_GROUP = /(?<=[0-9]) (?=000(?![0-9]))/g;
 
 function normalizeSource(sentence: string, { numbers }: Vocabulary): string {
@@ -33,6 +35,7 @@ function normalizeSource(sentence: string, { numbers }: Vocabulary): string {
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(SPACE_BETWEEN_DIGIT_AND_CJK, '')
+    .replace(APOSTROPHE_IN_GROUPED_DIGITS, '')
     .replace(numbers.hasSpaceGrouping ? SPACE_IN_GROUPED_DIGITS : SPACE_BEFORE_ZERO_GROUP, '');
 }
 

@@ -57,6 +57,8 @@ export interface DateVocabulary {
   months: OrderedWords;
   /** Monday first. */
   weekdays: OrderedWords;
+  /** Monday first. They name weekdays only in a run: 月水金. */
+  weekdayInitials?: OrderedWords;
   units: Record<TimeUnit, Patterns>;
   /** Each of these four is keyed by the offset from today. */
   dayOffsets: Record<number, Patterns>;
@@ -67,6 +69,8 @@ export interface DateVocabulary {
   /** Takes precedence outside the United States, where 3/4 is the 3rd of April. */
   dayFirstDate?: Patterns;
   dayOfMonth: Patterns;
+  /** "The fifth business day". A pattern without `{day}` is the last one of the month. */
+  businessDay: Patterns;
   monthStart: Patterns;
   monthEnd: Patterns;
   pastDuration: Patterns;
@@ -91,7 +95,8 @@ export interface TimeVocabulary {
   noon: Patterns;
   halfPastNoon?: Patterns;
   midnight: Patterns;
-  inHalfAnHour: Patterns;
+  /** Keyed by the minutes from now: "in half an hour" is 30. */
+  fractionalHours: Record<number, Patterns>;
 }
 
 export interface RecurrenceVocabulary {
@@ -106,6 +111,10 @@ export interface RecurrenceVocabulary {
   monthly: Patterns;
   yearly: Patterns;
   daily: Patterns;
+  /** "Starting in March". */
+  startMonth: Patterns;
+  /** A last month or day, a `{count}` of `{unit}` or of occurrences, or without slots the year's end. */
+  end: Patterns;
 }
 
 export interface Vocabulary {

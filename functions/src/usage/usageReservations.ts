@@ -1,6 +1,7 @@
 import {
   FieldPath,
   FieldValue,
+  Timestamp,
   type DocumentReference,
   type DocumentSnapshot,
   type Transaction,
@@ -26,6 +27,8 @@ import {
 
 /** Longer than any metered function's timeout, so only an abandoned reservation expires. */
 export const RESERVATION_LIFETIME_MS = 5 * 60_000;
+/** Far longer than any client retries a request. */
+const REQUEST_LIFETIME_MS = 30 * 24 * 60 * 60_000;
 const TRANSACTION_OPTIONS = { maxAttempts: 20 };
 
 export interface UsageRequest {
@@ -47,6 +50,12 @@ interface DocumentReader {
 interface StoredRequest {
   inputHash: string;
   isCounted: boolean;
+  expiresAt: Timestamp;
+}
+
+/** The `expiresAt` of a per-request document. A TTL policy in firestore.indexes.json deletes it then. */
+export function getRequestExpiry(services: CoreServices): Timestamp {
+  return Timestamp.fromMillis(services.getNowMs() + REQUEST_LIFETIME_MS);
 }
 
 function getRequestKey({ feature, requestId }: UsageRequest): string {
@@ -120,7 +129,11 @@ export function reserveUsage(
       getCounterReference(services, userId, counter.id),
       withUpdatedAt({ ...counter, reservations }),
     );
-    transaction.set(requestReference, { inputHash, isCounted: false } satisfies StoredRequest);
+    transaction.set(requestReference, {
+      inputHash,
+      isCounted: false,
+      expiresAt: getRequestExpiry(services),
+    } satisfies StoredRequest);
     return counter.id;
   }, TRANSACTION_OPTIONS);
 }
@@ -161,6 +174,7 @@ export function settleUsage(
       transaction.set(requestReference, {
         inputHash: request.inputHash,
         isCounted: true,
+        expiresAt: getRequestExpiry(services),
       } satisfies StoredRequest);
     else if (!storedRequest?.isCounted) transaction.delete(requestReference);
   }, TRANSACTION_OPTIONS);

@@ -2,6 +2,7 @@ import type { ItemKind } from '../../../src/domain/calendar/calendarItem';
 import type { CategoryId } from '../../../src/domain/categories/categoryIds';
 import { diffDays, getMonth, type Day } from '../../../src/domain/dates/day';
 import { resolveDate } from '../language/dates/resolveDate';
+import { hasMatch } from '../language/matchPatterns';
 import { hasCue, isSettled, type Sentence } from './readSentence';
 
 export type SentenceKind = ItemKind | 'transaction' | 'unrecognized';
@@ -53,7 +54,14 @@ function isMoney(sentence: Sentence, category: CategoryId, tense: Tense): boolea
   const { repeat, time } = sentence.schedule;
   if (repeat?.frequency === 'monthly' && !time && !hasCue(sentence, 'appointment')) return true;
   const isPlanned = time !== null || tense === 'future';
-  return category !== 'other' && (!isPlanned || tense === 'past');
+  // A small count beside a word that resembles a merchant's name is not a price: "2 Kinder".
+  const isCount =
+    sentence.categories.length === 0 &&
+    /^[1-9] [a-z]/.test(sentence.utterance.text.slice(sentence.amount.start));
+  const namesPurchase =
+    (category !== 'other' && !isCount) ||
+    hasMatch(sentence.utterance, sentence.intents.uncategorizedServices);
+  return namesPurchase && (!isPlanned || tense === 'past');
 }
 
 function classifyAmount(sentence: Sentence, category: CategoryId, today: Day): SentenceKind {
@@ -72,11 +80,20 @@ function classifyAmount(sentence: Sentence, category: CategoryId, today: Day): S
     return isOnePayment || tense === 'past' ? 'transaction' : scheduledKind;
   }
   if (tense === 'future') return isPast && !isUpcoming ? 'transaction' : scheduledKind;
+  // "I need to pay" is one `due` cue, which hides the `task` cue inside it.
+  const isOwed =
+    !isPast && hasCue(sentence, 'due') && hasMatch(sentence.utterance, sentence.intents.cues.task);
+  if (tense === 'none' && isOwed) return scheduledKind;
   if (tense === 'past' || tense === 'none') return 'transaction';
   if (isPast)
     return hasCue(sentence, 'due') && hasCue(sentence, 'bill') ? scheduledKind : 'transaction';
   if (isUpcoming || isAppointment) return scheduledKind;
   return moneyKind && isLikelyUpcoming(sentence, today) ? moneyKind : 'transaction';
+}
+
+/** "Renew my passport by March 1st" has a deadline, but names nothing to pay. */
+function isErrand(sentence: Sentence): boolean {
+  return hasCue(sentence, 'task') && sentence.categories.length === 0 && !hasCue(sentence, 'bill');
 }
 
 function classifyPlan(sentence: Sentence, category: CategoryId, tense: Tense): SentenceKind {
@@ -91,7 +108,11 @@ function classifyPlan(sentence: Sentence, category: CategoryId, tense: Tense): S
 
   const moneyKind =
     findMoneyKind(sentence, category) ?? (hasCue(sentence, 'payday') && repeat ? 'payday' : null);
-  if (moneyKind && !time) return moneyKind;
+  // With only "today", a word that resembles a merchant's name is not enough.
+  const isMoneyNamed =
+    sentence.categories.length > 0 || sentence.cues.length > 0 || repeat !== null;
+  if (moneyKind && !time && !isErrand(sentence) && (isMoneyNamed || tense !== 'today'))
+    return moneyKind;
   if (hasCue(sentence, 'task')) return 'reminder';
   return tense === 'today' && !time ? 'unrecognized' : 'appointment';
 }
@@ -102,6 +123,7 @@ export function classifySentence(
   today: Day,
 ): SentenceKind {
   if (hasCue(sentence, 'reminder')) return 'reminder';
+  if (hasMatch(sentence.utterance, sentence.intents.outOfScope)) return 'unrecognized';
   const tense = getTense(sentence, today);
   return isMoney(sentence, category, tense)
     ? classifyAmount(sentence, category, today)

@@ -6,6 +6,7 @@ import type { VoiceParseResult } from '../../../src/domain/voice/voiceDraft';
 import type { CoreServices } from '../shared/serverServices';
 import { getUserCollection } from '../shared/userDocuments';
 import { meterUsage } from '../usage/meterUsage';
+import { getRequestExpiry } from '../usage/usageReservations';
 import { parseTranscript } from './parseTranscript';
 import { hasTranscription, releaseTranscription } from './transcriptionCap';
 
@@ -39,7 +40,7 @@ export async function createVoiceDraft(
         addWrites(transaction) {
           transaction.set(
             captureReference,
-            { draftCount: FieldValue.increment(1) },
+            { draftCount: FieldValue.increment(1), expiresAt: getRequestExpiry(services) },
             { merge: true },
           );
           if (releasesTranscription) releaseTranscription(services, transaction, captureKey);

@@ -65,6 +65,34 @@ describe('transactions', () => {
     expect(parse('recebi a conta de luz, 180 reais', 'pt').amountMinor).toBe(-18_000);
   });
 
+  test.each([
+    ['en', 'I reimbursed Tom 30 dollars', -3000],
+    ['en', 'my roommate paid me back 45 for utilities', 4500],
+    ['en', 'a client paid 600', 60_000],
+    ['pt', 'recebi uma multa de 195 reais', -19_500],
+    ['es', 'mi mamá me prestó 100 euros', 10_000],
+    ['fr', "j'ai remboursé 30 euros à Paul", -3000],
+    ['de', 'ein Kunde hat 600 Euro überwiesen', 60_000],
+    ['it', 'ho rimborsato 25 euro a Luca', -2500],
+    ['ja', '母から1万円借りた', 10_000],
+    ['zh', '我给我妈转了两千', -200_000],
+    ['zh', '小王还了我两百块', 20_000],
+  ])('%s "%s" takes its sign from who paid', (language, transcript, amountMinor) => {
+    expect(parse(transcript, language).amountMinor).toBe(amountMinor);
+  });
+
+  test('an apostrophe groups thousands, as in Switzerland', () => {
+    expect(parse("Lohn erhalten 6'200 Franken", 'de').amountMinor).toBe(620_000);
+  });
+
+  test('a service without a category has a bare price', () => {
+    expect(parse('barbiere 18', 'it')).toMatchObject({ amountMinor: -1800, category: 'other' });
+  });
+
+  test('a bare price beside an amount with a currency gives a warning', () => {
+    expect(parse('paid 35 plus a 5 dollar tip').warning).toBe('several-amounts');
+  });
+
   test('two bare numbers are hundreds when they are rent', () => {
     expect(parse('paid fourteen fifty for rent').amountMinor).toBe(-145_000);
   });
@@ -162,6 +190,75 @@ describe('events', () => {
     expect(parse('remind me in 20 minutes to check the oven').time).toBe('10:20');
   });
 
+  test.each([
+    ['en', 'in an hour and a half remind me to call Jim', '11:30'],
+    ['fr', "rappelle-moi le linge dans trois quarts d'heure", '10:45'],
+    ['de', 'in einer Viertelstunde an die Wäsche erinnern', '10:15'],
+    ['zh', '一个半小时后提醒我吃药', '11:30'],
+  ])('%s "%s" is at %s', (language, transcript, time) => {
+    expect(parse(transcript, language).time).toBe(time);
+  });
+
+  test.each([
+    ['en', 'dentist Tuesday no Wednesday at ten thirty', '2027-01-13', '10:30'],
+    ['en', 'dentist March 3rd at 9, sorry, the 4th', '2027-03-04', '09:00'],
+    ['en', 'meeting tomorrow at 7 pm no at 8', '2027-01-12', '20:00'],
+    ['de', 'Zahnarzt morgen um 3 nein um 4', '2027-01-12', '16:00'],
+    ['ja', '火曜、いや水曜の11時から会議', '2027-01-13', '11:00'],
+  ])('%s "%s" takes the corrected date and time', (language, transcript, date, time) => {
+    expect(parse(transcript, language)).toMatchObject({ date, time });
+  });
+
+  test('bare numbers after the day of an appointment are its time', () => {
+    expect(parse('coffee with Tom tomorrow 9 30')).toMatchObject({
+      kind: 'appointment',
+      time: '09:30',
+    });
+  });
+
+  test('a payment that is still owed is a bill', () => {
+    expect(parse('I need to pay the 1200 dollar rent').kind).toBe('bill');
+  });
+
+  test.each([
+    ['en', 'loan 385 a month on the 15th for 24 months', '20290114'],
+    ['en', 'loan 385 a month on the 15th, 3 payments', '20270315'],
+    ['pt', 'parcela 890 todo dia 15 até o fim do ano', '20271231'],
+    ['es', 'cuota de 35 euros cada mes el 15 hasta junio', '20270630'],
+    ['fr', "crédit 250 euros par mois le 15 jusqu'au 30 juin", '20270630'],
+    ['de', 'Rate 299 Euro monatlich am 15. bis März 2028', '20280331'],
+    ['it', 'rata 240 euro ogni mese il 15 per 2 anni', '20290114'],
+    ['ja', 'ローン毎月15日に3万円、12月まで', '20271231'],
+    ['zh', '车贷每月15号2800分12期', '20271215'],
+  ])('%s "%s" ends on %s', (language, transcript, until) => {
+    expect(parse(transcript, language)).toMatchObject({
+      date: '2027-01-15',
+      rrule: `FREQ=MONTHLY;BYMONTHDAY=15;UNTIL=${until}`,
+    });
+  });
+
+  test('"by a date" in a yearly repeat is its due date and not its end', () => {
+    expect(parse('Steuer 300 Euro jedes Jahr bis 31. Juli', 'de')).toMatchObject({
+      date: '2027-07-31',
+      rrule: 'FREQ=YEARLY',
+    });
+  });
+
+  test('a repeat starts in the month that is named', () => {
+    expect(parse('rent 900 on the 5th of every month starting in April').date).toBe('2027-04-05');
+  });
+
+  test('a run of Japanese weekday initials gives every weekday', () => {
+    expect(parse('毎週月水金の朝6時にジム', 'ja').rrule).toBe('FREQ=WEEKLY;BYDAY=MO,WE,FR');
+  });
+
+  test.each([
+    ['en', 'salary 3000 on the tenth business day of every month', '2027-01-14'],
+    ['pt', 'recebo 3500 todo último dia útil do mês', '2027-01-29'],
+  ])('%s "%s" starts on %s, with a warning', (language, transcript, date) => {
+    expect(parse(transcript, language)).toMatchObject({ date, warning: 'business-day' });
+  });
+
   test('a repeat that the calendar lacks gives a warning and no rule', () => {
     expect(parse('book club meeting on the first Monday of every month')).toMatchObject({
       rrule: null,
@@ -174,6 +271,11 @@ test.each([
   ['en', "what's the weather tomorrow"],
   ['en', 'I spent a lot yesterday'],
   ['en', 'one two three'],
+  ['en', 'how much is 20 euros in dollars'],
+  ['en', 'cancel my meeting tomorrow'],
+  ['fr', 'bon ben à demain'],
+  ['de', 'ich habe 2 Kinder und einen Hund'],
+  ['it', 'oggi sono stanco morto'],
   ['pt', 'bom dia tudo bem'],
   ['ja', '今日の天気は'],
   ['zh', '今天天气怎么样'],
@@ -183,7 +285,7 @@ test.each([
 
 test('any sequence of words gives a valid draft or none', () => {
   const words = fc.constantFrom(
-    ...'every month year week 0 1 29 31 999 24:00 2027 February Friday at in ago days $ euros paid rent'.split(
+    ...'every month year week 0 1 29 31 999 24:00 2027 February Friday at in ago days $ euros paid rent until for times no business day'.split(
       ' ',
     ),
     ...'todo dia jeden am um halb le il cada 毎月 毎年 2月 日 時 円 每周 号 点 块 remind me 😀 . , / -'.split(

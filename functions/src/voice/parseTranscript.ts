@@ -10,6 +10,7 @@ import type {
   VoiceTransactionDraft,
 } from '../../../src/domain/voice/voiceDraft';
 import { resolveDate } from '../language/dates/resolveDate';
+import { hasMatch } from '../language/matchPatterns';
 import type { SpokenAmount } from '../language/money/consumeAmounts';
 import type { Span } from '../language/utterance';
 import { buildTitle } from './buildTitle';
@@ -54,6 +55,7 @@ function buildMoneyTitle(sentence: Sentence): string {
 
 /** Everyday words decide first, and merchant names when there are none. */
 function findCategory(sentence: Sentence): CategoryId {
+  if (hasMatch(sentence.utterance, sentence.intents.incomePhrases)) return 'income';
   if (sentence.categories.includes('income') && !hasCue(sentence, 'spent')) return 'income';
   const spokenCategory = sentence.categories.find((category) => category !== 'income');
   const description = buildMoneyTitle(sentence);
@@ -64,7 +66,8 @@ function findCategory(sentence: Sentence): CategoryId {
 
 function isIncome(sentence: Sentence, category: CategoryId): boolean {
   if (category === 'income') return true;
-  if (hasCue(sentence, 'spent')) return false;
+  if (hasCue(sentence, 'spent') || hasMatch(sentence.utterance, sentence.intents.paymentDemands))
+    return false;
   if (hasCue(sentence, 'received')) return category !== 'utilities';
   const isArrival = hasCue(sentence, 'arrived', 'payday') && !hasCue(sentence, 'bill');
   return isArrival && POSSIBLE_INCOME_CATEGORIES.includes(category);
@@ -125,7 +128,10 @@ export function parseTranscript(input: TranscriptInput): VoiceParseResult {
   const kind = classifySentence(sentence, category, today);
 
   if (kind !== 'transaction' && kind !== 'unrecognized') {
-    return createEventDraft(sentence, kind, { category, now });
+    const draft = createEventDraft(sentence, kind, { category, now });
+    // "See you tomorrow" leaves a day and nothing else.
+    const isOnlyDay = kind === 'appointment' && !draft.title && !draft.time && !draft.rrule;
+    return isOnlyDay && sentence.cues.length === 0 ? { type: 'unrecognized' } : draft;
   }
   if (kind === 'unrecognized' || !sentence.amount) return { type: 'unrecognized' };
   return createTransactionDraft(sentence, sentence.amount, { category, today });

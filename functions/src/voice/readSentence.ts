@@ -1,7 +1,8 @@
 import type { CategoryId } from '../../../src/domain/categories/categoryIds';
 import type { Language } from '../../../src/domain/users/user';
 import { MAX_AMOUNT_MINOR } from '../../../src/domain/validation/fields';
-import { consumeSchedule, type SpokenSchedule } from '../language/dates/consumeSchedule';
+import type { SpokenSchedule } from '../language/dates/consumeSchedule';
+import { consumeBareTime, findDayPart } from '../language/dates/consumeTime';
 import { findCategories } from '../language/findCategories';
 import { findKeywords, findMatches, type KeywordMatch } from '../language/matchPatterns';
 import {
@@ -9,8 +10,8 @@ import {
   findBareAmounts,
   type SpokenAmount,
 } from '../language/money/consumeAmounts';
-import { readInteger } from '../language/readSlots';
 import { createUtterance, type Utterance } from '../language/utterance';
+import { consumeCorrectedSchedule } from './consumeCorrectedSchedule';
 import { getIntentVocabulary } from './intents/getIntentVocabulary';
 import type { Cue, IntentVocabulary } from './intents/intentVocabulary';
 
@@ -37,6 +38,11 @@ export interface Sentence {
   hasSeveralAmounts: boolean;
 }
 
+const SETTLED_CUES: Cue[] = ['spent', 'amountedTo', 'received', 'arrived', 'refund'];
+
+/** A single digit is more likely a quantity: "bought 2 tickets". */
+const BARE_PRICE = /^ ?[0-9][0-9.,]/;
+
 /** Returns undefined when the product is above the largest amount that can be stored. */
 function multiplyAmount(amount: SpokenAmount, factor: number): SpokenAmount | undefined {
   const amountMinor = amount.amountMinor * factor;
@@ -57,17 +63,28 @@ function dropCorrectedAmounts(amounts: SpokenAmount[], cues: KeywordMatch<Cue>[]
 /** Returns the 3 of "3 coffees, 4 dollars each". */
 function findItemCount(utterance: Utterance, cues: KeywordMatch<Cue>[]): number {
   if (!cues.some(({ key }) => key === 'unitPrice')) return 1;
-  return readInteger(findMatches(utterance, '(?=[0-9]){count}')[0]?.slots.count) || 1;
+  const counts = findMatches(utterance, '(?=[0-9]){count}').map(({ slots }) => Number(slots.count));
+  return counts.find((count) => count > 1) ?? 1;
 }
 
 type AmountFields = Pick<Sentence, 'amount' | 'isAmountBare' | 'hasSeveralAmounts'>;
 
-function readNamedAmount(amounts: SpokenAmount[], itemCount: number): AmountFields {
+/** Whether a number follows "paid" or "cost" directly: the 35 of "paid 35 plus a 5 dollar tip". */
+function hasBarePrice({ text }: Utterance, cues: KeywordMatch<Cue>[]): boolean {
+  return cues.some(({ key, end }) => key === 'spent' && BARE_PRICE.test(text.slice(end)));
+}
+
+function readNamedAmount(
+  amounts: SpokenAmount[],
+  utterance: Utterance,
+  cues: KeywordMatch<Cue>[],
+): AmountFields {
   const amount = selectLargestAmount(amounts);
+  const itemCount = findItemCount(utterance, cues);
   return {
     amount: amount && multiplyAmount(amount, itemCount),
     isAmountBare: false,
-    hasSeveralAmounts: amounts.length > 1,
+    hasSeveralAmounts: amounts.length > 1 || hasBarePrice(utterance, cues),
   };
 }
 
@@ -85,19 +102,30 @@ function readBareAmount(amounts: SpokenAmount[], category: CategoryId | undefine
   };
 }
 
+/** Whether a number right after the date is a time: "coffee with Tom tomorrow 9 30". */
+function expectsTime({ date, time }: SpokenSchedule, cues: KeywordMatch<Cue>[]): boolean {
+  const isAhead =
+    (date.dayOffset ?? 0) > 0 || (date.weekday !== undefined && date.weekdayDirection !== 'past');
+  const keys = cues.map(({ key }) => key);
+  const isPlan = keys.includes('appointment') || keys.includes('reminder');
+  return time === null && isAhead && isPlan && !keys.some((key) => SETTLED_CUES.includes(key));
+}
+
 export function readSentence(input: SentenceInput): Sentence {
   const { transcript, language, defaultCurrency } = input;
   const utterance = createUtterance(transcript, language);
   const intents = getIntentVocabulary(language);
   const country = input.country ?? intents.defaultCountry;
   const namedAmounts = consumeAmounts(utterance, defaultCurrency);
-  const schedule = consumeSchedule(utterance, country);
+  const dayPart = findDayPart(utterance);
+  const schedule = consumeCorrectedSchedule(utterance, intents.cues.correction, country);
   const cues = findKeywords<Cue>(utterance, intents.cues);
+  if (expectsTime(schedule, cues)) schedule.time = consumeBareTime(utterance, dayPart);
   const categories = findCategories(utterance);
 
   const amountFields =
     namedAmounts.length > 0
-      ? readNamedAmount(dropCorrectedAmounts(namedAmounts, cues), findItemCount(utterance, cues))
+      ? readNamedAmount(dropCorrectedAmounts(namedAmounts, cues), utterance, cues)
       : readBareAmount(
           dropCorrectedAmounts(findBareAmounts(utterance, defaultCurrency), cues),
           categories[0],
@@ -107,7 +135,7 @@ export function readSentence(input: SentenceInput): Sentence {
 
 /** Whether the sentence reports money that has already moved. */
 export function isSettled(sentence: Sentence): boolean {
-  return hasCue(sentence, 'spent', 'amountedTo', 'received', 'arrived', 'refund');
+  return hasCue(sentence, ...SETTLED_CUES);
 }
 
 export function hasCue({ cues }: Sentence, ...keys: Cue[]): boolean {

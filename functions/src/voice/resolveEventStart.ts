@@ -14,6 +14,7 @@ import type { VoiceEventDraft } from '../../../src/domain/voice/voiceDraft';
 import type { SpokenSchedule } from '../language/dates/consumeSchedule';
 import { MINUTES_PER_HALF_DAY, type SpokenTime } from '../language/dates/consumeTime';
 import { resolveDate } from '../language/dates/resolveDate';
+import { resolveRepeatEnd } from './resolveRepeatEnd';
 
 type EventStart = Pick<VoiceEventDraft, 'date' | 'time' | 'rrule' | 'warning'>;
 
@@ -51,25 +52,25 @@ function completeRepeat(repeat: Repeat, { date }: SpokenSchedule): Repeat {
   if (repeat.frequency === 'weekly' && !repeat.weekdays && weekday !== undefined) {
     return { ...repeat, weekdays: [weekday] };
   }
-  const isDayOfRule = repeat.frequency === 'monthly' && !repeat.monthDays;
+  const isDayOfRule = repeat.frequency === 'monthly' && !repeat.monthDays && !date.isBusinessDay;
   if (isDayOfRule && dayOfMonth !== undefined && (monthNumber === undefined || dayOfMonth < 0)) {
     return { ...repeat, monthDays: [dayOfMonth] };
   }
   return repeat;
 }
 
-function resolveRepeatingStart(
+function findFirstOccurrence(
   repeat: Repeat,
   schedule: SpokenSchedule,
   now: LocalDateTime,
-): EventStart {
+): DayOrTime {
   const today = getDayPart(now);
   const spokenDay = resolveDate(schedule.date, today, 'future');
   const earliestDay = spokenDay ?? today;
   const earliestStart = combine(earliestDay, schedule.time);
   const hasOwnDays = Boolean(repeat.weekdays ?? repeat.monthDays);
   const isAnchored = !hasOwnDays && (repeat.frequency !== 'daily' || !schedule.time);
-  if (isAnchored) return toEventStart(earliestStart, buildRrule(repeat, earliestStart));
+  if (isAnchored) return earliestStart;
 
   const candidates = expandRecurrence({
     rrule: buildRrule({ ...repeat, interval: 1 }, earliestStart),
@@ -79,8 +80,19 @@ function resolveRepeatingStart(
     limit: 2,
   });
   const startsToday = schedule.date.dayOffset === 0;
-  const start = candidates.find((candidate) => startsToday || candidate > now) ?? earliestStart;
-  return toEventStart(start, buildRrule(repeat, start));
+  return candidates.find((candidate) => startsToday || candidate > now) ?? earliestStart;
+}
+
+function resolveRepeatingStart(
+  repeat: Repeat,
+  schedule: SpokenSchedule,
+  now: LocalDateTime,
+): EventStart {
+  const start = findFirstOccurrence(repeat, schedule, now);
+  const endDay = schedule.repeatEnd && resolveRepeatEnd(schedule.repeatEnd, repeat, start);
+  const eventStart = toEventStart(start, buildRrule({ ...repeat, endDay }, start));
+  // The calendar has no rule for business days, so the series keeps the first one's day of the month.
+  return schedule.date.isBusinessDay ? { ...eventStart, warning: 'business-day' } : eventStart;
 }
 
 /** Returns the first occurrence after `now` and the rule for the later ones. */

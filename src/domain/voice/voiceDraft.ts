@@ -3,7 +3,7 @@ import type { CategoryId } from '../categories/categoryIds';
 import type { Day } from '../dates/day';
 
 /** Something that was said and that the draft does not hold, so the user is asked to check it. */
-export type DraftWarning = 'several-amounts' | 'unsupported-repeat';
+export type DraftWarning = 'several-amounts' | 'unsupported-repeat' | 'business-day';
 
 export interface VoiceTransactionDraft {
   type: 'transaction';

@@ -11,6 +11,8 @@ export interface DateExpression {
   monthNumber?: number;
   /** 1 to 31, or `LAST_DAY_OF_MONTH`. */
   dayOfMonth?: number;
+  /** `dayOfMonth` counts only Monday to Friday. */
+  isBusinessDay?: boolean;
   /** 0 is Sunday. */
   weekday?: number;
   /** Set by "last Friday" and "next Friday". */
@@ -38,6 +40,13 @@ export function consumeCalendarDate(utterance: Utterance, country = 'US'): DateE
     monthNumber: readMonthNumber(match.slots, vocabulary),
     dayOfMonth: readInteger(match.slots.day),
   };
+}
+
+/** Consumes "the fifth business day" and "the last working day". */
+export function consumeBusinessDay(utterance: Utterance): DateExpression | null {
+  const match = consumeFirstMatch(utterance, utterance.vocabulary.dates.businessDay);
+  if (!match) return null;
+  return { dayOfMonth: readInteger(match.slots.day) ?? LAST_DAY_OF_MONTH, isBusinessDay: true };
 }
 
 /** Consumes "yesterday", "next week", "last month" and "this year". */

@@ -1,13 +1,13 @@
-import { consumeFirstMatch } from '../matchPatterns';
+import { consumeFirstMatch, consumeNumberedMatch } from '../matchPatterns';
 import { readDuration, type Duration } from '../readSlots';
 import type { Utterance } from '../utterance';
 
 /** Consumes "in 2 hours" or "3 days ago". The count is negative for the past. */
 export function consumeDuration(utterance: Utterance): Duration | null {
   const { vocabulary } = utterance;
-  if (consumeFirstMatch(utterance, vocabulary.times.inHalfAnHour)) {
-    return { count: 30, unit: 'minute' };
-  }
+  const fraction = consumeNumberedMatch(utterance, vocabulary.times.fractionalHours);
+  if (fraction) return { count: fraction.value, unit: 'minute' };
+
   const futureMatch = consumeFirstMatch(utterance, vocabulary.dates.futureDuration);
   if (futureMatch) return readDuration(futureMatch.slots, vocabulary);
 

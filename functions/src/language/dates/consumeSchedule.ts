@@ -4,6 +4,7 @@ import { consumeMatches } from '../matchPatterns';
 import type { Duration } from '../readSlots';
 import type { Utterance } from '../utterance';
 import {
+  consumeBusinessDay,
   consumeCalendarDate,
   consumeDateOffsets,
   consumeDayOfMonth,
@@ -12,6 +13,7 @@ import {
 } from './consumeDate';
 import { consumeDuration } from './consumeDuration';
 import { consumeRepeat } from './consumeRepeat';
+import { consumeRepeatEnd, consumeStartMonth, type RepeatEnd } from './consumeRepeatBounds';
 import { consumeTime, findDayPart, type SpokenTime } from './consumeTime';
 
 /** Everything that a sentence says about when something happens. */
@@ -21,6 +23,7 @@ export interface SpokenSchedule {
   /** Set by "in 20 minutes". */
   minutesFromNow?: number;
   repeat: Repeat | null;
+  repeatEnd?: RepeatEnd;
 }
 
 function applyDuration(schedule: SpokenSchedule, { count, unit }: Duration): SpokenSchedule {
@@ -33,7 +36,9 @@ function applyDuration(schedule: SpokenSchedule, { count, unit }: Duration): Spo
 export function consumeSchedule(utterance: Utterance, country?: string): SpokenSchedule {
   const dayPart = findDayPart(utterance);
   const repeat = consumeRepeat(utterance);
-  const calendarDate = consumeCalendarDate(utterance, country);
+  const repeatEnd = repeat ? consumeRepeatEnd(utterance, repeat) : undefined;
+  const calendarDate = consumeBusinessDay(utterance) ?? consumeCalendarDate(utterance, country);
+  const startMonthNumber = repeat ? consumeStartMonth(utterance) : undefined;
   const duration = consumeDuration(utterance);
   const time = consumeTime(utterance, dayPart);
   const dayOfMonth = calendarDate.dayOfMonth ?? consumeDayOfMonth(utterance);
@@ -43,6 +48,11 @@ export function consumeSchedule(utterance: Utterance, country?: string): SpokenS
     consumeMatches(utterance, patterns);
   }
 
-  const schedule = { date: { ...calendarDate, ...offsets, ...weekday, dayOfMonth }, time, repeat };
+  const startDate = startMonthNumber && {
+    monthNumber: startMonthNumber,
+    dayOfMonth: dayOfMonth ?? 1,
+  };
+  const date = { ...calendarDate, ...offsets, ...weekday, dayOfMonth, ...startDate };
+  const schedule = { date, time, repeat, repeatEnd };
   return duration ? applyDuration(schedule, duration) : schedule;
 }

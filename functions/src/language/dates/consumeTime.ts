@@ -25,6 +25,9 @@ const AFTERNOON_LIMIT_HOUR = 7;
 const NOON_LIMIT_HOUR = 10;
 const NIGHT_LIMIT_HOUR = 5;
 
+const BARE_CLOCK = `(?<=\\0 )(?=[0-9]){hour} ([ey] )?{minute_digits}(?<=[05]),
+  (?<=\\0 )(?=(1[0-2]|[1-9])(?![\\s\\S])){hour}`;
+
 export function findDayPart(utterance: Utterance): DayPart | undefined {
   const { dayParts, morningHints, eveningHints } = utterance.vocabulary.times;
   const [match] = findKeywords(utterance, dayParts);
@@ -93,6 +96,12 @@ function consumeNamedTime(utterance: Utterance): SpokenTime | null {
     [MINUTES_PER_DAY]: midnight,
   });
   return match && { minuteOfDay: match.value, isAmbiguous: false };
+}
+
+/** Consumes the "9 30" of "tomorrow 9 30". Call it after the date, when the numbers cannot be money. */
+export function consumeBareTime(utterance: Utterance, dayPart?: DayPart): SpokenTime | null {
+  const match = consumeFirstMatch(utterance, BARE_CLOCK);
+  return match && readClock(match.slots, Number(match.slots.minute ?? 0), dayPart);
 }
 
 /** Consumes a time of day. `dayPart` comes from `findDayPart`, before anything is consumed. */

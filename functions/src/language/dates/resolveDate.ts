@@ -14,6 +14,8 @@ import {
 } from '../../../../src/domain/dates/day';
 import type { DateExpression, Direction } from './consumeDate';
 
+const WEEKEND_DAYS = [0, 6];
+
 /** A day that the month lacks falls on its last day. */
 function getDayInMonth(month: Month, dayOfMonth: number): Day {
   const dayCount = getDaysInMonth(month);
@@ -21,36 +23,47 @@ function getDayInMonth(month: Month, dayOfMonth: number): Day {
   return createDay(getYear(month), getMonthNumber(month), clampedDay);
 }
 
+/** Holidays are not known. An `ordinal` past the month's business days gives the last one. */
+function getBusinessDayInMonth(month: Month, ordinal: number): Day {
+  const businessDays = Array.from({ length: getDaysInMonth(month) }, (_, index) =>
+    getDayInMonth(month, index + 1),
+  ).filter((day) => !WEEKEND_DAYS.includes(getWeekday(day)));
+  const index = ordinal === LAST_DAY_OF_MONTH ? -1 : Math.min(ordinal, businessDays.length) - 1;
+  return businessDays.at(index) ?? getDayInMonth(month, ordinal);
+}
+
 /** Returns the day in `month`, or `stepMonthCount` months on when that is on the wrong side of today. */
 function findNearestDay(
   month: Month,
-  dayOfMonth: number,
+  getDay: (month: Month) => Day,
   {
     today,
     direction,
     stepMonthCount,
   }: { today: Day; direction: Direction; stepMonthCount: number },
 ): Day {
-  const day = getDayInMonth(month, dayOfMonth);
+  const day = getDay(month);
   const isOnWrongSide = direction === 'past' ? day > today : day < today;
   const step = direction === 'past' ? -stepMonthCount : stepMonthCount;
-  return isOnWrongSide ? getDayInMonth(addMonths(month, step), dayOfMonth) : day;
+  return isOnWrongSide ? getDay(addMonths(month, step)) : day;
 }
 
 function resolveDayOfMonth(
-  { year, monthNumber, monthOffset, yearOffset }: DateExpression,
+  { year, monthNumber, monthOffset, yearOffset, isBusinessDay }: DateExpression,
   dayOfMonth: number,
   { today, direction }: { today: Day; direction: Direction },
 ): Day {
+  const getDay = (month: Month): Day =>
+    isBusinessDay ? getBusinessDayInMonth(month, dayOfMonth) : getDayInMonth(month, dayOfMonth);
   if (monthNumber === undefined) {
     return monthOffset === undefined
-      ? findNearestDay(getMonth(today), dayOfMonth, { today, direction, stepMonthCount: 1 })
-      : getDayInMonth(addMonths(getMonth(today), monthOffset), dayOfMonth);
+      ? findNearestDay(getMonth(today), getDay, { today, direction, stepMonthCount: 1 })
+      : getDay(addMonths(getMonth(today), monthOffset));
   }
   const month = getMonth(createDay(year ?? getYear(today) + (yearOffset ?? 0), monthNumber, 1));
   return year === undefined && yearOffset === undefined
-    ? findNearestDay(month, dayOfMonth, { today, direction, stepMonthCount: 12 })
-    : getDayInMonth(month, dayOfMonth);
+    ? findNearestDay(month, getDay, { today, direction, stepMonthCount: 12 })
+    : getDay(month);
 }
 
 /** Spoken weeks run from Monday to Sunday. A bare weekday is never today: people say "today". */

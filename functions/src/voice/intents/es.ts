@@ -4,7 +4,8 @@ export const SPANISH_INTENTS: IntentVocabulary = {
   defaultCountry: 'ES',
   cues: {
     reminder: `recuérdame(lo)?, recordame, recordarme, recordar, acuérdame, avísame, despiértame, acuérdate, ((pon(me)?|crea|añade|agrega) )?(una? )?(recordatorio|alarma),
-      que no se me (olvide|pase), no (me dejes )?olvid(ar|es)(me)?, haceme acordar`,
+      que no se me (olvide|pase), no (me dejes )?olvid(ar|es)(me)?, haceme acordar,
+      dame un toque, recuerda(me)?, recordá, acordate, dime(?=…que )`,
     command: `agenda(r|me)?, agende, programa(r|me)?, programe, reserv(a|e|ar|ame), organiza(r|me)?, (?<!@ )(apunta(me)?|pon(me)?|agrega|añade),
       (a|en) (mi|el|la) (calendario|agenda)`,
     appointment: `citas?, reuni(ón|ones), junta, turno, entrevista, evento, llamada, (comida|cena|almuerzo|café|desayuno) con, quedado, quedo,
@@ -13,10 +14,12 @@ export const SPANISH_INTENTS: IntentVocabulary = {
     task: '(tengo|hay) que, necesito, debo, (?<!@ )(llamar|comprar|tomar|recoger|sacar|llevar|mandar|enviar|renovar|cancelar)',
     spent: `(me )?gasté, gastamos, pagué, pagamos, (me )?compré, compramos, (me |nos )?(costó|costaron|salió|salieron), me dejé,
       (me )?(he|hemos) (gastado|pagado|comprado|dejado|echado|puesto), (me )?han? (costado|salido), (me|nos) (cobr(ó|aron)|han? cobrado|clavaron),
-      acabo de (pagar|gastar|comprar), eché, puse, pedí, tomé, cargué, le (di|mandé|hice), transferí, gasto de, comí, cené, almorcé, desayuné, saqué, retiré, doné`,
+      acabo de (pagar|gastar|comprar), eché, puse, pedí, tomé, cargué, le (di|mandé|hice), transferí, gasto de, comí, cené, almorcé, desayuné, saqué, retiré, doné,
+      (le )?presté, le (he )?(devolví|devuelto|reembolsé|prestado), se me fueron`,
     received: `(he )?(cobré|cobrado), (he )?(recibí|recibido), (he )?(gané|ganado), (he )?(vendí|vendido), me (entró|entraron|cayó|tocaron),
       me (pag|ingres|deposit|mand|envi|regal|pas)(ó|aron), acabo de (cobrar|recibir|ganar|vender), me (dio|dieron|transfiri(ó|eron)|hizo un bizum),
-      me han? (pagado|ingresado|depositado|dado|mandado|enviado|transferido|regalado|hecho un bizum)`,
+      me han? (pagado|ingresado|depositado|dado|mandado|enviado|transferido|regalado|hecho un bizum),
+      me (prestó|prestaron|han? prestado)`,
     amountedTo: `fue, fueron, han? sido`,
     arrived: `me (llegó|llegaron|han? llegado)`,
     refund: '(me )?(reembols*|devolvi(ó|eron)|han? devuelto|regresaron), devolución',
@@ -26,11 +29,18 @@ export const SPANISH_INTENTS: IntentVocabulary = {
       '(?<!(un|el) )cobro, cobraré, voy a (cobrar|recibir), me van? a (pagar|ingresar|depositar), me (pagará|ingresará)n?, gano, recibo(?! del?), me (pagan|ingresan|depositan|llega|entra), día de (pago|cobro|paga)',
     bill: 'facturas?, (el )?recibo del?, cuotas?, letra, mensualidad, tarjeta de crédito',
     subscription: 'suscri*, subscri*, membresía',
-    smallTalk:
-      'qué (tal|hora|tiempo|día|es), cuál, cuánto, cómo, quién, dónde, hola, gracias, buen[oa]s (días|tardes|noches), probando, olvídalo',
+    smallTalk: `qué (tal|hora|tiempo|día|es), cuál, cuánto, cómo, quién, dónde, hola, gracias, buen[oa]s (días|tardes|noches), probando, olvídalo,
+      adiós, nos vemos, hasta luego`,
     unitPrice: `cada (una|1)`,
     correction: 'no, digo, perdón, mejor dicho, en realidad',
   },
+  outOfScope:
+    'cuántos? (es|son|cuesta|vale|gasté|he|llevo|tengo|me), puedo (gastar|permitirme), (cancela|anula|borra|elimina)(?=…(reunión|cita|junta|evento|recordatorio))',
+  incomePhrases: `(client(e|a|es)|jef[ea]|empresa|inquilin[oa]) (ya |me |nos )?(ha )?(pagó|pagado|abonó|abonado|ingresó|transfirió|depositó),
+    me (abon(ó|aron)|han? abonado), vendiendo, (de|por|con) la venta`,
+  paymentDemands: 'multas?, facturas?',
+  uncategorizedServices:
+    'pelo, peluquería, barber(o|ía), manicura, uñas, tintorería, lavandería, veterinario, propina, tabaco',
   fillers:
     'pues, bueno, ehm?, o sea, oye, vale, a ver, por favor, porfa, acabo de, anota, registra, en total',
   leadingWords:

@@ -39,6 +39,14 @@ export interface IntentVocabulary {
   /** Chooses the merchant names that apply when the user's country is not given. */
   defaultCountry: string;
   cues: Cues;
+  /** A question about money or a request to cancel an event, which is no entry whatever it names. */
+  outOfScope: Patterns;
+  /** Money in even beside a `spent` cue: "a client paid", "from selling". They stay in the title. */
+  incomePhrases: Patterns;
+  /** Receiving one of these is money out: a bill, a fine. */
+  paymentDemands: Patterns;
+  /** Paid services that have no category. A bare number beside one is its price. */
+  uncategorizedServices: Patterns;
   /** Removed from anywhere in a title. */
   fillers: Patterns;
   /** Removed from the start of a title. */
