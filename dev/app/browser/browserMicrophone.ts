@@ -9,6 +9,8 @@ async function readBlobBase64(uri: string): Promise<string> {
 const microphone = createMicrophone({
   read: async (uri) => ({ base64: await readBlobBase64(uri), mimeType: 'audio/webm' }),
   delete: (uri) => URL.revokeObjectURL(uri),
+  // A blob does not outlive its page.
+  deleteAbandoned: () => undefined,
 });
 
 /** Records with expo-audio's web implementation. The dev panel holds the permission. */

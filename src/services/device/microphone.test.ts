@@ -11,9 +11,17 @@ jest.mock('expo-audio', () => ({
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 
 let file;
+let abandonedFile;
 beforeEach(() => {
   jest.clearAllMocks();
-  file = { exists: true, base64: jest.fn(async () => 'YXVkaW8='), delete: jest.fn() };
+  abandonedFile = { name: 'abandoned.m4a', delete: jest.fn() };
+  file = {
+    name: 'recording.m4a',
+    parentDirectory: { list: () => [file, abandonedFile] },
+    exists: true,
+    base64: jest.fn(async () => 'YXVkaW8='),
+    delete: jest.fn(),
+  };
   File.mockImplementation(() => file);
 });
 
@@ -82,5 +90,23 @@ test('discarding deletes the file of a recorder that is already released', async
 
   await recording.discard();
 
+  expect(file.delete).toHaveBeenCalledTimes(1);
+});
+
+test('starting deletes the recording that a killed app left behind', async () => {
+  await phoneMicrophone.startRecording(createRecorder());
+
+  expect(abandonedFile.delete).toHaveBeenCalledTimes(1);
+  expect(file.delete).not.toHaveBeenCalled();
+});
+
+test('a recorder that fails to start is stopped and its file deleted', async () => {
+  const recorder = createRecorder();
+  recorder.record.mockImplementation(() => {
+    throw new Error('microphone in use');
+  });
+
+  await expect(phoneMicrophone.startRecording(recorder)).rejects.toThrow('microphone in use');
+  expect(recorder.stop).toHaveBeenCalledTimes(1);
   expect(file.delete).toHaveBeenCalledTimes(1);
 });

@@ -40,6 +40,8 @@ export interface Microphone {
 export interface RecordingFiles {
   read(uri: string): Promise<RecordedAudio>;
   delete(uri: string): void;
+  /** Deletes the other recordings beside `uri`, which remain when the app is killed while recording. */
+  deleteAbandoned(uri: string): void;
 }
 
 /** Mono AAC, about 0.5 MB a minute. The low-quality preset is AMR on Android, which few servers read. */
@@ -103,8 +105,16 @@ export function createMicrophone(files: RecordingFiles): Microphone {
     async startRecording(recorder) {
       await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
       await recorder.prepareToRecordAsync();
-      recorder.record();
-      return createRecording(recorder, files);
+      const recording = createRecording(recorder, files);
+      try {
+        if (recorder.uri) files.deleteAbandoned(recorder.uri);
+        recorder.record();
+      } catch (error) {
+        // Android refuses to prepare a recorder again until it is stopped.
+        await recording.discard();
+        throw error;
+      }
+      return recording;
     },
   };
 }
@@ -114,5 +124,13 @@ export const phoneMicrophone = createMicrophone({
   delete(uri) {
     const file = new File(uri);
     if (file.exists) file.delete();
+  },
+  deleteAbandoned(uri) {
+    // expo-audio keeps its recordings, and nothing else, in one directory of the cache.
+    const { name, parentDirectory } = new File(uri);
+    parentDirectory
+      .list()
+      .filter((entry) => entry.name !== name)
+      .forEach((entry) => entry.delete());
   },
 });
