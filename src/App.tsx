@@ -24,6 +24,7 @@ void preventAutoHideAsync();
 export function App({ services }: { services: Services }): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const [arePreferencesLoaded, setArePreferencesLoaded] = useState(false);
+  const themePreference = useDisplayPreferencesStore((state) => state.themePreference);
   const isRestoring = useSessionStore((state) => state.status === 'restoring');
   // Text falls back to the system font when loading fails.
   const isReady = (areFontsLoaded || !!fontError) && arePreferencesLoaded && !isRestoring;
@@ -41,6 +42,8 @@ export function App({ services }: { services: Services }): ReactElement | null {
       stopLanguageSync();
     };
   }, [services]);
+
+  useEffect(() => services.appearance.setColorScheme(themePreference), [services, themePreference]);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

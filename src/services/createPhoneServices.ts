@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { phoneAppearance } from './device/appearance';
 import { phoneAppState } from './device/appState';
 import { phoneAppSwitcher } from './device/appSwitcher';
 import { phoneBiometrics } from './device/biometrics';
@@ -20,6 +21,7 @@ import type { DeviceServices } from './services';
 
 export function createPhoneServices(): DeviceServices {
   return {
+    appearance: phoneAppearance,
     appState: phoneAppState,
     appSwitcher: phoneAppSwitcher,
     biometrics: phoneBiometrics,

@@ -1,3 +1,4 @@
+import type { NativeAppearance } from './device/appearance';
 import type { AppStateMonitor } from './device/appState';
 import type { AppSwitcher } from './device/appSwitcher';
 import type { Biometrics } from './device/biometrics';
@@ -19,6 +20,7 @@ import type { KeyValueStorage } from './storage/keyValueStorage';
 
 /** The capabilities of the device on which the app runs. */
 export interface DeviceServices {
+  appearance: NativeAppearance;
   appState: AppStateMonitor;
   appSwitcher: AppSwitcher;
   biometrics: Biometrics;

@@ -25,6 +25,7 @@ const OFFLINE_SERVER = new Proxy(
 let storage;
 let stopSession;
 let reportAuthUser;
+let files;
 let notifications;
 
 /** Restarts the app on the same storage. Firebase Auth reports nothing until `reportAuthUser`. */
@@ -34,6 +35,7 @@ async function launchApp(remoteDatabase, tasks = []) {
   registerServices({
     storage,
     remoteDatabase,
+    files,
     notifications,
     auth: {
       subscribe: (listener) => ((reportAuthUser = listener), () => undefined),
@@ -73,6 +75,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-01-11T15:00:00Z') });
   useDeviceStore.setState({ isForeground: true });
   storage = createMemoryStorage();
+  files = { deleteCachedFiles: jest.fn() };
   notifications = { cancelAll: jest.fn(async () => undefined) };
 });
 
@@ -167,6 +170,14 @@ test('signing out clears the stored data and the notifications', async () => {
 
   expect([...storage.values.keys()]).toEqual([]);
   expect(notifications.cancelAll).toHaveBeenCalled();
+});
+
+test('signing out deletes the cached statements and exports', async () => {
+  await queueOfflineEdit();
+
+  await Promise.all([signOut(), jest.advanceTimersByTimeAsync(100)]);
+
+  expect(files.deleteCachedFiles).toHaveBeenCalled();
 });
 
 test('a user deleted on another device is signed out and cleared here', async () => {

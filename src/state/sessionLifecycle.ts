@@ -127,10 +127,10 @@ export function reopenSession(): Promise<void> {
   });
 }
 
-/** Signs out and removes the user's data, queue and notifications from the device. */
+/** Signs out and removes the user's data, queue, files and notifications from the device. */
 export function endSession(): Promise<void> {
   return transitionRunner.run(async () => {
-    const { auth, notifications, storage } = getServices();
+    const { auth, files, notifications, storage } = getServices();
     const { authUser } = useSessionStore.getState();
     await auth.signOut();
     const closing = closeSession();
@@ -138,5 +138,6 @@ export function endSession(): Promise<void> {
     await notifications.cancelAll().catch(logError);
     await closing;
     if (authUser) await clearUserStorage(storage, authUser.id);
+    files.deleteCachedFiles();
   });
 }

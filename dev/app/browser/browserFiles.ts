@@ -26,5 +26,5 @@ export const browserFiles: Files = {
     link.click();
   },
   // A download leaves no copy in the app.
-  deleteSharedFile: () => undefined,
+  deleteCachedFiles: () => undefined,
 };

@@ -12,6 +12,7 @@ import { popupBrowser } from './popupBrowser';
 /** Replacements for the phone services that do not work in a browser. */
 export function createBrowserStandIns(): Partial<DeviceServices> {
   return {
+    appearance: { setColorScheme: () => undefined },
     appSwitcher: { hideContent: async () => undefined, showContent: async () => undefined },
     biometrics: { authenticate: async () => useDevStore.getState().authenticationOutcome },
     browser: popupBrowser,

@@ -1,5 +1,6 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import { useCallback, useEffect, useRef, type ComponentType, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -18,18 +18,43 @@ function createCachedFile(name) {
   return file;
 }
 
+function selectInPicker(name) {
+  new Directory(Paths.cache, 'DocumentPicker').create({ idempotent: true });
+  const file = createCachedFile(`DocumentPicker/${name}`);
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ name, uri: file.uri }] });
+  return file;
+}
+
 function getLastSharedFile() {
   return new File(jest.mocked(shareAsync).mock.lastCall[0]);
 }
 
 test('a picked document has its name, size and content', async () => {
-  const { uri } = createCachedFile('picked');
-  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ name: 'march.csv', uri }] });
+  selectInPicker('march.csv');
 
   const document = await phoneFiles.pickDocument();
 
   expect(document).toMatchObject({ name: 'march.csv', sizeBytes: 5 });
   expect(await document.readBase64()).toBe(HELLO_BASE64);
+});
+
+test('picking a document deletes the copy of the previous one', async () => {
+  const firstFile = selectInPicker('march.csv');
+  await phoneFiles.pickDocument();
+  selectInPicker('april.csv');
+
+  await phoneFiles.pickDocument();
+
+  expect(firstFile.exists).toBe(false);
+});
+
+test('deleting the cached files removes the picked and the shared file', async () => {
+  const pickedFile = selectInPicker('march.csv');
+  await phoneFiles.shareFile({ name: 'a.zip', mimeType: 'application/zip', base64: HELLO_BASE64 });
+
+  phoneFiles.deleteCachedFiles();
+
+  expect([pickedFile.exists, getLastSharedFile().exists]).toEqual([false, false]);
 });
 
 test('a cancelled pick yields null', async () => {

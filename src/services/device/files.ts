@@ -20,16 +20,24 @@ export interface Files {
   pickDocument(mimeTypes?: string[]): Promise<PickedDocument | null>;
   /** Writes `file` to the cache directory and opens the system share sheet. */
   shareFile(file: SharedFile): Promise<void>;
-  /** Deletes the cached copy of the last shared file. */
-  deleteSharedFile(): void;
+  /** Deletes the cached copies of the last picked and the last shared file. */
+  deleteCachedFiles(): void;
 }
 
 const SHARE_DIRECTORY_NAME = 'shared';
+/** expo-document-picker copies each picked file here and never deletes it. */
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%]/g;
 
-function deleteSharedFile(): void {
-  const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
+function deleteCacheDirectory(directoryName: string): void {
+  const directory = new Directory(Paths.cache, directoryName);
   if (directory.exists) directory.delete();
+}
+
+function deleteEarlierPicks(pickedFile: File): void {
+  for (const entry of new Directory(Paths.cache, PICKER_DIRECTORY_NAME).list()) {
+    if (entry.name !== pickedFile.name) entry.delete();
+  }
 }
 
 /**
@@ -37,7 +45,7 @@ function deleteSharedFile(): void {
  * deleted when its share sheet closes, because on Android the receiving app reads it later.
  */
 export function prepareSharedFile(fileName: string): File {
-  deleteSharedFile();
+  deleteCacheDirectory(SHARE_DIRECTORY_NAME);
   const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
   directory.create();
   return new File(directory, fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-'));
@@ -49,6 +57,7 @@ export const phoneFiles: Files = {
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
+    deleteEarlierPicks(file);
     return { name: asset.name, sizeBytes: file.size, readBase64: () => file.base64() };
   },
   async shareFile({ name, mimeType, base64 }) {
@@ -56,5 +65,8 @@ export const phoneFiles: Files = {
     file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType });
   },
-  deleteSharedFile,
+  deleteCachedFiles() {
+    deleteCacheDirectory(PICKER_DIRECTORY_NAME);
+    deleteCacheDirectory(SHARE_DIRECTORY_NAME);
+  },
 };

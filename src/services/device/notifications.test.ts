@@ -120,6 +120,7 @@ test('each Android channel gets its translated name', async () => {
 
 test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: true, canAskAgain: true, status: 'denied' }, 'denied'],
   [{ granted: false, canAskAgain: true }, 'undetermined'],
   [{ granted: false, canAskAgain: false }, 'denied'],
 ])('the system status %j is the permission %s', async (status, expected) => {

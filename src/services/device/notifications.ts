@@ -34,11 +34,14 @@ export interface Notifications {
   subscribeToTaps(listener: (data: NotificationData) => void): () => void;
 }
 
-function toPermission(
-  status: ExpoNotifications.NotificationPermissionsStatus,
-): NotificationPermission {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'undetermined' : 'denied';
+function toPermission({
+  granted,
+  canAskAgain,
+  status,
+}: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
+  // From Android 13, `granted` is the runtime permission alone; `status` also covers the app's switch.
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 async function submitNotification(

@@ -7,7 +7,7 @@ import { useSessionStore } from '../sessionStore';
 const deletionsByUserId = new Map<string | undefined, Promise<void>>();
 
 async function runDeletion(userId: string | undefined): Promise<void> {
-  const { callables, files } = getServices();
+  const { callables } = getServices();
   const { name, timeoutMs } = deleteUserCallable;
   try {
     // Not `callServer`: sending the queue first would only delay the deletion.
@@ -19,7 +19,6 @@ async function runDeletion(userId: string | undefined): Promise<void> {
   }
   // A pull may have ended the session already, and another user may have signed in since.
   if (useSessionStore.getState().authUser?.id === userId) await endSession();
-  files.deleteSharedFile();
 }
 
 /** Starts or finishes the user's deletion, then clears the device. Concurrent calls share one run. */
