@@ -117,6 +117,11 @@ function classifyCashFlow(question: ParsedQuestion): Intent {
   // "How much should I spend?" asks for a judgement, not for a total.
   if (cues.has('decision') && periods.length === 0 && !hasAnyCue(question, ...OPERATION_CUES))
     return 'unknown';
+  const isAnchored =
+    hasCategory ||
+    periods.length > 0 ||
+    hasAnyCue(question, 'firstPerson', 'howMuch', ...OPERATION_CUES);
+  if (hasUnknownWords && !isAnchored) return 'unknown';
   if (cues.has('spending') || impliesSpending(question)) return 'spending';
   // "How much …ed last month?" has an unknown direction, so the answer gives both.
   const asksForAmount = cues.has('howMuch') && periods.length > 0 && !hasCategory;
