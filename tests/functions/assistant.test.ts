@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_MESSAGE_COUNT } from '../../functions/src/assistant/chatHistory';
 import { createAssistantFunctions } from '../../functions/src/assistant/createAssistantFunctions';
+import { MAX_DAILY_MODEL_REQUESTS } from '../../functions/src/assistant/model/reserveModelRequest';
 import { SAMPLE_AGGREGATES } from '../../functions/src/assistant/testing/sampleAggregates';
+import { getLocalDay } from '../../src/domain/dates/timeZone';
 import {
   createTestServices,
   createTestUser,
@@ -11,11 +13,12 @@ import {
 } from './support/testUsers';
 
 const NET_WORTH = 'What is my net worth?';
+const TODAY = getLocalDay(createTestServices().getNowMs(), 'UTC');
 const UNKNOWN = 'Was October kind to me?';
 
-async function setUp({ questionsUsed = 0, complete, chatMessages = [] } = {}) {
+async function setUp({ questionsUsed = 0, complete, chatMessages = [], serverState = [] } = {}) {
   const counter = { id: '2027-01', voiceUsed: 0, statementsUsed: 0, questionsUsed };
-  const user = await createTestUser({}, { usageCounters: [counter], chatMessages });
+  const user = await createTestUser({}, { usageCounters: [counter], chatMessages, serverState });
   const functions = createAssistantFunctions({
     ...createTestServices(),
     languageModel: complete && { complete },
@@ -117,6 +120,23 @@ test.each([
   expect(await listMessages()).toMatchObject([{}, { replyType: 'unsupported' }]);
   expect(await getUsedCount()).toBe(0);
 });
+
+test.each([
+  ['today', TODAY, 1],
+  ['on an earlier day', '2026-12-31', 2],
+])(
+  'a model request count just under the cap %s (%s) allows %i of 2 requests',
+  async (_, day, expectedCallCount) => {
+    const complete = jest.fn(async () => ({ isAnswered: false, text: '' }));
+    const serverState = [{ id: 'modelRequests', day, requestCount: MAX_DAILY_MODEL_REQUESTS - 1 }];
+    const { ask } = await setUp({ complete, serverState });
+
+    await ask(UNKNOWN);
+    await ask(UNKNOWN);
+
+    expect(complete).toHaveBeenCalledTimes(expectedCallCount);
+  },
+);
 
 test('clearing deletes every message and keeps the count', async () => {
   const { ask, clear, listMessages, getUsedCount } = await setUp();

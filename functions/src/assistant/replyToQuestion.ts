@@ -15,14 +15,18 @@ import { answerQuestion, type QuestionInput } from './answerQuestion';
 import { getChatCollection, MAX_MESSAGE_COUNT, trimChatHistory } from './chatHistory';
 import { askLanguageModel } from './model/askLanguageModel';
 import type { AssistantServices } from './model/languageModel';
+import { reserveModelRequest } from './model/reserveModelRequest';
 
 /** The model gets only what the engine does not understand. When it fails, the engine's reply stands. */
 async function createReply(
-  { languageModel }: AssistantServices,
+  services: CoreServices & AssistantServices,
+  userId: string,
   input: QuestionInput,
 ): Promise<Reply> {
+  const { languageModel } = services;
   const engineReply = answerQuestion(input);
   if (!languageModel || engineReply.intent !== 'unknown') return engineReply;
+  if (!(await reserveModelRequest(services, userId))) return engineReply;
   try {
     return (await askLanguageModel(languageModel, input)) ?? engineReply;
   } catch (error) {
@@ -48,7 +52,7 @@ export async function replyToQuestion(
       // A retry keeps the first reply, so one counted id cannot fetch fresh answers.
       if ((await collection.doc(replyId).get()).exists) return { result: null, isCounted: false };
 
-      const { type, text, figures } = await createReply(services, {
+      const { type, text, figures } = await createReply(services, user.id, {
         ...input,
         question,
         country: user.homeCountry,

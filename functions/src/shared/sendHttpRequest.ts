@@ -29,12 +29,15 @@ export type HttpErrorReason =
 export class HttpError extends Error {
   readonly reason: HttpErrorReason;
   readonly status: number | undefined;
+  /** The delay that the response's `Retry-After` header asks for. */
+  readonly retryAfterMs: number | undefined;
 
-  constructor(reason: HttpErrorReason, message: string, status?: number) {
+  constructor(reason: HttpErrorReason, message: string, status?: number, retryAfterMs?: number) {
     super(message);
     this.name = 'HttpError';
     this.reason = reason;
     this.status = status;
+    this.retryAfterMs = retryAfterMs;
   }
 }
 

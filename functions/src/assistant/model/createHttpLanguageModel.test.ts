@@ -28,7 +28,7 @@ async function setUp(responses, settings = {}) {
   server = await startTestServer(async (request, response) => {
     requests.push({ headers: request.headers, body: await json(request) });
     const next = responses.shift();
-    if (next) response.writeHead(next.status).end(next.body);
+    if (next) response.writeHead(next.status, next.headers).end(next.body);
   });
   const model = createHttpLanguageModel({
     url: server.url,
@@ -71,6 +71,27 @@ test.each([429, 503])('status %i is retried', async (status) => {
 
   expect(await model.complete(REQUEST)).toEqual({ text: 'Yes' });
 });
+
+test('Retry-After replaces the default delay', async () => {
+  const { model } = await setUp(
+    [{ status: 429, headers: { 'retry-after': '0' } }, createCompletion('{"text":"Yes"}')],
+    { retryDelayMs: 60_000 },
+  );
+
+  expect(await model.complete(REQUEST)).toEqual({ text: 'Yes' });
+});
+
+test.each(['120', 'Fri, 01 Jan 2100 00:00:00 GMT'])(
+  'Retry-After "%s" exceeds the timeout, so there is no retry',
+  async (retryAfter) => {
+    const { model, requests } = await setUp([
+      { status: 429, headers: { 'retry-after': retryAfter } },
+    ]);
+
+    await expect(model.complete(REQUEST)).rejects.toMatchObject({ status: 429 });
+    expect(requests).toHaveLength(1);
+  },
+);
 
 test('a second server error rejects', async () => {
   const { model } = await setUp([{ status: 500 }, { status: 500 }]);
