@@ -38,3 +38,28 @@ test('assistant at the limit', async ({ app, page, capture }) => {
   await expect(page.getByText('0 of 3 questions left')).toBeVisible();
   await capture('assistant-limit');
 });
+
+const LOCALIZED_CONVERSATIONS = [
+  {
+    user: { language: 'de', homeCountry: 'DE' },
+    questions: ['Wofür ging letzten Monat das meiste Geld drauf?', 'Lohnt sich Gold gerade?'],
+  },
+  {
+    user: { language: 'ja', homeCountry: 'JP' },
+    questions: ['いつもより外食に使っている？', '給料日までの支払いは？'],
+  },
+] as const;
+
+for (const { user, questions } of LOCALIZED_CONVERSATIONS) {
+  test(`assistant replies in ${user.language}`, async ({ app, page, capture }) => {
+    await app.open({ user: { ...user, plan: 'pro' }, hasSampleData: true });
+    await app.navigate('Assistant');
+
+    for (const [index, question] of questions.entries()) {
+      await page.getByRole('textbox').fill(question);
+      await page.getByRole('button', { name: /^(Senden|送信)$/ }).click();
+      await expect(page.getByTestId('chat-reply')).toHaveCount(index + 1);
+      await capture(`assistant-${user.language}-reply-${index + 1}`);
+    }
+  });
+}

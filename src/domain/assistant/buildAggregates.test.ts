@@ -1,3 +1,4 @@
+import { runSteps } from '../bills/steps';
 import { buildBudget } from '../budgets/testing/buildBudget';
 import { createBill } from '../calendar/testing/calendarFixtures';
 import { buildGoal } from '../goals/testing/buildGoal';
@@ -20,15 +21,24 @@ function build({ accounts = [buildAccount()], transactions = [], items = [], ...
     currency: 'USD',
     currentMonth: '2027-01',
   });
-  return buildAggregates({
-    projectionSource: { accounts, ledger, items, converter, today: '2027-01-11', timeZone: 'UTC' },
-    transactionsByMonth: ledger.transactionsByMonth,
-    budgets: [],
-    goals: [],
-    plan: 'free',
-    firstDayOfWeek: 1,
-    ...fields,
-  });
+  return runSteps(
+    buildAggregates({
+      projectionSource: {
+        accounts,
+        ledger,
+        items,
+        converter,
+        today: '2027-01-11',
+        timeZone: 'UTC',
+      },
+      transactionsByMonth: ledger.transactionsByMonth,
+      budgets: [],
+      goals: [],
+      plan: 'free',
+      firstDayOfWeek: 1,
+      ...fields,
+    }),
+  );
 }
 
 test('a month nets refunds and leaves out transfers', () => {

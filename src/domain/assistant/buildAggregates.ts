@@ -1,4 +1,5 @@
 import { getCurrentBalances } from '../accounts/balances';
+import type { Steps } from '../bills/steps';
 import type { Budget } from '../budgets/budget';
 import { listBudgetStatuses } from '../budgets/budgetStatus';
 import { isPayableKind } from '../calendar/calendarItem';
@@ -165,7 +166,7 @@ function listGoals(
  * Computes what the assistant may see, with the functions behind the screens. An absent field is
  * omitted, never `undefined`, which a callable would send as `null`.
  */
-export function buildAggregates(input: AggregateInput): Aggregates {
+export function* buildAggregates(input: AggregateInput): Steps<Aggregates> {
   const source = { ...input.projectionSource, ...input };
   const { today, converter, firstDayOfWeek } = source;
   const accounts = Object.fromEntries(source.accounts.map((account) => [account.id, account]));
@@ -177,28 +178,45 @@ export function buildAggregates(input: AggregateInput): Aggregates {
   };
   const missing: MissingCurrencies = new Set();
 
-  return {
-    today,
-    currency: converter.currency,
-    firstDayOfWeek,
-    months: listMonths(addMonths(getMonth(today), 1 - MAX_MONTH_COUNT), getMonth(today))
-      .map((month) => ({ month, ...sumRange(spendingSource, createMonthPeriod(month), missing) }))
-      .filter(
-        (totals) => totals.incomeMinor !== 0 || Object.keys(totals.spendMinorByCategory).length > 0,
-      ),
-    dayRanges: listRecentRanges(source).map((range) => ({
-      ...range,
-      ...sumRange(spendingSource, range, missing),
-    })),
-    budgets: listBudgetStatuses(source.budgets, spendingSource).map(({ budget, spentMinor }) => ({
+  const months: Aggregates['months'] = [];
+  for (const month of listMonths(
+    addMonths(getMonth(today), 1 - MAX_MONTH_COUNT),
+    getMonth(today),
+  )) {
+    const totals = sumRange(spendingSource, createMonthPeriod(month), missing);
+    if (totals.incomeMinor !== 0 || Object.keys(totals.spendMinorByCategory).length > 0)
+      months.push({ month, ...totals });
+    yield;
+  }
+  const dayRanges: NonNullable<Aggregates['dayRanges']> = [];
+  for (const range of listRecentRanges(source)) {
+    dayRanges.push({ ...range, ...sumRange(spendingSource, range, missing) });
+    yield;
+  }
+  const budgets = listBudgetStatuses(source.budgets, spendingSource).map(
+    ({ budget, spentMinor }) => ({
       category: budget.category,
       limitMinor: budget.monthlyLimitMinor,
       currency: budget.currency,
       spentMinor,
-    })),
-    goals: listGoals(source, accounts),
-    ...sumNetWorth(source, missing),
-    ...sumCalendar(source, missing),
+    }),
+  );
+  const goals = listGoals(source, accounts);
+  const netWorth = sumNetWorth(source, missing);
+  yield;
+  const calendar = sumCalendar(source, missing);
+  yield;
+
+  return {
+    today,
+    currency: converter.currency,
+    firstDayOfWeek,
+    months,
+    dayRanges,
+    budgets,
+    goals,
+    ...netWorth,
+    ...calendar,
     ...sumLeftToSpend(source, missing),
     missingCurrencies: [...missing].sort(),
   };

@@ -3,6 +3,7 @@ import { redactAccountNumbers } from './redactAccountNumbers';
 test.each([
   ['my card 4111 1111 1111 1111?', 'my card •••?'],
   ['4111-1111-1111-1111', '•••'],
+  ['4111  1111  1111  1111', '•••'],
   ['is 123456789 overdrawn', 'is ••• overdrawn'],
   ['DE89 3704 0044 0532 0130 00 im Mai', '••• im Mai'],
   ['GB29NWBK60161331926819', '•••'],

@@ -5,7 +5,7 @@ const FULL_WIDTH_DIGIT = /[０-９]/g;
 const FULL_WIDTH_OFFSET = '０'.charCodeAt(0) - '0'.charCodeAt(0);
 
 const IBAN = /\b[a-z]{2}\d{2}(?:[a-z\d]{11,30}|(?: [a-z\d]{4})(?: [a-z]?\d[a-z\d]{0,3}){2,7})\b/gi;
-const DIGIT_GROUPS = /\d+(?:(?:[\s.,/－ー–-]| - )\d+)*/g;
+const DIGIT_GROUPS = /\d+(?:(?:[\s.,/－ー–-]| - | {2,3})\d+)*/g;
 
 const ACCOUNT_WORDS = [
   'account|acct|card|conta|cart[aã]o|ag[eê]ncia|cuenta|tarjeta|compte|carte|konto|karte|conto|carta',

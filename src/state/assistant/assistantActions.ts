@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../database/yieldToEventLoop';
 import { assistantCallable, clearChatCallable } from '../../domain/assistant/assistantCallables';
 import { listPreviousQuestions, sortMessages } from '../../domain/assistant/conversation';
 import { redactAccountNumbers } from '../../domain/assistant/redactAccountNumbers';
@@ -19,14 +20,16 @@ export function createPendingQuestion(typedText: string): PendingQuestion {
 
 /** The question and its reply arrive in `chatMessages`. Sending it again is safe. */
 export async function sendQuestion(pendingQuestion: PendingQuestion): Promise<void> {
-  // The aggregates of a long history take several frames, so the question is rendered first.
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  // The question is rendered before the first slice of the aggregates.
+  await yieldToEventLoop();
+  const aggregates = await getAggregates();
+  if (!aggregates) return;
   const messages = sortMessages(Object.values(useDataStore.getState().chatMessages));
   await callServer(assistantCallable, {
     ...pendingQuestion,
     previousQuestions: listPreviousQuestions(messages),
     language: getFormat().language,
-    aggregates: getAggregates(),
+    aggregates,
   });
 }
 
