@@ -5,7 +5,7 @@ import { storeRemoteDocuments } from './storeRemoteDocuments';
 import type { SyncContext } from './syncContext';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-export const PAGE_SIZE = 500;
+const PAGE_SIZE = 500;
 
 /** Reads the server's changes into the offline copy, one page at a time. */
 export class ChangePuller {

@@ -5,7 +5,7 @@ import {
   AMBIGUOUS_CSV,
   chooseStatementFile,
   DECEMBER_CSV,
-  PDF_SKETCH,
+  PDF_TEXT,
   uploadStatement,
 } from './support/statementSteps';
 
@@ -93,7 +93,7 @@ test('a locked PDF asks for its password', async ({ app, page }) => {
   await app.open({ documents: { accounts } });
   await uploadStatement(app, page, {
     name: 'december.pdf',
-    content: await typesetPdf(PDF_SKETCH, { password: 'secret' }),
+    content: await typesetPdf(PDF_TEXT, { password: 'secret' }),
   });
 
   await page.getByLabel('PDF password').fill('secret');

@@ -12,18 +12,11 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 
+import { TEST_USER_FIELDS } from '../../src/domain/testing/testUserFields';
+
 export { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
-const USER_FIELDS = {
-  email: 'owner@example.com',
-  authProvider: 'password',
-  language: 'en',
-  homeCountry: 'US',
-  displayCurrency: 'USD',
-  timeZone: 'UTC',
-  plan: 'free',
-  createdAtMs: 0,
-};
+const USER_FIELDS = { ...TEST_USER_FIELDS, email: 'owner@example.com' };
 
 /** Paths are relative to the owner's document ('' is that document) unless they start with a slash. */
 function resolvePath(ownerId, path) {

@@ -4,7 +4,7 @@ import {
   AMBIGUOUS_CSV,
   chooseStatementFile,
   DECEMBER_CSV,
-  PDF_SKETCH,
+  PDF_TEXT,
   uploadStatement,
 } from '../e2e/support/statementSteps';
 import { expect, test } from './support/fixtures';
@@ -26,7 +26,7 @@ test('statement upload', async ({ app, page, capture }) => {
     [
       'password',
       'locked.pdf',
-      await typesetPdf(PDF_SKETCH, { password: 'secret' }),
+      await typesetPdf(PDF_TEXT, { password: 'secret' }),
       'This PDF is locked',
     ],
     ['question', 'export.csv', AMBIGUOUS_CSV, 'needs your answer'],

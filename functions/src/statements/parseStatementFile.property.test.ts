@@ -8,7 +8,7 @@ import { typesetPdf } from './parser/testing/typesetPdf';
 
 const SEED = 20270111;
 
-function formatSketch(grid) {
+function formatFixedWidthText(grid) {
   return grid
     .map(
       ([date, text = '', ...amounts]) =>
@@ -45,7 +45,7 @@ test('a ledger in any PDF dialect reads back exactly, or the parser asks', async
   // The standard PDF fonts have no Chinese characters.
   const latinDialects = dialectArbitrary.filter(({ dateStyle }) => dateStyle.country !== 'CN');
   const property = fc.asyncProperty(ledgerArbitrary, latinDialects, async (ledger, dialect) => {
-    const pdf = await typesetPdf(formatSketch(formatGrid(ledger, dialect)));
+    const pdf = await typesetPdf(formatFixedWidthText(formatGrid(ledger, dialect)));
 
     expectExactOrAsked(
       await parseFixture(pdf, { country: dialect.dateStyle.country }),
@@ -68,7 +68,7 @@ test.each([
   ['CSV', async () => Buffer.from(stringify(GRID))],
   ['OFX', async () => Buffer.from(OFX)],
   ['XLSX', async () => createWorkbook(formatSheet(GRID))],
-  ['PDF', () => typesetPdf(formatSketch(GRID))],
+  ['PDF', () => typesetPdf(formatFixedWidthText(GRID))],
 ])('a truncated or mutated %s file gives a result', async (_format, createFile) => {
   const original = await createFile();
   const lengths = fc.oneof(fc.constant(original.length), fc.nat(original.length));

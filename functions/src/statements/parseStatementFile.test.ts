@@ -11,7 +11,7 @@ import { parseFixture, parseRows } from './parser/testing/parseFixture';
 import { PAGE_BREAK, typesetPdf } from './parser/testing/typesetPdf';
 
 const HEADER = 'Date,Description,Amount\n';
-const PDF_SKETCH = 'Date          Description       Amount\n2026-03-03    Bakery            -12.50';
+const PDF_TEXT = 'Date          Description       Amount\n2026-03-03    Bakery            -12.50';
 
 test.each([
   ['no bytes', 'empty-file', ''],
@@ -88,6 +88,6 @@ test.each([
   ['1234', { transactions: [{ amountMinor: -1250 }] }],
 ])('a locked PDF with the password %s gives %j', async (password, expected) => {
   expect(
-    await parseFixture(await typesetPdf(PDF_SKETCH, { password: '1234' }), { password }),
+    await parseFixture(await typesetPdf(PDF_TEXT, { password: '1234' }), { password }),
   ).toMatchObject(expected);
 });

@@ -92,7 +92,7 @@ function classifyAmount(sentence: Sentence, category: CategoryId, today: Day): S
 }
 
 /** "Renew my passport by March 1st" has a deadline, but names nothing to pay. */
-function isErrand(sentence: Sentence): boolean {
+function isNonFinancialTask(sentence: Sentence): boolean {
   return hasCue(sentence, 'task') && sentence.categories.length === 0 && !hasCue(sentence, 'bill');
 }
 
@@ -111,7 +111,7 @@ function classifyPlan(sentence: Sentence, category: CategoryId, tense: Tense): S
   // With only "today", a word that resembles a merchant's name is not enough.
   const isMoneyNamed =
     sentence.categories.length > 0 || sentence.cues.length > 0 || repeat !== null;
-  if (moneyKind && !time && !isErrand(sentence) && (isMoneyNamed || tense !== 'today'))
+  if (moneyKind && !time && !isNonFinancialTask(sentence) && (isMoneyNamed || tense !== 'today'))
     return moneyKind;
   if (hasCue(sentence, 'task')) return 'reminder';
   return tense === 'today' && !time ? 'unrecognized' : 'appointment';

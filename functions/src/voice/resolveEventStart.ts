@@ -21,7 +21,7 @@ type EventStart = Pick<VoiceEventDraft, 'date' | 'time' | 'rrule' | 'warning'>;
 /** Every daily, weekly and monthly rule has an occurrence within this many days. */
 const SEARCH_DAY_COUNT = 62;
 
-function combine(day: Day, time: SpokenTime | null): DayOrTime {
+function combineDayAndTime(day: Day, time: SpokenTime | null): DayOrTime {
   return time ? addMinutes(`${day}T00:00`, time.minuteOfDay) : day;
 }
 
@@ -36,7 +36,7 @@ function resolveSingleStart(
   now: LocalDateTime,
 ): DayOrTime {
   const today = getDayPart(now);
-  const start = combine(day ?? today, time);
+  const start = combineDayAndTime(day ?? today, time);
   if (!time || getDayPart(start) !== today || start >= now) return start;
 
   const isLaterToday = time.minuteOfDay + MINUTES_PER_HALF_DAY > getMinuteOfDay(now);
@@ -67,7 +67,7 @@ function findFirstOccurrence(
   const today = getDayPart(now);
   const spokenDay = resolveDate(schedule.date, today, 'future');
   const earliestDay = spokenDay ?? today;
-  const earliestStart = combine(earliestDay, schedule.time);
+  const earliestStart = combineDayAndTime(earliestDay, schedule.time);
   const hasOwnDays = Boolean(repeat.weekdays ?? repeat.monthDays);
   const isAnchored = !hasOwnDays && (repeat.frequency !== 'daily' || !schedule.time);
   if (isAnchored) return earliestStart;

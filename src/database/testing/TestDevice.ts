@@ -1,6 +1,7 @@
 import type { Account } from '../../domain/accounts/account';
 import { AppError } from '../../domain/errors/AppError';
 import { createDocument, type Write } from '../../domain/sync/writes';
+import { TEST_USER_FIELDS } from '../../domain/testing/testUserFields';
 import type { Transaction } from '../../domain/transactions/transaction';
 import type { User } from '../../domain/users/user';
 import type { CallableClient } from '../../services/firebase/callableClient';
@@ -11,17 +12,7 @@ import { UserDatabase } from '../UserDatabase';
 import { createMemoryStorage } from './createMemoryStorage';
 import { MemoryServer } from './MemoryServer';
 
-export const TEST_USER: User = {
-  id: 'user',
-  email: 'user@example.com',
-  authProvider: 'password',
-  language: 'en',
-  homeCountry: 'US',
-  displayCurrency: 'USD',
-  timeZone: 'UTC',
-  plan: 'free',
-  createdAtMs: 0,
-};
+export const TEST_USER: User = { ...TEST_USER_FIELDS, id: 'user' };
 
 export const TEST_ACCOUNT: Account = {
   id: 'checking',

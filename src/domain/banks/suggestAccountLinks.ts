@@ -27,8 +27,8 @@ export function suggestAccountLinks(
     const candidates = accounts.filter((account) =>
       isSameAccount(account, bankAccount, institutionName),
     );
-    const namesakes = candidates.filter(({ name }) => name === bankAccount.name);
-    return (namesakes.length > 0 ? namesakes : candidates).map(({ id }) => id);
+    const sameNameAccounts = candidates.filter(({ name }) => name === bankAccount.name);
+    return (sameNameAccounts.length > 0 ? sameNameAccounts : candidates).map(({ id }) => id);
   });
   return bankAccounts.map(({ id: bankAccountId }, index) => {
     const [accountId, ...otherIds] = candidateIdLists[index] ?? [];

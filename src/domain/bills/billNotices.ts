@@ -89,9 +89,9 @@ function findPriceRise(series: CalendarItem[], today: Day): BillNotice | undefin
   const [latest, rise] = [history[0], history[riseIndex]];
   if (!latest || !rise || latest.day < addDays(today, -PRICE_RISE_NOTICE_DAYS)) return undefined;
   if (currentMinor === undefined || previousMinor === undefined) return undefined;
-  const wasSteady =
+  const wasPriceConstant =
     earlierMinor === undefined ? item.kind === 'subscription' : earlierMinor === previousMinor;
-  if (!wasSteady || currentMinor < previousMinor * MIN_PRICE_RISE_RATIO) return undefined;
+  if (!wasPriceConstant || currentMinor < previousMinor * MIN_PRICE_RISE_RATIO) return undefined;
   const dismissalId = getNoticeDismissalId('price-rise', getSeriesId(item), rise.originalDay);
   return {
     kind: 'price-rise',

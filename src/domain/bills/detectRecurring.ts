@@ -79,11 +79,11 @@ function omitOutliers(entries: PayeeEntry[]): PayeeEntry[] {
   const medianMinor = getLowerMedian(
     recentEntries.map(({ transaction }) => transaction.amountMinor),
   );
-  const usualEntries = recentEntries.filter(
+  const inlierEntries = recentEntries.filter(
     ({ transaction }) => Math.abs(transaction.amountMinor / medianMinor - 1) <= SAME_ITEM_TOLERANCE,
   );
-  const outlierCount = recentEntries.length - usualEntries.length;
-  return outlierCount > 0 && outlierCount * 3 <= usualEntries.length ? usualEntries : [];
+  const outlierCount = recentEntries.length - inlierEntries.length;
+  return outlierCount > 0 && outlierCount * 3 <= inlierEntries.length ? inlierEntries : [];
 }
 
 function listEqualAmountGroups(entries: PayeeEntry[], span: AccountSpan): PayeeEntry[][] {

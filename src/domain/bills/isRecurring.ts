@@ -14,7 +14,7 @@ const CONTRACT_CATEGORIES: CategoryId[] = [
   'transfer',
 ];
 /** Categories in which people repeat purchases out of habit. */
-const HABIT_CATEGORIES: CategoryId[] = [
+const FREQUENT_PURCHASE_CATEGORIES: CategoryId[] = [
   'food',
   'groceries',
   'gifts',
@@ -80,7 +80,10 @@ function isPlausibleTwice(
   history: AccountHistory,
 ): boolean {
   const { frequency, interval = 1 } = fit.repeat;
-  if (HABIT_CATEGORIES.includes(category) || (frequency === 'weekly' && category !== 'income'))
+  if (
+    FREQUENT_PURCHASE_CATEGORIES.includes(category) ||
+    (frequency === 'weekly' && category !== 'income')
+  )
     return false;
   const isLongPeriod = frequency === 'yearly' || (frequency === 'monthly' && interval > 1);
   const isComplete = isLongPeriod || history.dayCount < TWO_PAYMENT_HISTORY_DAYS;
@@ -101,11 +104,16 @@ function isPlausibleSeries(fit: ScheduleFit, category: CategoryId): boolean {
     return isFixed || getSpread(fit) <= MAX_CONTRACT_SPREAD;
 
   // People shop on the same weekday out of habit, but not on the same day of the month.
-  const isHabit = HABIT_CATEGORIES.includes(category);
+  const isFrequentPurchase = FREQUENT_PURCHASE_CATEGORIES.includes(category);
   if (repeat.frequency === 'weekly') {
-    return isFixed && meanOffsetDays <= CLOSE_OFFSET_DAYS && payments.length >= (isHabit ? 6 : 4);
+    return (
+      isFixed &&
+      meanOffsetDays <= CLOSE_OFFSET_DAYS &&
+      payments.length >= (isFrequentPurchase ? 6 : 4)
+    );
   }
-  if (isFixed) return meanOffsetDays <= (isHabit ? CLOSE_OFFSET_DAYS : LOOSE_OFFSET_DAYS);
+  if (isFixed)
+    return meanOffsetDays <= (isFrequentPurchase ? CLOSE_OFFSET_DAYS : LOOSE_OFFSET_DAYS);
   const maxOffsetDays = category === 'other' ? CLOSE_OFFSET_DAYS : EXACT_OFFSET_DAYS;
   return getSpread(fit) <= MAX_UNKNOWN_SPREAD && meanOffsetDays <= maxOffsetDays;
 }

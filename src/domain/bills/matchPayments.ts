@@ -153,14 +153,14 @@ function selectPairs(candidates: Candidate[]): Candidate[] {
 }
 
 /** Whether the transaction may as well pay something that is left unpaid. */
-function isAmbiguous(pair: Candidate, rivals: Candidate[], overdue: Occurrence[]): boolean {
+function isAmbiguous(pair: Candidate, competitors: Candidate[], overdue: Occurrence[]): boolean {
   const { occurrence, transaction } = pair;
   const seriesId = getSeriesId(occurrence.item);
-  const hasRival = rivals.some(
-    (rival) =>
-      rival.transaction === transaction &&
+  const hasCompetingCandidate = competitors.some(
+    (competitor) =>
+      competitor.transaction === transaction &&
       (pair.deviation > 0 ||
-        (rival.deviation === 0 && rival.distanceDays <= pair.distanceDays + 1)),
+        (competitor.deviation === 0 && competitor.distanceDays <= pair.distanceDays + 1)),
   );
   const previousDay = addDays(occurrence.day, -MAX_PERIOD_DAYS);
   const mayBeLate =
@@ -169,11 +169,11 @@ function isAmbiguous(pair: Candidate, rivals: Candidate[], overdue: Occurrence[]
       ({ item, day }) =>
         getSeriesId(item) === seriesId && day < occurrence.day && day >= previousDay,
     );
-  return hasRival || mayBeLate;
+  return hasCompetingCandidate || mayBeLate;
 }
 
 /** An occurrence from before the item existed is not worth a question, unless it is recent. */
-function isWorthAsking({ occurrence }: Candidate, today: Day): boolean {
+function shouldRequestConfirmation({ occurrence }: Candidate, today: Day): boolean {
   return isTracked(occurrence) || occurrence.day >= addDays(today, -MAX_DISTANCE_DAYS);
 }
 
@@ -204,16 +204,16 @@ export function* matchPayments(source: BillSource): Steps<PaymentMatches> {
 
   const pairs = selectPairs(candidates);
   const pairedKeys = new Set(pairs.map(({ occurrence }) => occurrence.key));
-  const rivals = candidates.filter(
+  const competitors = candidates.filter(
     ({ confidence, occurrence }) => confidence === 'clear' && !pairedKeys.has(occurrence.key),
   );
   const unpairedOverdue = overdue.filter(({ key }) => !pairedKeys.has(key));
   const matches: PaymentMatches = { clear: [], doubtful: [] };
   for (const pair of pairs) {
     const { occurrence, transaction, confidence } = pair;
-    if (confidence === 'clear' && !isAmbiguous(pair, rivals, unpairedOverdue)) {
+    if (confidence === 'clear' && !isAmbiguous(pair, competitors, unpairedOverdue)) {
       matches.clear.push({ occurrence, transaction });
-    } else if (isWorthAsking(pair, today)) {
+    } else if (shouldRequestConfirmation(pair, today)) {
       matches.doubtful.push({ occurrence, transaction });
     }
     yield;

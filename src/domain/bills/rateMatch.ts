@@ -132,7 +132,11 @@ function rateDifferentPayee(
   return isLikelyCategory && deviation <= CATEGORY_TOLERANCE ? 'doubtful' : undefined;
 }
 
-const RATERS = { same: rateSamePayee, similar: rateSimilarPayee, different: rateDifferentPayee };
+const RATE_FUNCTIONS_BY_SIMILARITY = {
+  same: rateSamePayee,
+  similar: rateSimilarPayee,
+  different: rateDifferentPayee,
+};
 
 /** Rates a transaction of the right sign as an occurrence's payment. Undefined when it is not one. */
 export function rateMatch(input: MatchInput): MatchRating | undefined {
@@ -145,7 +149,7 @@ export function rateMatch(input: MatchInput): MatchRating | undefined {
   if (payee === 'different' && (isOtherAccount || !isNear)) return undefined;
 
   const deviation = getDeviation(input);
-  const confidence = RATERS[payee](input, deviation);
+  const confidence = RATE_FUNCTIONS_BY_SIMILARITY[payee](input, deviation);
   if (confidence === undefined) return undefined;
   // Only the bank's word marks a bill paid. A user's own entry can still explain their own tick.
   const isReliable = isNear && !isOtherAccount && (isImported(transaction) || occurrence.isPaid);

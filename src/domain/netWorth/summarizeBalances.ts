@@ -42,10 +42,10 @@ function groupBalances(
     return { code, balances: members, subtotals: sumByCurrency(members), convertedMinor: null };
   });
   for (const currency of Object.keys(sumByCurrency(balances))) {
-    const holders = groups.filter((group) => currency in group.subtotals);
-    const partsMinor = holders.map((group) => group.subtotals[currency] ?? 0);
+    const groupsWithCurrency = groups.filter((group) => currency in group.subtotals);
+    const partsMinor = groupsWithCurrency.map((group) => group.subtotals[currency] ?? 0);
     converter.convertParts(partsMinor, currency)?.forEach((convertedMinor, index) => {
-      const group = holders[index];
+      const group = groupsWithCurrency[index];
       if (group) group.convertedMinor = (group.convertedMinor ?? 0) + convertedMinor;
     });
   }

@@ -28,13 +28,13 @@ export const statementSchema = z.object({
 });
 export type Statement = z.infer<typeof statementSchema>;
 
-/** Whether a function is working on the statement. One that died counts only until its timeout. */
+/** Whether a function is working on the statement. One that crashed counts only until its timeout. */
 export function isInProgress({ status, statusAtMs }: Statement, nowMs: number): boolean {
   const isTransient = status === 'pending' || status === 'importing' || status === 'undoing';
   return isTransient && nowMs - statusAtMs < STATEMENT_TIMEOUT_MS;
 }
 
-/** Returns the status to show: a statement whose function died does not stay `pending`. */
+/** Returns the status to show: a statement whose function crashed does not stay `pending`. */
 export function getEffectiveStatus(statement: Statement, nowMs: number): Statement['status'] {
   return statement.status === 'pending' && !isInProgress(statement, nowMs)
     ? 'failed'

@@ -4,7 +4,7 @@ import { isUserEntered, type Transaction } from './transaction';
 import type { TransactionKind } from './transactionDraft';
 
 const SPENDING_CATEGORIES = CATEGORY_IDS.filter(isSpendingCategory);
-const EVERYDAY_ACCOUNT_TYPES = ['checking', 'card', 'cash'];
+const SPENDING_ACCOUNT_TYPES = ['checking', 'card', 'cash'];
 
 /** `transfer` here is one side only, for an account of the user's that is not in the app. */
 export const CATEGORIES_BY_KIND: Record<TransactionKind, readonly CategoryId[]> = {
@@ -32,13 +32,13 @@ export function selectDefaultAccount(
   const latestEntry = recentTransactions.find(
     (transaction) => isUserEntered(transaction) && transaction.category !== 'transfer',
   );
-  const everydayAccounts = activeAccounts.filter(({ type }) =>
-    EVERYDAY_ACCOUNT_TYPES.includes(type),
+  const spendingAccounts = activeAccounts.filter(({ type }) =>
+    SPENDING_ACCOUNT_TYPES.includes(type),
   );
   return (
     activeAccounts.find((account) => account.id === latestEntry?.accountId) ??
-    everydayAccounts.find((account) => account.country === homeCountry) ??
-    everydayAccounts[0] ??
+    spendingAccounts.find((account) => account.country === homeCountry) ??
+    spendingAccounts[0] ??
     activeAccounts[0]
   );
 }

@@ -21,7 +21,7 @@ interface AccountQuery {
 }
 
 /** Returns the user's usual account among `accounts`, a personal one where there is one. */
-function findUsualAccount(
+function findDefaultAccount(
   accounts: readonly Account[],
   choices: AccountChoices,
 ): Account | undefined {
@@ -37,7 +37,7 @@ function findAccountInCurrency(currency: string, choices: AccountChoices): Accou
   const accounts = choices.activeAccounts.filter(
     (account) => account.currency === currency && !['loan', 'investment'].includes(account.type),
   );
-  return findUsualAccount(accounts, choices);
+  return findDefaultAccount(accounts, choices);
 }
 
 /** Returns the default account for income, bills and paydays, which seldom involve a card or cash. */
@@ -49,7 +49,7 @@ export function findCheckingAccount(
     (account) =>
       account.currency === currency && account.type === 'checking' && !account.isBusiness,
   );
-  return findUsualAccount(accounts, choices);
+  return findDefaultAccount(accounts, choices);
 }
 
 export function offersCashAccount(currency: string, choices: AccountChoices): boolean {
@@ -70,7 +70,7 @@ export function selectVoiceAccountId(
     findAccountInCurrency(currency, choices);
   if (account) return account.id;
   if (choices.canAddAccount) return NEW_CASH_ACCOUNT_ID;
-  return findUsualAccount(choices.activeAccounts, choices)?.id;
+  return findDefaultAccount(choices.activeAccounts, choices)?.id;
 }
 
 /** A national currency's code starts with its country's. Shared ones, such as EUR, stay at home. */

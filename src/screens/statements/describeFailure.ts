@@ -2,7 +2,7 @@ import { AppError } from '../../domain/errors/AppError';
 import type { FailedStatement } from '../../domain/statements/parseResult';
 import { translateError } from '../../i18n/translateError';
 
-/** Names why a file was not read, and what to do. No `errorCode` means that the function died. */
+/** Names why a file was not read, and what to do. No `errorCode` means that the function crashed. */
 export function describeFailure({
   errorCode,
   fileCurrency = '',

@@ -13,13 +13,13 @@ interface WaveformProps {
 }
 
 const BAR_WIDTH = 4;
-const ORNAMENT_LEVELS = [
+const DECORATIVE_LEVELS = [
   0.1, 0.25, 0.5, 0.3, 0.7, 0.45, 0.85, 0.55, 0.3, 0.65, 1, 0.65, 0.3, 0.55, 0.75, 0.4, 0.2, 0.4,
   0.25, 0.1,
 ];
 
 export function Waveform({
-  levels = ORNAMENT_LEVELS,
+  levels = DECORATIVE_LEVELS,
   height,
   color = 'text',
 }: WaveformProps): ReactElement {

@@ -6,7 +6,7 @@ export interface Haptics {
   play(effect: HapticEffect): void;
 }
 
-const EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
+const PLAY_FUNCTIONS_BY_EFFECT: Record<HapticEffect, () => Promise<void>> = {
   selection: () => ExpoHaptics.selectionAsync(),
   impact: () => ExpoHaptics.impactAsync(ExpoHaptics.ImpactFeedbackStyle.Medium),
   success: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Success),
@@ -16,6 +16,6 @@ const EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
 export const phoneHaptics: Haptics = {
   play(effect) {
     // A device without a vibration motor may reject, which must not affect the user's action.
-    EFFECT_PLAYERS[effect]().catch(() => undefined);
+    PLAY_FUNCTIONS_BY_EFFECT[effect]().catch(() => undefined);
   },
 };

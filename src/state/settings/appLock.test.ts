@@ -16,7 +16,7 @@ const authenticate = jest.fn();
 const isLocked = () => useAppLockStore.getState().isLocked;
 const isEnabled = () => useDisplayPreferencesStore.getState().isAppLockEnabled;
 
-function spendTimeInBackground(durationMs) {
+function simulateBackgroundPeriod(durationMs) {
   useDeviceStore.setState({ isForeground: false });
   nowMs += durationMs;
   useDeviceStore.setState({ isForeground: true });
@@ -74,7 +74,7 @@ test.each([
     setAppLockDelay(1);
     await unlockApp();
 
-    spendTimeInBackground(durationMs);
+    simulateBackgroundPeriod(durationMs);
 
     expect(isLocked()).toBe(expected);
   },
@@ -137,7 +137,7 @@ test('a phone whose passcode was removed opens the app and turns the lock off', 
 
 test('signing in needs no second authentication', () => {
   useSessionStore.setState({ status: 'signedOut' });
-  spendTimeInBackground(1_000);
+  simulateBackgroundPeriod(1_000);
 
   useSessionStore.setState({ status: 'ready' });
 

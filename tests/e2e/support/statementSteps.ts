@@ -33,7 +33,7 @@ export const DECEMBER_CSV = `Date,Description,Amount,Balance
 
 export const AMBIGUOUS_CSV = '2026-11-20,Corner shop,12.00,7.00\n2026-11-21,Market,30.00,2.00\n';
 
-export const PDF_SKETCH = `
+export const PDF_TEXT = `
 Statement of account
 
 Date          Description                 Amount       Balance

@@ -7,6 +7,7 @@ import {
   readDocuments,
   withUpdatedAt,
 } from '../../../functions/src/shared/userDocuments';
+import { TEST_USER_FIELDS } from '../../../src/domain/testing/testUserFields';
 
 export const TEST_NOW_MS = Date.parse('2027-01-11T15:00:00Z');
 
@@ -18,18 +19,7 @@ export function createTestServices(nowMs = TEST_NOW_MS) {
 /** Writes a user document with a unique id, and `documents` as lists keyed by collection name. */
 export async function createTestUser(fields = {}, documents = {}) {
   const { firestore } = createCoreServices();
-  const user = {
-    id: randomUUID(),
-    email: 'user@example.com',
-    authProvider: 'password',
-    language: 'en',
-    homeCountry: 'US',
-    displayCurrency: 'USD',
-    timeZone: 'UTC',
-    plan: 'free',
-    createdAtMs: 0,
-    ...fields,
-  };
+  const user = { ...TEST_USER_FIELDS, id: randomUUID(), ...fields };
   const batch = firestore.batch().set(getUserReference(firestore, user.id), withUpdatedAt(user));
   for (const [collectionName, list] of Object.entries(documents)) {
     for (const document of list) {

@@ -92,7 +92,7 @@ function splitAtFirstDataRow(grid: string[][]): GridBlock[] {
 }
 
 /** In a table without a header, a short first or last row that alone has no words states the account's balance. */
-function findWordlessEdgeRows(rows: string[][]): string[][] {
+function findNonTextEdgeRows(rows: string[][]): string[][] {
   const hasWords = (cells: string[]): boolean =>
     cells.some((cell) => /\p{L}{2}/u.test(cell) && !parseDateCell(cell));
   const isShort = (cells: string[]): boolean => cells.length < (rows[1]?.length ?? 0);
@@ -144,7 +144,7 @@ export function createGridTable(fullGrid: string[][]): StatementTable {
     contextLines: [],
     unmappedLines: [],
   };
-  const edgeRows = mainBlock.headerCells.length === 0 ? findWordlessEdgeRows(mainBlock.rows) : [];
+  const edgeRows = mainBlock.headerCells.length === 0 ? findNonTextEdgeRows(mainBlock.rows) : [];
   const joinDescription = createDescriptionJoiner(mainBlock.headerCells);
   for (const block of blocks) {
     const isTitleBlock = block === blocks[0];

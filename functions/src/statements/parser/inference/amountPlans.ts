@@ -45,7 +45,7 @@ export function createSinglePlan(column: Column): AmountPlan {
 }
 
 /** Alone, a column named "Debit" or "Credit" can hold the signed amounts of both directions. */
-function createLonePlan(column: Column, role: 'debit' | 'credit'): AmountPlan {
+function createSingleColumnPlan(column: Column, role: 'debit' | 'credit'): AmountPlan {
   const isSigned = column.sampleAmounts.some(
     ({ sign, direction }) => sign === '-' || direction !== undefined,
   );
@@ -152,8 +152,8 @@ export function listLabelledPlans(
   return [
     ...pairs.map(([debit, credit]) => createPairPlan(debit, credit, true)),
     ...singleColumns.map(createSinglePlan),
-    ...debits.map((column) => createLonePlan(column, 'debit')),
-    ...credits.map((column) => createLonePlan(column, 'credit')),
+    ...debits.map((column) => createSingleColumnPlan(column, 'debit')),
+    ...credits.map((column) => createSingleColumnPlan(column, 'credit')),
   ];
 }
 

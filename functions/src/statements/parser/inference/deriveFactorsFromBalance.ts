@@ -53,9 +53,9 @@ function findFactorOfSimilarRows(
     const factors = new Set(
       solved.filter(([other]) => other.row.cells[index] === cell).map(([, factor]) => factor),
     );
-    const isTellingText =
+    const isDiscriminatingText =
       /^\D+$/.test(cell) && solved.some(([other]) => other.row.cells[index] !== cell);
-    if (isTellingText && factors.size === 1) return [...factors][0];
+    if (isDiscriminatingText && factors.size === 1) return [...factors][0];
   }
   return undefined;
 }

@@ -161,7 +161,7 @@ describe('balance check', () => {
 });
 
 describe('rows', () => {
-  const GOOD_ROWS = '2026-03-03,Bakery,-1.00\n2026-03-04,Florist,-2.00';
+  const VALID_ROWS = '2026-03-03,Bakery,-1.00\n2026-03-04,Florist,-2.00';
 
   test.each([
     ['an invalid date', '2026-02-30,Kiosk,-3.00', '2026-02-30  Kiosk  -3.00'],
@@ -172,7 +172,7 @@ describe('rows', () => {
     ['an unquoted decimal comma', '2026-03-05,Kiosk,-3,50', '2026-03-05  Kiosk  -3  50'],
     ['an amount in another currency', '2026-03-05,Kiosk,-3.00 EUR', '2026-03-05  Kiosk  -3.00 EUR'],
   ])('lists a row with %s as unreadable', async (_name, line, text) => {
-    expect((await requireParsed(`${HEADER}\n${GOOD_ROWS}\n${line}`)).unreadableRows).toEqual([
+    expect((await requireParsed(`${HEADER}\n${VALID_ROWS}\n${line}`)).unreadableRows).toEqual([
       { text },
     ]);
   });
@@ -187,7 +187,7 @@ describe('rows', () => {
   );
 
   test('a stray quotation mark does not swallow the rows after it', async () => {
-    const csv = `${HEADER}\n2026-03-02,"Pizza,-9.00\n${GOOD_ROWS}\n2026-03-05,"Kiosk",-3.00`;
+    const csv = `${HEADER}\n2026-03-02,"Pizza,-9.00\n${VALID_ROWS}\n2026-03-05,"Kiosk",-3.00`;
 
     expect(await parseRows(csv)).toHaveLength(4);
   });

@@ -25,7 +25,7 @@ interface TableDates {
   rowDates: (DateReadings | undefined)[];
   resolveDate: DateResolver;
   order: DateOrder;
-  isDoubtful: boolean;
+  isUncertain: boolean;
 }
 
 const MAX_UNREADABLE_TEXT_LENGTH = 300;
@@ -54,7 +54,7 @@ function readTableDates(
   ];
   const allCellDates = [...readingsByCell.values()].filter((date) => date !== undefined);
   const otherDates = [...allCellDates, ...contextLines.flatMap(findDatesInText)];
-  const { order, isDoubtful } = resolveDateOrder(
+  const { order, isUncertain } = resolveDateOrder(
     { rowDates: printedDates, otherDates, header: dateColumns[0]?.header ?? '', hintedOrder },
     context,
   );
@@ -62,7 +62,7 @@ function readTableDates(
   return {
     rowDates,
     order,
-    isDoubtful,
+    isUncertain,
     resolveDate: createDateResolver(
       [...printedDates, ...datesWithYear],
       contextLines,
@@ -150,8 +150,8 @@ export function interpretTable(table: StatementTable, context: ParseContext): Pa
     tableEntries.unreadableLines.length > rows.length && !hints?.columnRoles;
   const doubts: LayoutDoubt[] = [];
   if (!isComplete && (layout.certainty === 'guess' || isMostlyUnreadable)) doubts.push('columns');
-  if (dates.isDoubtful) doubts.push('date-order');
-  if (reading.isSignDoubtful) doubts.push('sign');
+  if (dates.isUncertain) doubts.push('date-order');
+  if (reading.isSignUncertain) doubts.push('sign');
   if (doubts.length > 0) {
     const guesses = { layoutId, dateOrder: dates.order, signConvention: reading.convention };
     throw new StatementParseError('layout-unclear', {

@@ -34,7 +34,11 @@ function listCountryOrders(country: string): DateOrder[] {
 }
 
 /** The orders among `orders` in which the most `dates` are valid and not years ahead. */
-function keepMostValid(orders: DateOrder[], dates: DateReadings[], maxYear: number): DateOrder[] {
+function selectMostValidOrders(
+  orders: DateOrder[],
+  dates: DateReadings[],
+  maxYear: number,
+): DateOrder[] {
   const validCounts = orders.map(
     (order) => dates.filter((date) => date[order] && (date[order].year ?? 0) <= maxYear).length,
   );
@@ -66,20 +70,20 @@ function dropScatteredOrders(orders: DateOrder[], dates: DateReadings[]): DateOr
 export function resolveDateOrder(
   evidence: DateEvidence,
   { country, today }: ParseContext,
-): { order: DateOrder; isDoubtful: boolean } {
+): { order: DateOrder; isUncertain: boolean } {
   const { rowDates, otherDates, header, hintedOrder } = evidence;
   const maxYear = getYear(today) + 1;
   const validOrders = dropScatteredOrders(
-    keepMostValid(listCountryOrders(country), rowDates, maxYear),
+    selectMostValidOrders(listCountryOrders(country), rowDates, maxYear),
     rowDates,
   );
   const statedOrder = [
     HEADER_PATTERNS.find(([, pattern]) => pattern.test(header))?.[0],
     hintedOrder,
   ].find((candidate) => candidate && validOrders.includes(candidate));
-  const orders = keepMostValid(validOrders, otherDates, maxYear);
+  const orders = selectMostValidOrders(validOrders, otherDates, maxYear);
   const order = statedOrder ?? orders[0] ?? DATE_ORDERS[0];
-  if (statedOrder) return { order, isDoubtful: false };
+  if (statedOrder) return { order, isUncertain: false };
 
   const isMixed = rowDates.some((date) => !date[order] && (date.dmy ?? date.mdy));
   const epochDays = listEpochDays(rowDates, order);
@@ -90,5 +94,5 @@ export function resolveDateOrder(
     orders.some((other) => isSorted(listEpochDays(rowDates, other)));
   const isUnconventional =
     EAST_ASIAN_COUNTRIES.has(country) && order !== 'ymd' && orders.length > 1;
-  return { order, isDoubtful: isMixed || isOnlyOtherOrderSorted || isUnconventional };
+  return { order, isUncertain: isMixed || isOnlyOtherOrderSorted || isUnconventional };
 }

@@ -92,7 +92,7 @@ function countWordEvidence(
 
 export interface SignGuess {
   convention: SignConvention;
-  isDoubtful: boolean;
+  isUncertain: boolean;
 }
 
 /** For cards, and for two unnamed columns, either convention is common; most rows are spending. */
@@ -105,11 +105,11 @@ function guessFromMajority(entries: Entry[], wordLead: number): SignGuess {
   const lead = isContradicted ? majorityLead : wordLead || majorityLead;
   return {
     convention: lead > 0 ? 'positive-is-inflow' : 'positive-is-outflow',
-    isDoubtful: lead === 0 || isContradicted,
+    isUncertain: lead === 0 || isContradicted,
   };
 }
 
-function namesMerchant({ description }: Entry, country: string): boolean {
+function hasMerchantName({ description }: Entry, country: string): boolean {
   const category = suggestCategory({ description, amountMinor: -1, country });
   return category !== 'other' && isSpendingCategory(category);
 }
@@ -120,7 +120,7 @@ export function guessSignConvention(
   plan: AmountPlan,
   { isLiability, country }: Pick<ParseContext, 'isLiability' | 'country'>,
 ): SignGuess {
-  if (entries.length === 0) return { convention: 'positive-is-inflow', isDoubtful: false };
+  if (entries.length === 0) return { convention: 'positive-is-inflow', isUncertain: false };
   const { forCount, againstCount } = countWordEvidence(entries, isLiability);
   if (isLiability || plan.terms.length > 1)
     return guessFromMajority(entries, forCount - againstCount);
@@ -129,18 +129,18 @@ export function guessSignConvention(
     const isInverted = againstCount >= 2 && againstCount > 3 * forCount;
     return {
       convention: isInverted ? 'positive-is-outflow' : 'positive-is-inflow',
-      isDoubtful: isInverted,
+      isUncertain: isInverted,
     };
   }
   // Without any minus sign, the rows are deposits only if their words say so or the file is too short to tell.
-  const looksLikeDeposits = forCount >= Math.min(entries.length, SAMPLE_ENTRY_COUNT) / 2;
-  const isDoubtful =
+  const hasDepositMajority = forCount >= Math.min(entries.length, SAMPLE_ENTRY_COUNT) / 2;
+  const isUncertain =
     againstCount > 0 ||
-    (!looksLikeDeposits &&
+    (!hasDepositMajority &&
       (entries.length > MAX_SHORT_FILE_ROWS ||
-        entries.some((entry) => namesMerchant(entry, country))));
+        entries.some((entry) => hasMerchantName(entry, country))));
   return {
-    convention: isDoubtful && !looksLikeDeposits ? 'positive-is-outflow' : 'positive-is-inflow',
-    isDoubtful,
+    convention: isUncertain && !hasDepositMajority ? 'positive-is-outflow' : 'positive-is-inflow',
+    isUncertain,
   };
 }

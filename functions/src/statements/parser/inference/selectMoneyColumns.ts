@@ -84,13 +84,17 @@ function findProvenColumns(
 }
 
 /** Drops the plans that leave rows without an amount which another plan fills. */
-function keepWidestCoverage(candidates: Candidate[]): Candidate[] {
+function selectWidestCoverage(candidates: Candidate[]): Candidate[] {
   const maxCount = Math.max(1, ...candidates.map(({ nonZeroCount }) => nonZeroCount));
   return candidates.filter(({ nonZeroCount }) => nonZeroCount >= maxCount * MIN_COVERAGE_SHARE);
 }
 
 /** Two columns that are both named "Amount", with different values and nothing to tell them apart. */
-function hasRival(best: Candidate, candidates: Candidate[], currency: string): boolean {
+function hasCompetingCandidate(
+  best: Candidate,
+  candidates: Candidate[],
+  currency: string,
+): boolean {
   const describePlan = ({ plan }: Candidate): string =>
     plan.terms
       .map(({ column }) => `${column.roles.money ?? ''} ${rankMoneyColumn(column, currency)}`)
@@ -152,7 +156,7 @@ export function selectMoneyColumns(
   const unlabelled = listUnlabelledPlans(unlabelledColumns, rows).map(createCandidate);
   const balanceColumns = listBalanceColumns(columns);
 
-  const [likely, ...otherLikely] = keepWidestCoverage(labelled);
+  const [likely, ...otherLikely] = selectWidestCoverage(labelled);
   const provable = likely ? [likely, ...otherLikely, ...unlabelled] : unlabelled;
   // Of the balances before and after each row, the one after is printed last.
   const proven = findProvenColumns(
@@ -168,11 +172,11 @@ export function selectMoneyColumns(
     return {
       plan: likely.plan,
       balanceColumn,
-      certainty: hasRival(likely, otherLikely, currency) ? 'guess' : 'likely',
+      certainty: hasCompetingCandidate(likely, otherLikely, currency) ? 'guess' : 'likely',
     };
   const joinCountedAmounts = ({ amounts }: Candidate): string =>
     amounts.filter((_, index) => countedRows[index]).join();
-  const widest = keepWidestCoverage(unlabelled).filter(
+  const widest = selectWidestCoverage(unlabelled).filter(
     (candidate, index, all) =>
       all.findIndex((other) => joinCountedAmounts(other) === joinCountedAmounts(candidate)) ===
       index,

@@ -25,7 +25,7 @@ export interface Reading {
   /** Entries that may be transactions but are not among `rows`. */
   rejectedEntries: Entry[];
   convention: SignConvention;
-  isSignDoubtful: boolean;
+  isSignUncertain: boolean;
   reconciliation: Reconciliation;
 }
 
@@ -106,12 +106,12 @@ function* generateReadings(
         const isProven =
           scoreReconciliation(reconciliation) > 0 &&
           (!isLiability || !chosenFactors.includes(undefined));
-        const isSignDoubtful = guess.isDoubtful && !hintedConvention && !isProven;
+        const isSignUncertain = guess.isUncertain && !hintedConvention && !isProven;
         yield {
           rows,
           rejectedEntries: listRejectedEntries(allEntries, rows, reconciliation),
           convention,
-          isSignDoubtful,
+          isSignUncertain,
           reconciliation,
         };
       }

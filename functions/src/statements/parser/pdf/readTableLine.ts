@@ -50,11 +50,11 @@ export function splitLeadingDate(cell: PdfCell): PdfCell[] {
   for (let wordCount = Math.min(MAX_DATE_WORDS, words.length - 1); wordCount >= 1; wordCount--) {
     const [head, tail] = splitCell(cell, words, wordCount);
     // In "03 Jan 05 Jan", the second number is a day and not a year.
-    const isYearStolen =
+    const isYearMisattributed =
       wordCount === 3 &&
       /^\d\d$/.test(words[2] ?? '') &&
       parseDateCell(words.slice(2, 4).join(' '));
-    if (parseDateCell(head.text) && !isYearStolen) return [head, tail];
+    if (parseDateCell(head.text) && !isYearMisattributed) return [head, tail];
   }
   return [cell];
 }
@@ -147,7 +147,7 @@ function getCellStart(cell: PdfCell, fontSize: number): PdfCell {
 }
 
 /** True for a cell that is neither a date nor an amount but says nothing about the transaction. */
-function isNoise({ text }: PdfCell, column: PdfColumn | undefined): boolean {
+function isIgnorableCell({ text }: PdfCell, column: PdfColumn | undefined): boolean {
   return (
     isPlaceholder(text) ||
     /^\d\d?:\d\d(?::\d\d)?$/.test(text) ||
@@ -187,9 +187,9 @@ export function readTableLine(line: PdfLine, geometry: TableGeometry): TableLine
     const nearest = findNearestColumn(cell, columns);
     const column = nearest && measureOverlap(nearest, cell) > 0 ? nearest : undefined;
     // A misprinted amount is kept, so that its row is listed as unreadable.
-    const isMisprint =
+    const isMalformedAmount =
       column && isAmountColumn(column) && dateCells.length > 0 && /^\S*\d[.,]\S*$/.test(cell.text);
-    const moneyColumn = isMisprint ? column : findMoneyColumn(cell, geometry, line.fontSize);
+    const moneyColumn = isMalformedAmount ? column : findMoneyColumn(cell, geometry, line.fontSize);
     const startsDescription = columns.some(
       (other) =>
         other.role === 'description' &&
@@ -213,7 +213,7 @@ export function readTableLine(line: PdfLine, geometry: TableGeometry): TableLine
       (result.hasAmount && parseAmountCell(cell.text))
     ) {
       result.otherTexts.push(cell.text);
-    } else if (!isNoise(cell, nearest)) {
+    } else if (!isIgnorableCell(cell, nearest)) {
       result.textCells.push(cell);
     }
   }

@@ -28,9 +28,9 @@ function typesetLine(document: PDFKit.PDFDocument, line: string, y: number): voi
   }
 }
 
-/** Typesets a fixed-width sketch of a statement. Two spaces separate cells; amounts are right-aligned; a blank line adds half a line. */
+/** Typesets a statement given as fixed-width text. Two spaces separate cells; amounts are right-aligned; a blank line adds half a line. */
 export async function typesetPdf(
-  sketch: string,
+  fixedWidthText: string,
   { password, font = 'Helvetica', isLandscape }: TypesetOptions = {},
 ): Promise<Uint8Array> {
   const document = new PDFDocument({
@@ -41,7 +41,7 @@ export async function typesetPdf(
     userPassword: password,
     info: { CreationDate: new Date(0) },
   });
-  for (const page of sketch.split(PAGE_BREAK)) {
+  for (const page of fixedWidthText.split(PAGE_BREAK)) {
     document.addPage().font(font).fontSize(FONT_SIZE);
     let y = MARGIN;
     for (const line of page.split('\n')) {
