@@ -5,6 +5,7 @@ import { DRAFTS_PER_CAPTURE } from '../../functions/src/voice/createVoiceDraft';
 import { createVoiceFunctions } from '../../functions/src/voice/createVoiceFunctions';
 import { MAX_DAILY_TRANSCRIPTIONS_WITHOUT_DRAFT } from '../../functions/src/voice/transcriptionCap';
 import { MAX_AUDIO_BASE64_LENGTH } from '../../src/domain/voice/voiceCallables';
+import { buildErrorMatcher } from './support/buildErrorMatcher';
 import {
   createTestServices,
   createTestUser,
@@ -54,10 +55,6 @@ async function setUp({
           countsByCapture: { earlier: MAX_DAILY_TRANSCRIPTIONS_WITHOUT_DRAFT - remainingCount },
         }),
   };
-}
-
-function withCode(code) {
-  return { details: { code } };
 }
 
 describe('counting', () => {
@@ -117,14 +114,14 @@ describe('counting', () => {
   test('at the plan limit the audio does not reach the recognizer', async () => {
     const { transcribe, recognize } = await setUp({ voiceUsed: 20 });
 
-    await expect(transcribe()).rejects.toMatchObject(withCode('common/plan-limit'));
+    await expect(transcribe()).rejects.toMatchObject(buildErrorMatcher('common/plan-limit'));
     expect(recognize).not.toHaveBeenCalled();
   });
 
   test('at the plan limit a typed capture is refused', async () => {
     const { parse } = await setUp({ voiceUsed: 20 });
 
-    await expect(parse(LUNCH)).rejects.toMatchObject(withCode('common/plan-limit'));
+    await expect(parse(LUNCH)).rejects.toMatchObject(buildErrorMatcher('common/plan-limit'));
   });
 });
 
@@ -134,7 +131,7 @@ describe('the daily cap on transcriptions without a draft', () => {
     await leaveTranscriptions(1);
     await transcribe();
 
-    await expect(transcribe()).rejects.toMatchObject(withCode('voice/daily-limit'));
+    await expect(transcribe()).rejects.toMatchObject(buildErrorMatcher('voice/daily-limit'));
   });
 
   test('leaves out a transcription that gave a draft', async () => {
@@ -151,7 +148,9 @@ describe('the daily cap on transcriptions without a draft', () => {
     const { transcribe, leaveTranscriptions } = await setUp({ recognize });
     await leaveTranscriptions(1);
 
-    await expect(transcribe()).rejects.toMatchObject(withCode('voice/transcription-failed'));
+    await expect(transcribe()).rejects.toMatchObject(
+      buildErrorMatcher('voice/transcription-failed'),
+    );
     await expect(transcribe()).resolves.toEqual({ transcript: LUNCH });
   });
 
@@ -167,34 +166,36 @@ describe('refusals', () => {
   test('an empty transcription is silence', async () => {
     const { transcribe } = await setUp({ recognize: async () => '' });
 
-    await expect(transcribe()).rejects.toMatchObject(withCode('voice/silence'));
+    await expect(transcribe()).rejects.toMatchObject(buildErrorMatcher('voice/silence'));
   });
 
   test('without a recognizer the reply says so', async () => {
     const { transcribe } = await setUp({ services: { speechRecognizer: undefined } });
 
-    await expect(transcribe()).rejects.toMatchObject(withCode('voice/not-configured'));
+    await expect(transcribe()).rejects.toMatchObject(buildErrorMatcher('voice/not-configured'));
   });
 
   test('a recording above 5 MB is refused', async () => {
     const { transcribe } = await setUp();
 
     await expect(transcribe('A'.repeat(MAX_AUDIO_BASE64_LENGTH + 4))).rejects.toMatchObject(
-      withCode('voice/recording-too-large'),
+      buildErrorMatcher('voice/recording-too-large'),
     );
   });
 
   test('a transcript above 1,000 characters is refused', async () => {
     const { parse } = await setUp();
 
-    await expect(parse('a'.repeat(1001))).rejects.toMatchObject(withCode('common/invalid-input'));
+    await expect(parse('a'.repeat(1001))).rejects.toMatchObject(
+      buildErrorMatcher('common/invalid-input'),
+    );
   });
 
   test('a local time that does not exist is refused', async () => {
     const { parse } = await setUp();
 
     await expect(parse(LUNCH, { now: '2027-13-40T10:00' })).rejects.toMatchObject(
-      withCode('common/invalid-input'),
+      buildErrorMatcher('common/invalid-input'),
     );
   });
 });

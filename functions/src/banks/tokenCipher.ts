@@ -1,4 +1,6 @@
-import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+
+import { getSha256Hex } from '../shared/getSha256Hex';
 
 const ALGORITHM = 'aes-256-gcm';
 const IV_LENGTH_BYTES = 12;
@@ -8,7 +10,7 @@ const AUTH_TAG_LENGTH_BYTES = 16;
 export type EncryptionKeys = readonly [string, ...string[]];
 
 function getKeyId(key: string): string {
-  return createHash('sha256').update(key).digest('hex').slice(0, 8);
+  return getSha256Hex(key).slice(0, 8);
 }
 
 /**

@@ -1,8 +1,7 @@
-import { createHash } from 'node:crypto';
-
 import { hasLapsed } from '../../../src/domain/plans/subscription';
 import type { User } from '../../../src/domain/users/user';
 import { applyConnectionLimit } from '../banks/connectionLimit';
+import { getSha256Hex } from '../shared/getSha256Hex';
 import type { CoreServices } from '../shared/serverServices';
 import { getUserCollection, getUserReference, readDocument } from '../shared/userDocuments';
 import type { BillingEvent } from './billingEvent';
@@ -18,7 +17,7 @@ function commitEvent(
   const userReference = getUserReference(firestore, userId);
   const events = getUserCollection(firestore, userId, 'billingEvents');
   // Hashed because the provider's id need not be a valid document id.
-  const eventReference = events.doc(createHash('sha256').update(eventId).digest('hex'));
+  const eventReference = events.doc(getSha256Hex(eventId));
   const laterEventsQuery = events.where('occurredAtMs', '>', occurredAtMs).limit(1);
 
   return firestore.runTransaction(async (transaction) => {

@@ -1,10 +1,9 @@
-import { createHash } from 'node:crypto';
-
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { AppError } from '../../../src/domain/errors/AppError';
 import { getUsage, type MeteredFeature } from '../../../src/domain/usage/usageCounter';
 import type { User } from '../../../src/domain/users/user';
+import { getSha256Hex } from '../shared/getSha256Hex';
 import { logError } from '../shared/logError';
 import type { CoreServices } from '../shared/serverServices';
 import { readCurrentCounter, reserveUsage, settleUsage } from './usageReservations';
@@ -46,7 +45,7 @@ export async function meterUsage<Result>(
   { input, ...identity }: MeteredRequest,
   doWork: () => Promise<MeteredOutcome<Result>>,
 ): Promise<Result> {
-  const request = { ...identity, inputHash: createHash('sha256').update(input).digest('hex') };
+  const request = { ...identity, inputHash: getSha256Hex(input) };
   const month = await reserveUsage(services, request);
   try {
     const { result, isCounted, addWrites } = await doWork();

@@ -17,7 +17,7 @@ import {
 import type { Goal } from '../goals/goal';
 import { listGoalProgress } from '../goals/goalProgress';
 import { getNetWorth, listAccountBalances } from '../netWorth/getNetWorth';
-import { sumByCurrency } from '../netWorth/summarizeBalances';
+import { sumBalancesByCurrency } from '../netWorth/summarizeBalances';
 import type { PlanId } from '../plans/planLimits';
 import { getLeftToSpend } from '../projection/getLeftToSpend';
 import type { ProjectionSource } from '../projection/projectionSource';
@@ -83,7 +83,7 @@ function sumNetWorth(
     for (const currency of total.missingCurrencies) missing.add(currency);
     return { netWorth: { assetsMinor: total.assetsMinor, liabilitiesMinor: total.debtsMinor } };
   }
-  const assetsByCurrency = sumByCurrency(
+  const assetsByCurrency = sumBalancesByCurrency(
     listAccountBalances(source).filter(
       ({ account, balanceMinor }) => !account.isArchived && balanceMinor > 0,
     ),

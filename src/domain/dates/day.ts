@@ -91,6 +91,15 @@ export function getLastDay(month: Month): Day {
   return `${month}-${getDaysInMonth(month)}`;
 }
 
+/** Returns the day `dayOfMonth` of `month`, or the month's last day if it has fewer days. */
+export function getClampedDay(month: Month, dayOfMonth: number): Day {
+  return createDay(
+    getYear(month),
+    getMonthNumber(month),
+    Math.min(dayOfMonth, getDaysInMonth(month)),
+  );
+}
+
 /** Lists the months from `firstMonth` to `lastMonth`, inclusive. */
 export function listMonths(firstMonth: Month, lastMonth: Month): Month[] {
   const monthCount = Math.max(0, diffMonths(lastMonth, firstMonth) + 1);

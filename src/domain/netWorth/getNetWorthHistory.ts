@@ -1,7 +1,7 @@
 import { createBalanceReader } from '../accounts/balances';
 import { addMonths, getLastDay, getMonth, listMonths, type Day, type Month } from '../dates/day';
 import { listAccountBalances, type NetWorthSource } from './getNetWorth';
-import { sumByCurrency, type AccountBalance } from './summarizeBalances';
+import { sumBalancesByCurrency, type AccountBalance } from './summarizeBalances';
 
 export interface NetWorthPoint {
   day: Day;
@@ -47,11 +47,12 @@ export function getNetWorthHistory(source: NetWorthSource, monthCount: number): 
     }));
     return {
       day,
-      totalMinor: converter.convertTotal(sumByCurrency(closingBalances), { month }).totalMinor,
+      totalMinor: converter.convertTotal(sumBalancesByCurrency(closingBalances), { month })
+        .totalMinor,
     };
   });
   return [
     ...closedPoints,
-    { day: today, totalMinor: converter.convertTotal(sumByCurrency(balances)).totalMinor },
+    { day: today, totalMinor: converter.convertTotal(sumBalancesByCurrency(balances)).totalMinor },
   ];
 }

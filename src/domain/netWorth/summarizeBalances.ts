@@ -1,5 +1,6 @@
 import type { Account } from '../accounts/account';
 import { sumAmounts } from '../money/sumAmounts';
+import { sumByCurrency } from '../money/sumByCurrency';
 import type { CurrencyConverter } from '../rates/createCurrencyConverter';
 
 export interface AccountBalance {
@@ -39,9 +40,14 @@ function groupBalances(
 ): BalanceGroup[] {
   const groups = [...new Set(balances.map(getCode))].sort().map((code): BalanceGroup => {
     const members = balances.filter((balance) => getCode(balance) === code);
-    return { code, balances: members, subtotals: sumByCurrency(members), convertedMinor: null };
+    return {
+      code,
+      balances: members,
+      subtotals: sumBalancesByCurrency(members),
+      convertedMinor: null,
+    };
   });
-  for (const currency of Object.keys(sumByCurrency(balances))) {
+  for (const currency of Object.keys(sumBalancesByCurrency(balances))) {
     const groupsWithCurrency = groups.filter((group) => currency in group.subtotals);
     const partsMinor = groupsWithCurrency.map((group) => group.subtotals[currency] ?? 0);
     converter.convertParts(partsMinor, currency)?.forEach((convertedMinor, index) => {
@@ -53,12 +59,13 @@ function groupBalances(
 }
 
 /** Sums signed balances for each currency. */
-export function sumByCurrency(balances: readonly AccountBalance[]): Record<string, number> {
-  const subtotals: Record<string, number> = {};
-  for (const { account, balanceMinor } of balances) {
-    subtotals[account.currency] = (subtotals[account.currency] ?? 0) + balanceMinor;
-  }
-  return subtotals;
+export function sumBalancesByCurrency(balances: readonly AccountBalance[]): Record<string, number> {
+  return sumByCurrency(
+    balances.map(({ account, balanceMinor }) => ({
+      currency: account.currency,
+      amountMinor: balanceMinor,
+    })),
+  );
 }
 
 /** An overdrawn account is a debt and an overpaid card is an asset: only the sign decides. */

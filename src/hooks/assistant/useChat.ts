@@ -33,7 +33,7 @@ export function useChat(): Chat {
   if (pending && getMessageId(pending.requestId, 'assistant') in messagesById)
     setPending(undefined);
 
-  function send(question: PendingQuestion): void {
+  function submitQuestion(question: PendingQuestion): void {
     void run(() => {
       setPending(question);
       return sendQuestion(question);
@@ -45,8 +45,8 @@ export function useChat(): Chat {
     pendingText: pending?.question,
     isSending: isRunning,
     error,
-    ask: (text) => send(createPendingQuestion(text)),
-    retry: () => pending && send(pending),
+    ask: (text) => submitQuestion(createPendingQuestion(text)),
+    retry: () => pending && submitQuestion(pending),
     async clear() {
       await clearChat();
       setPending(undefined);

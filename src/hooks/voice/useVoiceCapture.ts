@@ -89,7 +89,7 @@ export function useVoiceCapture(): VoiceCapture {
     );
   });
 
-  async function record(): Promise<void> {
+  async function startRecording(): Promise<void> {
     await recording.start();
     haptics.play('impact');
     setStep({ name: 'recording' });
@@ -97,13 +97,13 @@ export function useVoiceCapture(): VoiceCapture {
 
   async function startIfPermitted(): Promise<void> {
     const permission = await microphone.getPermission();
-    if (permission === 'granted') await record();
+    if (permission === 'granted') await startRecording();
     else if (permission === 'denied') showFailure('voice/permission-denied');
     else setStep({ name: 'intro' });
   }
 
   async function startAfterAsking(): Promise<void> {
-    if (await microphone.requestPermission()) await record();
+    if (await microphone.requestPermission()) await startRecording();
     else showFailure('voice/permission-denied');
   }
 

@@ -39,7 +39,7 @@ export function BankConsentScreen({ route, navigation }: ScreenProps<'BankConsen
     bank: institution.name,
   });
 
-  async function connect(): Promise<void> {
+  async function handleConnect(): Promise<void> {
     if (needsCpf && !cpfSchema.safeParse(cpf).success) throw new AppError('banks/invalid-cpf');
     const connectionId = await authorizeBank({
       institutionId: institution.id,
@@ -69,7 +69,7 @@ export function BankConsentScreen({ route, navigation }: ScreenProps<'BankConsen
             trailingIcon="open-outline"
             isLoading={isRunning}
             isDisabled={!isOnline}
-            onPress={() => run(connect)}
+            onPress={() => run(handleConnect)}
           />
         </>
       }

@@ -41,7 +41,7 @@ export function ConnectionActions({ connection }: { connection: BankConnection }
     }
   }
 
-  async function disconnect(): Promise<void> {
+  async function handleDisconnect(): Promise<void> {
     const { isRevokedAtBank } = await disconnectBank(id);
     const title = t('banks.disconnect.done', { bank });
     if (isRevokedAtBank) return showToast(title, { tone: 'success' });
@@ -60,7 +60,7 @@ export function ConnectionActions({ connection }: { connection: BankConnection }
       confirmLabel: t('banks.connections.disconnect'),
       isDestructive: true,
     });
-    if (isConfirmed) await disconnection.run(() => disconnect().catch(showError));
+    if (isConfirmed) await disconnection.run(() => handleDisconnect().catch(showError));
   }
 
   return (

@@ -71,7 +71,7 @@ function createRecording(recorder: AudioRecorder, files: RecordingFiles): Record
   // Read now, because a released recorder throws on every access.
   let { uri } = recorder;
 
-  async function finish<Result>(readResult: () => Promise<Result>): Promise<Result> {
+  async function finishRecording<Result>(readResult: () => Promise<Result>): Promise<Result> {
     try {
       await recorder.stop();
       uri = recorder.uri;
@@ -85,12 +85,12 @@ function createRecording(recorder: AudioRecorder, files: RecordingFiles): Record
   return {
     getStatus: () => readStatus(recorder),
     stop: () =>
-      finish(() => {
+      finishRecording(() => {
         if (!uri) throw new Error('recorder.uri is empty after stop()');
         return files.read(uri);
       }),
     // `stop` rejects when the recorder is already released, which has stopped it too.
-    discard: () => finish(async () => undefined).catch(() => undefined),
+    discard: () => finishRecording(async () => undefined).catch(() => undefined),
   };
 }
 

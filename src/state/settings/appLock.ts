@@ -50,7 +50,7 @@ function handleForeground(): void {
 }
 
 /** Throws `settings/unlock-failed` when the system rejects the user. */
-async function authenticate(): Promise<Exclude<AuthenticationOutcome, 'failed'>> {
+async function authenticateUser(): Promise<Exclude<AuthenticationOutcome, 'failed'>> {
   useAppLockStore.setState({ isAuthenticating: true, isPromptDue: false });
   const outcome = await getServices()
     .biometrics.authenticate(i18n.t('settings.lock.prompt'))
@@ -65,14 +65,14 @@ async function authenticate(): Promise<Exclude<AuthenticationOutcome, 'failed'>>
 
 /** Removing the phone's passcode requires knowing it, so a phone without one turns the lock off. */
 export async function unlockApp(): Promise<void> {
-  const outcome = await authenticate();
+  const outcome = await authenticateUser();
   if (outcome === 'no-passcode') useDisplayPreferencesStore.setState({ isAppLockEnabled: false });
   if (outcome !== 'cancelled') useAppLockStore.setState({ isLocked: false });
 }
 
 /** Authenticates first, in either direction. Cancelling changes nothing. */
 export async function setAppLockEnabled(isAppLockEnabled: boolean): Promise<void> {
-  const outcome = await authenticate();
+  const outcome = await authenticateUser();
   if (outcome === 'cancelled') return;
   if (outcome === 'no-passcode' && isAppLockEnabled) throw new AppError('settings/no-passcode');
   useAppLockStore.setState({ isLocked: false });

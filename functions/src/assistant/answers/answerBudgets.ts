@@ -1,5 +1,6 @@
 import type { BudgetAggregate } from '../../../../src/domain/assistant/aggregates';
 import type { Figure, Reply } from '../../../../src/domain/assistant/chatMessage';
+import { sumAmounts } from '../../../../src/domain/money/sumAmounts';
 import { isSameRange } from '../question/monthRanges';
 import type { ParsedQuestion } from '../question/parseQuestion';
 import { createMetricFigure, getCurrentMonthRange } from './cashFlowFigures';
@@ -81,7 +82,7 @@ export function answerBudgets(
     !hasUnknownQualifier && budgets.every(({ limit }) => limit.currency === first.limit.currency);
   const total = context.createFigure({
     label: context.translate('budgetsLeftLabel'),
-    amountMinor: budgets.reduce((sumMinor, { leftMinor }) => sumMinor + leftMinor, 0),
+    amountMinor: sumAmounts(budgets.map(({ leftMinor }) => leftMinor)),
     currency: first.limit.currency,
     source: 'budgets',
   });

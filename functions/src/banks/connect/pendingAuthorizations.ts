@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
-
 import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { MS_PER_HOUR } from '../../../../src/domain/dates/day';
 import { AppError } from '../../../../src/domain/errors/AppError';
+import { getSha256Hex } from '../../shared/getSha256Hex';
 import type { CoreServices } from '../../shared/serverServices';
 import { lockActiveUser } from '../../shared/userDocuments';
 import { getBankCollections } from '../bankDocuments';
@@ -25,7 +24,7 @@ function getReference(
   userId: string,
   state: string,
 ): DocumentReference {
-  const id = createHash('sha256').update(state).digest('hex');
+  const id = getSha256Hex(state);
   return getBankCollections(firestore, userId).authorizations.doc(id);
 }
 

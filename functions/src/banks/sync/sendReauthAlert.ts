@@ -1,7 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import type { BankConnection } from '../../../../src/domain/banks/bankConnection';
 import type { Language } from '../../../../src/domain/users/user';
+import { getSha256Hex } from '../../shared/getSha256Hex';
 import { getUserReference, readActiveUser } from '../../shared/userDocuments';
 import type { BankServices } from '../bankServices';
 
@@ -42,7 +41,7 @@ export async function sendReauthAlert(
 ): Promise<void> {
   const { language } = readActiveUser(await getUserReference(services.firestore, userId).get());
   const [title, body] = TEXTS[language](connection.institutionName);
-  const authorizationHash = createHash('sha256').update(connection.providerItemId).digest('hex');
+  const authorizationHash = getSha256Hex(connection.providerItemId);
   await services.pushSender.send(userId, title, body, services.getNowMs(), {
     id: `bank-reauth-${authorizationHash.slice(0, 32)}`,
     topic: 'bank-connection',

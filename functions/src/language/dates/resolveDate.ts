@@ -3,10 +3,11 @@ import {
   addDays,
   addMonths,
   createDay,
+  getClampedDay,
   getDayOfMonth,
   getDaysInMonth,
+  getLastDay,
   getMonth,
-  getMonthNumber,
   getWeekday,
   getYear,
   type Day,
@@ -18,9 +19,7 @@ const WEEKEND_DAYS = [0, 6];
 
 /** A day that the month lacks falls on its last day. */
 function getDayInMonth(month: Month, dayOfMonth: number): Day {
-  const dayCount = getDaysInMonth(month);
-  const clampedDay = dayOfMonth === LAST_DAY_OF_MONTH ? dayCount : Math.min(dayOfMonth, dayCount);
-  return createDay(getYear(month), getMonthNumber(month), clampedDay);
+  return dayOfMonth === LAST_DAY_OF_MONTH ? getLastDay(month) : getClampedDay(month, dayOfMonth);
 }
 
 /** Holidays are not known. An `ordinal` past the month's business days gives the last one. */

@@ -1,3 +1,4 @@
+import { sumAmounts } from '../../../../src/domain/money/sumAmounts';
 import type { StatementReview } from '../../../../src/domain/statements/statementReview';
 import type { ParseSummary } from './storedStatement';
 
@@ -18,7 +19,7 @@ export function getStatementBalances(
       : { amountMinor: balanceSign * closingBalanceMinor || 0, date };
   if (!isFlipped || balanceCheck.status !== 'mismatched') return { balanceCheck, closingBalance };
 
-  const sumMinor = rows.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
+  const sumMinor = sumAmounts(rows.map(({ amountMinor }) => amountMinor));
   const differenceMinor = balanceCheck.differenceMinor - 2 * sumMinor;
   return {
     balanceCheck:

@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import type { Day } from '../../../../src/domain/dates/day';
 import { AppError } from '../../../../src/domain/errors/AppError';
 import {
@@ -12,6 +10,7 @@ import type {
   ParseStatementOutput,
 } from '../../../../src/domain/statements/statementCallables';
 import type { User } from '../../../../src/domain/users/user';
+import { getSha256Hex } from '../../shared/getSha256Hex';
 import { getUserDay } from '../../shared/getUserDay';
 import type { CoreServices } from '../../shared/serverServices';
 import { lockActiveUser, withUpdatedAt } from '../../shared/userDocuments';
@@ -82,7 +81,7 @@ export async function parseStatement(
 
   const store = new StatementStore(services.firestore, user.id);
   const bytes = Buffer.from(input.base64, 'base64');
-  const fileHash = createHash('sha256').update(bytes).digest('hex');
+  const fileHash = getSha256Hex(bytes);
   const [account, existing, rememberedHints] = await Promise.all([
     store.getWritableAccount(accountId),
     store.findStatement(statementId),

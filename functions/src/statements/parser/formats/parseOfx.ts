@@ -1,5 +1,6 @@
 import { type Day, fromEpochDay } from '../../../../../src/domain/dates/day';
 import { getCurrencyExponent } from '../../../../../src/domain/money/currencies';
+import { sumAmounts } from '../../../../../src/domain/money/sumAmounts';
 import type {
   ParsedStatement,
   ParsedTransaction,
@@ -76,7 +77,7 @@ function signLedgerBalance(
   transactions: ParsedTransaction[],
   isLiability: boolean,
 ): number {
-  const sumMinor = transactions.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
+  const sumMinor = sumAmounts(transactions.map(({ amountMinor }) => amountMinor));
   return isLiability && balanceMinor > Math.max(0, sumMinor) ? -balanceMinor : balanceMinor;
 }
 

@@ -1,3 +1,4 @@
+import { sumAmounts } from '../../../../../src/domain/money/sumAmounts';
 import type { BalanceCheck } from '../../../../../src/domain/statements/parseResult';
 import type { Entry } from './readEntries';
 import type { PrintedBalance, StatedBalance } from './statedBalances';
@@ -177,7 +178,7 @@ function createCheck(differenceMinor: number): BalanceCheck {
 }
 
 export function sumEntries(rows: SignedEntry[]): number {
-  return rows.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
+  return sumAmounts(rows.map(({ amountMinor }) => amountMinor));
 }
 
 export function findLastEpochDay(rows: SignedEntry[]): number {
