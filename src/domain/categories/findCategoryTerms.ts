@@ -53,7 +53,7 @@ function listTerms(table: TermTable): Term<CategoryTerm>[] {
 
 /** Banks cut names short, so the start of a one-word keyword (`restauran`, `superm`) is a hint. */
 function listTruncations({ term, value }: Term<CategoryTerm>): Term<CategoryTerm>[] {
-  if (value.kind !== 'keywords' || !/^[a-z]+$/.test(term)) return [];
+  if (value.kind !== 'keywords' || !/^[a-z]+\*?$/.test(term)) return [];
   const hint: CategoryTerm = { ...value, kind: 'hints' };
   return Array.from({ length: Math.max(0, term.length - MIN_TRUNCATED_LENGTH) }, (_, index) => ({
     term: term.slice(0, MIN_TRUNCATED_LENGTH + index),

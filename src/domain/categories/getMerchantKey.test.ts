@@ -24,3 +24,16 @@ test.each(['', '12345', 'CARD PAYMENT 0231'])('%j names no merchant', (descripti
 test('two services of one company have different keys', () => {
   expect(getMerchantKey('UBER *TRIP')).not.toBe(getMerchantKey('UBER *EATS'));
 });
+
+test.each([
+  ['PIX QRS QUINTOANDAR05/01', 'quintoandar'],
+  ['Pagamento de boleto efetuado - SABESP', 'sabesp'],
+  ['DEB AUTOMATICO ENEL SP 123456789', 'enel sp'],
+  ['Transferência enviada pelo Pix - ANA SOUZA - •••.123.456-••', 'ana souza'],
+  ['SEPA-Lastschrift von HUK-COBURG 123/456789', 'huk coburg'],
+  ['FOLGELASTSCHRIFT Vodafone GmbH 123456789', 'vodafone gmbh'],
+  ['PayPal Europe S.a.r.l. 1032 PP.1332.PP . eBay, Ihr Einkauf bei eBay', 'ebay'],
+  ['VON MAUR 0123', 'von maur'],
+])('the Brazilian or German wording in "%s" leaves "%s"', (description, expectedKey) => {
+  expect(getMerchantKey(description)).toBe(expectedKey);
+});

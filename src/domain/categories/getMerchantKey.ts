@@ -5,10 +5,14 @@ export const MAX_MERCHANT_KEY_LENGTH = 100;
 
 /** A payment processor's prefix, as in `SQ *BLUE BOTTLE`. */
 const PROCESSOR_PATTERN =
-  /\b(?:sq|tst|sp|pp|paypal|sumup|zettle_?|iz|ztl|mp|mercadopago|pag|pg|pagseguro|ebanx|ebn|dl|ec|py|clip|stripe|fs|paddle\.net)\s?\*/;
+  /\b(?:sq|tst|sp|pp|paypal|sumup|zettle_?|iz|ztl|mp|mercadopago|pag|pg|pagseguro|ebanx|ebn|dl|dm|ec|py|clip|stripe|fs|paddle\.net)\s?\*/;
+/** A German PayPal debit names the merchant last. */
+const PAYPAL_DEBIT_PATTERN = /^.*paypal.*ihr einkauf bei /;
+/** A day and month that the bank appends to a name, as in `PIX TRANSF MARCOS05/01`. */
+const ATTACHED_DATE_PATTERN = /([a-z])(\d\d\/\d\d)\b/;
 const CJK_PREFIX_PATTERN =
   /^(?:支付宝|财付通|微信支付|云闪付|消费|快捷支付|振込|フリコミ|口座振替|デビット)+/;
-const WORD_SEPARATOR_PATTERN = /[\s!-&(-/:-@[-`{-~·–—、。・【】「」]+/;
+const WORD_SEPARATOR_PATTERN = /[\s!-&(-/:-@[-`{-~·•–—、。・【】「」]+/;
 const DOMAIN_PATTERN = /\bwww\.|\.(?:com|net|org|co)(?:\.[a-z]{2})?\b/g;
 /** A reference, date or card number; a name such as `O2` or `C6` has a single digit. */
 const REFERENCE_PATTERN = /^\d$|\d.*\d/;
@@ -20,14 +24,15 @@ const BANK_WORDS = new Set(
   mastercard contactless direct dd so standing order pending online transfer zelle aplpay
   jan feb mar apr may jun jul aug sep oct nov dec
   compra compras no de da do com em para cartao debito credito pagamento pagto pgto pix ted enviado
-  enviada recebido recebida transferencia transf boleto pelo
+  enviada recebido recebida transferencia transf boleto pelo efetuado efetuada pag deb automatico qrs
   pago en con tarjeta tarj recibo adeudo bizum a
   cb carte paiement par achat prlv prelevement sepa vir virement du facture
   kartenzahlung lastschrift basislastschrift girocard ec ueberweisung uberweisung dauerauftrag
+  folgelastschrift erstlastschrift gutschrift an von
   carta addebito sdd bonifico presso acquisto favore di del`.split(/\s+/),
 );
 /** Bank words that only connect others. As the first word they belong to a name, as in `Con Edison`. */
-const CONNECTOR_WORDS = new Set(['con', 'da', 'de', 'del', 'di', 'du']);
+const CONNECTOR_WORDS = new Set(['an', 'con', 'da', 'de', 'del', 'di', 'du', 'von']);
 /** Words that start the details after the merchant. */
 const TRAILER_WORDS = new Set(['ref', 'reference', 'id', 'ppd', 'conf', 'parcela', 'parc']);
 
@@ -37,6 +42,8 @@ const TRAILER_WORDS = new Set(['ref', 'reference', 'id', 'ppd', 'conf', 'parcela
  */
 export function getMerchantKey(description: string): string {
   const words = normalizeText(description)
+    .replace(PAYPAL_DEBIT_PATTERN, '')
+    .replace(ATTACHED_DATE_PATTERN, '$1 $2')
     .replace(PROCESSOR_PATTERN, ' ')
     .replace(DOMAIN_PATTERN, ' ')
     .replace(/['’]/g, '')
