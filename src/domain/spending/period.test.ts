@@ -1,5 +1,6 @@
 import {
   changePeriodUnit,
+  clampPeriodDay,
   createCustomPeriod,
   createMonthPeriod,
   createWeekPeriod,
@@ -55,4 +56,12 @@ test('a custom period orders its days', () => {
     start: '2027-01-05',
     end: '2027-01-20',
   });
+});
+
+test.each([
+  ['0002-03-01', '1900-01-01'],
+  ['2026-03-01', '2026-03-01'],
+  ['2099-03-01', '2027-01-11'],
+])('the custom bound %s is limited to %s', (day, expectedDay) => {
+  expect(clampPeriodDay(day, '2027-01-11')).toBe(expectedDay);
 });

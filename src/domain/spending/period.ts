@@ -20,6 +20,9 @@ import {
 export const PERIOD_UNITS = ['week', 'month', 'year', 'custom'] as const;
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
 
+/** Keeps the earlier periods of a custom range's trend within four-digit years. */
+const MIN_PERIOD_DAY: Day = '1900-01-01';
+
 export interface Period extends DayRange {
   unit: PeriodUnit;
 }
@@ -97,6 +100,12 @@ export function changePeriodUnit(
   if (unit === 'month') return createMonthPeriod(getMonth(day));
   if (unit === 'year') return createYearPeriod(getYear(day));
   return createCustomPeriod(period.start, day);
+}
+
+/** Limits a bound of a custom range. Days after `today` have no spending yet. */
+export function clampPeriodDay(day: Day, today: Day): Day {
+  if (day < MIN_PERIOD_DAY) return MIN_PERIOD_DAY;
+  return day > today ? today : day;
 }
 
 /** The two days may be in either order. */

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import type { Day } from '../../domain/dates/day';
 import {
   changePeriodUnit,
+  clampPeriodDay,
   countLaterPeriods,
   createCustomPeriod,
   type Period,
@@ -33,9 +34,8 @@ export function PeriodSheet({ period, onChange, isOpen, onClose }: PeriodSheetPr
   const format = useFormat();
   const today = useDeviceStore((state) => state.today);
 
-  /** A range cannot start after today, because future transactions do not count yet. */
   function changeStart(day: Day): void {
-    const start = day > today ? today : day;
+    const start = clampPeriodDay(day, today);
     onChange(createCustomPeriod(start, start > period.end ? start : period.end));
   }
 
@@ -58,7 +58,9 @@ export function PeriodSheet({ period, onChange, isOpen, onClose }: PeriodSheetPr
           <DateRow
             label={t('spending.period.end')}
             value={period.end}
-            onChange={(day) => onChange(createCustomPeriod(period.start, day))}
+            onChange={(day) =>
+              onChange(createCustomPeriod(period.start, clampPeriodDay(day, today)))
+            }
           />
         </ListGroup>
       ) : (
