@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { submitConsent } from '../../dev/banks/submitConsent';
+import { buildBudget } from '../../src/domain/budgets/testing/buildBudget';
 import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
 import { allowAccess, chooseBank, getBankControls, openConsentPage } from './support/bankSteps';
 import { expect, test } from './support/fixtures';
@@ -114,6 +115,41 @@ test('a Brazilian bank needs a valid CPF and syncs into an existing account', as
   expect(await app.readDocuments('transactions')).toContainEqual(
     expect.objectContaining({ description: 'Padaria', importId: expect.any(String) }),
   );
+});
+
+test('a budget crossed by a sync alerts once', async ({ app, page }) => {
+  await app.open({
+    user: { plan: 'pro' },
+    documents: { budgets: [buildBudget({ monthlyLimitMinor: 10_00 })] },
+  });
+  const bank = getBankControls(app, 'US');
+  await bank.update({
+    accounts: [
+      {
+        id: 'a',
+        name: 'Checking',
+        type: 'checking',
+        last4: '4821',
+        balanceMinor: 0,
+        transactions: [],
+      },
+    ],
+  });
+  await chooseBank(app, 'Harbor Bank');
+  await allowAccess(app);
+  await getButton(page, 'Sync 1 account').click();
+  await expectToast(page, 'No new transactions');
+
+  await bank.addPurchase();
+  await getButton(page, 'Sync now').click();
+  await expect.poll(() => app.listFiredNotifications()).toHaveLength(1);
+  await bank.addPurchase();
+  await bank.addPurchase();
+  await getButton(page, 'Sync now').click();
+  await expectToast(page, '2 new transactions');
+
+  expect(await app.listFiredNotifications()).toMatchObject([{ title: 'Food: over budget' }]);
+  expect(await app.readDocuments('alerts')).toMatchObject([{ thresholdPercent: 100 }]);
 });
 
 test('declining at the bank shares nothing and offers another try', async ({ app, page }) => {

@@ -126,6 +126,20 @@ test('instalments of one purchase are rows in the months that bill them', async 
   ]);
 });
 
+test("a card's balance leaves out the instalments that are dated after today", async () => {
+  const transactions = [
+    createRow({ id: 'a', instalment: { number: 1, count: 2, billMonth: '2027-03' } }),
+    createRow({ id: 'b', instalment: { number: 2, count: 2, billMonth: '2027-04' } }),
+  ];
+  const user = await createConnectedUser('BR', {
+    accounts: [createLocalAccount({ type: 'card', balanceMinor: -900, transactions })],
+  });
+
+  await user.sync();
+
+  expect(await user.list('accounts')).toMatchObject([{ balance: { amountMinor: -450 } }]);
+});
+
 test('a row posted late with an earlier date still arrives', async () => {
   const user = await createSyncedUser('US', []);
   user.advanceClock(MS_PER_DAY);

@@ -38,6 +38,8 @@ export interface ProviderTransaction {
   cardLast4?: string;
   merchantCategoryCode?: number;
   isCardPayment?: boolean;
+  /** An instalment after the first: `date` is derived from its billing month. */
+  isLaterInstalment?: boolean;
 }
 
 /** An account's sync position. The caller stores it only after the transactions it covers. */

@@ -9,6 +9,7 @@ import type { Account } from '../../../../src/domain/accounts/account';
 import type { Transaction } from '../../../../src/domain/transactions/transaction';
 import { createCategorizer } from '../../imports/createCategorizer';
 import { isUnmatchedEntry, listNearbyTransactions } from '../../imports/listNearbyTransactions';
+import { createSkippedRowTombstone } from '../../imports/skippedRows';
 import { runUserTransactions, splitIntoChunks } from '../../imports/writeInBatches';
 import type { CoreServices } from '../../shared/serverServices';
 import {
@@ -20,7 +21,7 @@ import {
 import type { ProviderTransaction } from '../providers/bankProvider';
 import { planBankImport, type ImportStep } from './planBankImport';
 import { lockLease, type SyncLease } from './syncLease';
-import { toLiveTransaction } from './toLiveTransaction';
+import { getLiveTransactionId, toLiveTransaction } from './toLiveTransaction';
 
 const STEPS_PER_COMMIT = 400;
 
@@ -79,7 +80,7 @@ async function writeSteps(
       if (currentById.get(id))
         batch.update(reference, withUpdatedAt({ date, amountMinor, description }));
     } else if (step.kind === 'skip') {
-      batch.create(reference, createTombstone());
+      batch.create(reference, createSkippedRowTombstone(step.counterpart));
     } else if (
       entry &&
       isUnmatchedEntry(entry) &&
@@ -125,7 +126,18 @@ export async function importBankTransactions(
       sources: isFirstSync ? ['manual', 'voice', 'statement', 'live'] : ['manual', 'voice'],
     }),
   ]);
-  const steps = planBankImport({ rows, storedRows, nearbyTransactions, isFirstSync });
+  const instalmentIds = new Set(
+    transactions
+      .filter(({ isLaterInstalment }) => isLaterInstalment)
+      .map(({ id }) => getLiveTransactionId(account.id, id)),
+  );
+  const steps = planBankImport({
+    rows,
+    storedRows,
+    nearbyTransactions,
+    instalmentIds,
+    isFirstSync,
+  });
 
   await runUserTransactions(
     firestore,

@@ -17,6 +17,7 @@ function planKinds(state: Partial<ImportState>) {
     rows: [],
     storedRows: new Map(),
     nearbyTransactions: [],
+    instalmentIds: new Set(),
     isFirstSync: true,
     ...state,
   });
@@ -56,6 +57,21 @@ test('a row that the bank reissued under a new id is not added again', () => {
   expect(planKinds({ rows, nearbyTransactions: [buildRow('old', '2027-03-01')] })).toEqual([
     'skip new',
   ]);
+});
+
+test('instalments that a statement dates a month earlier are not added again', () => {
+  const kinds = planKinds({
+    rows: [
+      buildRow('1/4', '2027-01-20'),
+      buildRow('2/4', '2027-03-20'),
+      buildRow('3/4', '2027-04-20'),
+      buildRow('4/4', '2027-05-20'),
+    ],
+    instalmentIds: new Set(['2/4', '3/4', '4/4']),
+    nearbyTransactions: ['2027-01-20', '2027-02-20', '2027-03-20'].map(buildStatementRow),
+  });
+
+  expect(kinds).toEqual(['skip 1/4', 'skip 2/4', 'skip 3/4', 'add 4/4']);
 });
 
 test('after the first sync, an equal imported transaction hides no row', () => {

@@ -1,10 +1,10 @@
 import { addDays, type Day } from '../../../../src/domain/dates/day';
-import { matchEntries } from '../../../../src/domain/imports/matchEntries';
+import { matchEntries, POSTING_DELAY_DAYS } from '../../../../src/domain/imports/matchEntries';
 import type { Transaction } from '../../../../src/domain/transactions/transaction';
 import { isUnmatchedEntry } from '../../imports/listNearbyTransactions';
 
-/** How much earlier than the bank's posting date a statement may date the same transaction. */
-const POSTING_DELAY_DAYS = 3;
+/** A statement and a bank can date the same instalment up to one billing cycle apart. */
+const INSTALMENT_WINDOW_DAYS = 35;
 
 export type ImportStep =
   | { kind: 'add'; row: Transaction }
@@ -12,8 +12,8 @@ export type ImportStep =
   | { kind: 'correct'; row: Transaction }
   /** The row is the user's own entry `entryId`. */
   | { kind: 'match'; row: Transaction; entryId: string }
-  /** An earlier import already brought the row in. */
-  | { kind: 'skip'; row: Transaction };
+  /** An earlier import already brought the row in, as `counterpart`. */
+  | { kind: 'skip'; row: Transaction; counterpart: Transaction };
 
 export interface ImportState {
   /** The bank's rows, oldest first. */
@@ -22,6 +22,8 @@ export interface ImportState {
   storedRows: Map<string, Transaction | null>;
   /** The account's transactions that a row could duplicate. */
   nearbyTransactions: Transaction[];
+  /** The ids of the rows that are an instalment after the first. */
+  instalmentIds: Set<string>;
   isFirstSync: boolean;
 }
 
@@ -46,6 +48,7 @@ function findImportedRows({
   rows,
   storedRows,
   nearbyTransactions,
+  instalmentIds,
 }: ImportState): Map<Transaction, Transaction> {
   const firstRowDate = rows[0]?.date ?? '';
   const importedTransactions = nearbyTransactions.filter(
@@ -54,10 +57,18 @@ function findImportedRows({
       !storedRows.has(transaction.id) &&
       canHaveCounterpart(transaction, firstRowDate),
   );
-  return matchEntries(
-    rows.filter(({ id }) => !storedRows.get(id)),
+  const unstoredRows = rows.filter(({ id }) => !storedRows.get(id));
+  const pairs = matchEntries(
+    unstoredRows.filter(({ id }) => !instalmentIds.has(id)),
     importedTransactions,
   );
+  const pairedTransactions = new Set(pairs.values());
+  const instalmentPairs = matchEntries(
+    unstoredRows.filter(({ id }) => instalmentIds.has(id)),
+    importedTransactions.filter((transaction) => !pairedTransactions.has(transaction)),
+    INSTALMENT_WINDOW_DAYS,
+  );
+  return new Map([...pairs, ...instalmentPairs]);
 }
 
 /**
@@ -66,7 +77,7 @@ function findImportedRows({
  */
 export function planBankImport(state: ImportState): ImportStep[] {
   const { rows, storedRows, nearbyTransactions, isFirstSync } = state;
-  const importedRows = isFirstSync ? findImportedRows(state) : new Map();
+  const importedRows = isFirstSync ? findImportedRows(state) : new Map<Transaction, Transaction>();
   const newRows = rows.filter((row) => !storedRows.has(row.id) && !importedRows.has(row));
   const entryByRow = matchEntries(newRows, nearbyTransactions.filter(isUnmatchedEntry));
 
@@ -75,7 +86,8 @@ export function planBankImport(state: ImportState): ImportStep[] {
       const stored = storedRows.get(row.id);
       return stored && hasChanged(row, stored) ? { kind: 'correct', row } : [];
     }
-    if (importedRows.has(row)) return { kind: 'skip', row };
+    const counterpart = importedRows.get(row);
+    if (counterpart) return { kind: 'skip', row, counterpart };
     const entry = entryByRow.get(row);
     return entry ? { kind: 'match', row, entryId: entry.id } : { kind: 'add', row };
   });

@@ -2,8 +2,15 @@ import { FieldPath } from 'firebase-admin/firestore';
 
 import type { Account } from '../../../../src/domain/accounts/account';
 import type { BankAccount } from '../../../../src/domain/banks/bankConnection';
+import { sumAmounts } from '../../../../src/domain/money/sumAmounts';
+import { isImported, type Transaction } from '../../../../src/domain/transactions/transaction';
 import type { CoreServices } from '../../shared/serverServices';
-import { readDocument, readDocuments, withUpdatedAt } from '../../shared/userDocuments';
+import {
+  getUserCollection,
+  readDocument,
+  readDocuments,
+  withUpdatedAt,
+} from '../../shared/userDocuments';
 import { isBankError } from '../providers/BankError';
 import type { BankSession } from '../providers/bankProvider';
 import { importBankTransactions } from './importBankTransactions';
@@ -41,6 +48,25 @@ async function syncTransactions(
   return { addedCount, rejectedCount };
 }
 
+/**
+ * A Brazilian card's used limit includes instalments that are dated after today. The app adds each
+ * one when its day comes, so a recorded balance that contained them would count them twice.
+ */
+async function sumFutureRows(
+  { firestore }: CoreServices,
+  { userId, today }: SyncLease,
+  accountId: string,
+): Promise<number> {
+  const snapshot = await getUserCollection(firestore, userId, 'transactions')
+    .where('date', '>', today)
+    .get();
+  return sumAmounts(
+    readDocuments<Transaction>(snapshot)
+      .filter((transaction) => transaction.accountId === accountId && isImported(transaction))
+      .map(({ amountMinor }) => amountMinor),
+  );
+}
+
 async function syncBalance(
   services: CoreServices,
   lease: SyncLease,
@@ -48,8 +74,9 @@ async function syncBalance(
   bankAccount: BankAccount,
   account: Account,
 ): Promise<void> {
-  const amountMinor = await session.getBalance(bankAccount);
-  if (amountMinor === undefined) return;
+  const bankBalanceMinor = await session.getBalance(bankAccount);
+  if (bankBalanceMinor === undefined) return;
+  const amountMinor = bankBalanceMinor - (await sumFutureRows(services, lease, account.id));
   const balance = { amountMinor, date: lease.today, recordedAtMs: services.getNowMs() };
   const reference = lease.collections.accounts.doc(account.id);
   await writeWithLease(services, lease, async (transaction) => {

@@ -16,7 +16,7 @@ interface ImportContext {
   nowMs: number;
 }
 
-function getLiveTransactionId(accountId: string, bankTransactionId: string): string {
+export function getLiveTransactionId(accountId: string, bankTransactionId: string): string {
   const hash = createHash('sha256').update(`${accountId}/${bankTransactionId}`).digest('hex');
   return `live-${hash.slice(0, 32)}`;
 }

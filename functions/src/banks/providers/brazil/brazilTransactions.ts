@@ -58,10 +58,14 @@ const cardFieldsSchema = commonRowSchema.extend({
 
 type CardRow = z.infer<typeof cardFieldsSchema>;
 
+function isLaterInstalment({ chargeIdentificator }: CardRow): boolean {
+  return (chargeIdentificator ?? 1) > 1;
+}
+
 /** All instalments carry the purchase's time; later ones move to the month that bills them. */
 function getCardRowDate(row: CardRow): Day {
-  const { billForecastDate, chargeIdentificator, transactionDateTime: purchaseDay } = row;
-  if (!billForecastDate || (chargeIdentificator ?? 1) <= 1) return purchaseDay;
+  const { billForecastDate, transactionDateTime: purchaseDay } = row;
+  if (!billForecastDate || !isLaterInstalment(row)) return purchaseDay;
   const billedDay = `${billForecastDate}-${purchaseDay.slice(8)}`;
   const lastDay = getLastDay(billForecastDate);
   return billedDay < lastDay ? billedDay : lastDay;
@@ -81,6 +85,7 @@ const cardRowSchema = cardFieldsSchema.transform((row): ProviderTransaction => (
   cardLast4: getLast4(row.identificationNumber),
   merchantCategoryCode: row.payeeMCC ?? undefined,
   isCardPayment: row.transactionType === 'PAGAMENTO_FATURA',
+  isLaterInstalment: isLaterInstalment(row),
 }));
 
 export function toProviderTransactions(
