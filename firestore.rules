@@ -111,7 +111,8 @@ service cloud.firestore {
           && user.get('areAmountsHidden', false) is bool;
       }
 
-      allow get: if isOwner();
+      // A device that lost its sign-in learns of the user's deletion from the absent document.
+      allow get: if isOwner() || resource == null;
       allow update: if canWrite()
         && changesOnly(['language', 'homeCountry', 'displayCurrency', 'timeZone', 'isTimeZoneFixed',
           'firstDayOfWeek', 'billReminderOffsets', 'areAmountsHidden'])

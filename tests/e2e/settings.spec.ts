@@ -191,6 +191,22 @@ test('a second device with queued writes recreates nothing and signs out', async
   await secondPage.close();
 });
 
+test('a device whose sign-in is lost after the deletion clears its data and reminders', async ({
+  app,
+  page,
+}) => {
+  const user = await app.open(WITH_RENT_REMINDER);
+  await expect.poll(() => app.listScheduledNotifications()).not.toEqual([]);
+  await page.goto('about:blank');
+  await adminFirestore.recursiveDelete(adminFirestore.doc(`users/${user.id}`));
+  await adminAuth.deleteUser(user.id);
+
+  await app.launch();
+
+  await expectUserDeleted(page, user.id);
+  expect(await app.listScheduledNotifications()).toEqual([]);
+});
+
 test('signing in finishes an interrupted deletion', async ({ app, page }) => {
   await page.route('**/deleteAccount', (route) => route.abort());
   const user = await app.open({ ...WITH_ACCOUNT, user: { isDeleting: true } });

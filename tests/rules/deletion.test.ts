@@ -1,5 +1,5 @@
 import { COLLECTION_NAMES } from '../../src/domain/sync/collections';
-import { assertFails, setUpRulesEnvironment } from './rulesEnvironment';
+import { assertFails, assertSucceeds, setUpRulesEnvironment } from './rulesEnvironment';
 
 const { createUser } = setUpRulesEnvironment();
 const SUBCOLLECTION_NAMES = COLLECTION_NAMES.filter((name) => name !== 'users');
@@ -8,6 +8,25 @@ test('the owner cannot take back the deletion marker', async () => {
   const { owner } = await createUser({ user: { isDeleting: true } });
 
   await assertFails(owner.update('', { isDeleting: false }));
+});
+
+test('a signed-out device can read that the user document is gone', async () => {
+  const { signedOut, runAsServer } = await createUser();
+  await runAsServer((server) => server.remove(''));
+
+  await assertSucceeds(signedOut.get(''));
+});
+
+test('a signed-out device cannot read the document of a user who is being deleted', async () => {
+  const { signedOut } = await createUser({ user: { isDeleting: true } });
+
+  await assertFails(signedOut.get(''));
+});
+
+test('the owner cannot request a deletion by writing to pendingDeletions', async () => {
+  const { owner, userId } = await createUser();
+
+  await assertFails(owner.set(`/pendingDeletions/${userId}`, { startedAtMs: 0 }));
 });
 
 describe.each(SUBCOLLECTION_NAMES)('a tombstone in %s', (name) => {

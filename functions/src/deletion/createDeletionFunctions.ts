@@ -1,9 +1,17 @@
-import { deleteUserCallable } from '../../../src/domain/privacy/privacyCallables';
-import type { BankServices } from '../banks/bankServices';
-import { createAuthenticatedCallable, type Callable } from '../shared/createCallable';
-import { deleteUser } from './deleteUser';
+import { onSchedule, type ScheduleFunction } from 'firebase-functions/v2/scheduler';
 
-export function createDeletionFunctions(services: BankServices): { deleteAccount: Callable } {
+import { deleteUserCallable } from '../../../src/domain/privacy/privacyCallables';
+import { createAuthenticatedCallable, type Callable } from '../shared/createCallable';
+import { deleteUser, type DeletionServices, finishInterruptedDeletions } from './deleteUser';
+
+export function createDeletionFunctions(services: DeletionServices): {
+  deleteAccount: Callable;
+  deletionRetry: ScheduleFunction;
+} {
+  const options = {
+    memory: '512MiB' as const,
+    secrets: [...services.banks.secretNames, ...services.billing.secretNames],
+  };
   return {
     deleteAccount: createAuthenticatedCallable(
       deleteUserCallable,
@@ -11,7 +19,11 @@ export function createDeletionFunctions(services: BankServices): { deleteAccount
         await deleteUser(services, userId);
         return null;
       },
-      { memory: '512MiB', secrets: services.banks.secretNames },
+      options,
+    ),
+    deletionRetry: onSchedule(
+      { ...options, schedule: 'every 15 minutes', timeoutSeconds: 540 },
+      () => finishInterruptedDeletions(services),
     ),
   };
 }

@@ -1,8 +1,9 @@
 import { createDeletionFunctions } from '../../../functions/src/deletion/createDeletionFunctions';
+import { getPendingDeletions } from '../../../functions/src/deletion/pendingDeletions';
 import { createUserFunctions } from '../../../functions/src/users/createUserFunctions';
 import { createConnectedUser, withErrorCode } from '../banks/createBankUser';
 import { getLocalBankGateway, setUpLocalBanks } from '../banks/localBankFixtures';
-import { createTestServices, runCallable } from '../support/testUsers';
+import { createTestServices, runCallable, TEST_NOW_MS } from '../support/testUsers';
 import { createCompleteUser, listDescendantPaths } from './createCompleteUser';
 
 setUpLocalBanks();
@@ -12,9 +13,19 @@ const { auth, firestore } = services;
 const PREFERENCES = { language: 'en', homeCountry: 'US', displayCurrency: 'USD', timeZone: 'UTC' };
 const NOTHING_STORED = { hasDocument: false, hasSignIn: false, paths: [] };
 
+const cancelSubscription = jest.fn();
+
+function createFunctions() {
+  const billing = { loadProvider: () => ({ cancelSubscription }), secretNames: [] };
+  return createDeletionFunctions({ ...services, banks: getLocalBankGateway(), billing });
+}
+
 function deleteUser(userId, input = { confirmation: 'DELETE' }) {
-  const { deleteAccount } = createDeletionFunctions({ ...services, banks: getLocalBankGateway() });
-  return runCallable(deleteAccount, userId, input);
+  return runCallable(createFunctions().deleteAccount, userId, input);
+}
+
+function getPendingDeletion(userId) {
+  return getPendingDeletions(firestore).doc(userId);
 }
 
 function createUserDocument(userId) {
@@ -115,6 +126,38 @@ test.each([
   await deleteUser(user.id);
 
   expect(await readStoredState(user)).toEqual(NOTHING_STORED);
+});
+
+test.each([
+  ['among the collections', interruptAmongCollections],
+  ['before the sign-in is removed', interruptBeforeSignIn],
+])('the scheduled retry finishes a deletion that died %s', async (_name, interruptDeletion) => {
+  const user = await createCompleteUser();
+  await interruptDeletion(user.id);
+  await getPendingDeletion(user.id).update({ startedAtMs: TEST_NOW_MS - 600_000 });
+
+  await createFunctions().deletionRetry.run({});
+
+  expect(await readStoredState(user)).toEqual(NOTHING_STORED);
+  expect((await getPendingDeletion(user.id).get()).exists).toBe(false);
+});
+
+test('the scheduled retry leaves a deletion that may still be running', async () => {
+  const user = await createCompleteUser();
+  await interruptAmongCollections(user.id);
+
+  await createFunctions().deletionRetry.run({});
+
+  expect((await user.reference.get()).exists).toBe(true);
+});
+
+test("a subscriber's provider is asked to cancel", async () => {
+  const user = await createCompleteUser();
+  await user.reference.collection('billingEvents').add({});
+
+  await deleteUser(user.id);
+
+  expect(cancelSubscription).toHaveBeenCalledWith(user.id, TEST_NOW_MS);
 });
 
 test('createUser finishes a deletion that left only the sign-in, and recreates nothing', async () => {
