@@ -1,14 +1,11 @@
-import { AppError } from '../../../src/domain/errors/AppError';
 import { exportDataCallable, type DataExport } from '../../../src/domain/privacy/privacyCallables';
 import type { User } from '../../../src/domain/users/user';
 import { createCallable, type Callable } from '../shared/createCallable';
 import { getUserDay } from '../shared/getUserDay';
 import type { CoreServices } from '../shared/serverServices';
+import { encodeArchive } from './encodeArchive';
 import type { DecimalSeparator } from './formatCsv';
 import { readUserData } from './readUserData';
-
-/** A callable's response is limited to 32 MB. */
-const MAX_BASE64_LENGTH = 31_000_000;
 
 async function exportData(
   services: CoreServices,
@@ -23,9 +20,7 @@ async function exportData(
     decimalSeparator,
     nowMs,
   );
-  const base64 = Buffer.from(archive).toString('base64');
-  if (base64.length > MAX_BASE64_LENGTH) throw new AppError('settings/export-too-large');
-  return { fileName: `kalends-${getUserDay(user, nowMs)}.zip`, base64 };
+  return { fileName: `kalends-${getUserDay(user, nowMs)}.zip`, base64: encodeArchive(archive) };
 }
 
 export function createExportFunctions(services: CoreServices): {
