@@ -60,7 +60,7 @@ test('a dismissed duplicate is not listed again', () => {
 });
 
 describe('merging', () => {
-  const writes = createMergePaymentWrites([rent], listDuplicates({})[0], 2);
+  const writes = createMergePaymentWrites([rent], listDuplicates({})[0], 2, false);
 
   test('links the occurrence to the bank row', () => {
     expect(applyItemWrites([rent], writes)[0].payments).toEqual({
@@ -73,5 +73,21 @@ describe('merging', () => {
       { type: 'patch', collection: 'transactions', id: 'bank', fields: { category: 'housing' } },
       { type: 'delete', collection: 'transactions', id: 'recorded' },
     ]);
+  });
+
+  test.each([
+    [true, { category: 'housing', isBusiness: true }],
+    [false, { category: 'housing' }],
+  ])('with hasBusinessPlan %s, a business payment patches %j', (hasBusinessPlan, fields) => {
+    const [duplicate] = listDuplicates({
+      transactions: [{ ...recorded, isBusiness: true }, bankRow],
+    });
+
+    expect(createMergePaymentWrites([rent], duplicate, 2, hasBusinessPlan)).toContainEqual({
+      type: 'patch',
+      collection: 'transactions',
+      id: 'bank',
+      fields,
+    });
   });
 });

@@ -75,17 +75,20 @@ export function listDuplicatePayments(query: DuplicateQuery): DuplicatePayment[]
   });
 }
 
-/** Replaces the recorded transaction with the bank's row, keeping the user's category and note. */
+/** Replaces the recorded transaction with the bank's row, keeping the user's annotations. */
 export function createMergePaymentWrites(
   items: readonly CalendarItem[],
   { ref, recorded, bankRow }: DuplicatePayment,
   nowMs: number,
+  hasBusinessPlan: boolean,
 ): Write[] {
+  const canCopyOverride = hasBusinessPlan || recorded.isBusiness !== true;
   const keepsBankCategory = recorded.category === 'other' || bankRow.transferPeerId !== undefined;
   const mergedRow: Transaction = {
     ...bankRow,
     category: keepsBankCategory ? bankRow.category : recorded.category,
     note: recorded.note ?? bankRow.note,
+    isBusiness: bankRow.isBusiness ?? (canCopyOverride ? recorded.isBusiness : undefined),
   };
   return [
     ...createLinkPaymentWrites({ items, ref, nowMs }, bankRow),

@@ -117,3 +117,21 @@ test.each([
     }),
   ).toHaveLength(expected);
 });
+
+test.each([
+  { itemFlag: true, accountFlag: false, hasBusinessPlan: true, expected: true },
+  { itemFlag: false, accountFlag: true, hasBusinessPlan: false, expected: false },
+  { itemFlag: true, accountFlag: true, hasBusinessPlan: true, expected: undefined },
+  { itemFlag: undefined, accountFlag: true, hasBusinessPlan: true, expected: undefined },
+  { itemFlag: true, accountFlag: false, hasBusinessPlan: false, expected: undefined },
+])(
+  'isBusiness of a recorded payment is $expected for item $itemFlag, account $accountFlag, plan $hasBusinessPlan',
+  ({ itemFlag, accountFlag, hasBusinessPlan, expected }) => {
+    const [{ document }] = createRecordPaymentWrites(
+      { items: [createBill({ isBusiness: itemFlag })], ref, nowMs: 1, hasBusinessPlan },
+      { ...record, account: { ...record.account, isBusiness: accountFlag } },
+    );
+
+    expect(document.isBusiness).toBe(expected);
+  },
+);

@@ -11,6 +11,7 @@ import {
   type ItemContent,
   type Payment,
 } from './calendarItem';
+import type { EditInput } from './editWrites';
 import { omitUndefined } from './itemDetails';
 import { clearPaid, getPaymentRevision, setPaid } from './occurrenceData';
 import { getOccurrenceContent, type OccurrenceRef } from './occurrences';
@@ -24,7 +25,7 @@ export interface PaymentInput {
 }
 
 export interface PaymentRecord {
-  account: Pick<Account, 'id' | 'currency'>;
+  account: Pick<Account, 'id' | 'currency' | 'isBusiness'>;
   /** Unsigned, in the account's currency. */
   amountMinor: number;
   date: Day;
@@ -77,9 +78,9 @@ function getRecordedTransactionId({ earlierItems, item }: SeriesContext, origina
   return `${ownerId}_${originalDay}_${getPaymentRevision(item, originalDay)}`;
 }
 
-/** Marks the occurrence paid and creates its transaction. */
+/** Marks the occurrence paid and creates its transaction, with the item's business override. */
 export function createRecordPaymentWrites(
-  input: PaymentInput,
+  input: PaymentInput & Pick<EditInput, 'hasBusinessPlan'>,
   { account, amountMinor, date }: PaymentRecord,
 ): Write[] {
   const context = getSeriesContext(input.items, input.ref);
@@ -89,6 +90,8 @@ export function createRecordPaymentWrites(
     throw new AppError('calendar/already-paid');
   }
   const content = getOccurrenceContent(item, input.ref.originalDay);
+  const { isBusiness = account.isBusiness } = content;
+  const hasOverride = isBusiness !== account.isBusiness && (!isBusiness || input.hasBusinessPlan);
   const transaction: Transaction = {
     id: getRecordedTransactionId(context, input.ref.originalDay),
     accountId: account.id,
@@ -99,6 +102,7 @@ export function createRecordPaymentWrites(
     category: getPaymentCategory(content),
     source: 'manual',
     createdAtMs: input.nowMs,
+    ...(hasOverride && { isBusiness }),
   };
   const payment = { amountMinor, currency: account.currency, transactionId: transaction.id };
   return [

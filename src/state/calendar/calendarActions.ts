@@ -22,6 +22,7 @@ import {
 } from '../../domain/calendar/paymentWrites';
 import { createDocument } from '../../domain/sync/writes';
 import type { Transaction } from '../../domain/transactions/transaction';
+import { selectHasBusinessPlan } from '../business/businessSelectors';
 import {
   commitUndoableWrites,
   commitWrites,
@@ -53,7 +54,7 @@ export async function editOccurrence(
     items: listItems(),
     nowMs: clock.getNowMs(),
     createId,
-    hasBusinessPlan: useDataStore.getState().user?.plan === 'business',
+    hasBusinessPlan: selectHasBusinessPlan(useDataStore.getState()),
   });
   if (writes.length > 0) await commitWrites(edit.content.title, writes);
 }
@@ -87,12 +88,21 @@ export async function recordPayment(
   occurrence: Occurrence,
   record: PaymentRecord,
 ): Promise<UndoableChange> {
-  const writes = createRecordPaymentWrites(createPaymentInput(occurrence), record);
+  const hasBusinessPlan = selectHasBusinessPlan(useDataStore.getState());
+  const writes = createRecordPaymentWrites(
+    { ...createPaymentInput(occurrence), hasBusinessPlan },
+    record,
+  );
   return commitUndoableWrites(occurrence.content.title, writes);
 }
 
 export async function mergeDuplicatePayment(duplicate: DuplicatePayment): Promise<UndoableChange> {
-  const writes = createMergePaymentWrites(listItems(), duplicate, getServices().clock.getNowMs());
+  const writes = createMergePaymentWrites(
+    listItems(),
+    duplicate,
+    getServices().clock.getNowMs(),
+    selectHasBusinessPlan(useDataStore.getState()),
+  );
   return commitUndoableWrites(duplicate.recorded.description, writes);
 }
 
