@@ -21,15 +21,23 @@ export interface DocumentOptions {
   country: string | undefined;
   /** Used for a draft only: an issued invoice has its own copy. */
   profile: Issuer | undefined;
+  /** For the preview. A PDF never sets it. */
+  areAmountsHidden?: boolean;
 }
 
-/** The result depends on neither the app's language nor the setting that hides amounts. */
+/** The result does not depend on the app's language. */
 export function createInvoiceDocument(
   invoice: Invoice,
-  { language, country, profile }: DocumentOptions,
+  { language, country, profile, areAmountsHidden }: DocumentOptions,
 ): InvoiceDocument {
   const t = i18n.getFixedT(language);
-  const format = createFormat({ language, country, today: invoice.issueDate, timeZone: 'UTC' });
+  const format = createFormat({
+    language,
+    country,
+    today: invoice.issueDate,
+    timeZone: 'UTC',
+    areAmountsHidden,
+  });
   const formatMoney = (amountMinor: number): string =>
     format.formatMoney(amountMinor, invoice.currency);
 

@@ -3,6 +3,7 @@ import {
   buildDraftInvoice,
   buildIssuedInvoice,
 } from '../../src/domain/business/testing/invoiceBuilders';
+import { createBill } from '../../src/domain/calendar/testing/calendarFixtures';
 import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
 import { expect, test } from './support/fixtures';
 
@@ -228,4 +229,90 @@ test('a full payment can add its own transaction to a business account', async (
   expect(await app.readDocuments('transactions')).toMatchObject([
     { amountMinor: 1_000_00, description: 'Northwind Studio' },
   ]);
+});
+
+test('adding a payment that the account already has offers to link it', async ({ app, page }) => {
+  await app.open({
+    user: BUSINESS_USER,
+    now: NOW,
+    documents: {
+      accounts: [buildAccount({ isBusiness: true })],
+      transactions: [buildTransaction({ id: 'wire', amountMinor: 1_000_00, category: 'income' })],
+      invoices: [buildIssuedInvoice()],
+    },
+  });
+  await app.navigate('InvoiceDetail', { invoiceId: 'invoice' });
+  await getButton(page, 'Record payment').click();
+  await page.getByRole('radio', { name: 'Add new' }).click();
+  await getButton(page, 'Link it instead').click();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByTestId('invoice-summary')).toContainText('Paid');
+  expect(await app.readDocuments('transactions')).toMatchObject([{ id: 'wire' }]);
+});
+
+test('hidden amounts are masked in the preview and printed in the PDF', async ({ app, page }) => {
+  await app.open({
+    user: { ...BUSINESS_USER, areAmountsHidden: true },
+    documents: { invoices: [buildIssuedInvoice()] },
+  });
+  await app.navigate('InvoiceDetail', { invoiceId: 'invoice' });
+
+  await expect(page.getByTestId('invoice-preview')).toContainText('Total (USD)$••••');
+  await expect((await openPdf(page)).locator('.total')).toContainText('$1,000.00');
+});
+
+test('a business account without a balance is named as missing from the cash', async ({
+  app,
+  page,
+}) => {
+  const { balance: _balance, ...card } = buildAccount({ id: 'card', name: 'Studio card' });
+  await app.open({
+    user: BUSINESS_USER,
+    documents: { accounts: [buildAccount({ isBusiness: true }), { ...card, isBusiness: true }] },
+  });
+
+  await app.navigate('Business');
+
+  await expect(page.getByText(/until a balance is set: Studio card/)).toBeVisible();
+});
+
+test('a transaction switched to business moves between the scopes', async ({ app, page }) => {
+  await app.open({
+    user: BUSINESS_USER,
+    now: NOW,
+    documents: {
+      accounts: [buildAccount()],
+      transactions: [buildTransaction({ id: 'printer', amountMinor: -100_00 })],
+    },
+  });
+  await app.navigate('TransactionEditor', { transactionId: 'printer' });
+  await page.getByRole('switch', { name: 'Business transaction' }).click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.getByRole('tab', { name: 'Finance' }).click();
+  await expect(page.getByTestId('month-flow')).toContainText('Out$0.00');
+  await page.getByRole('radio', { name: 'Business' }).click();
+  await expect(page.getByTestId('month-flow')).toContainText('Out$100.00');
+});
+
+test('a bill switched to business is paid with business money', async ({ app, page }) => {
+  await app.open({
+    user: BUSINESS_USER,
+    now: NOW,
+    documents: { accounts: [buildAccount()], calendarItems: [createBill({ rrule: undefined })] },
+  });
+  const occurrence = { itemId: 'rent', originalDay: '2027-01-15' };
+  await app.navigate('ItemEditor', occurrence);
+  await page.getByRole('switch', { name: 'Business' }).click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await app.navigate('MarkPaid', occurrence);
+  await getButton(page, 'Record transaction').click();
+
+  await expect
+    .poll(() => app.readDocuments('transactions'), { timeout: 30_000 })
+    .toMatchObject([{ amountMinor: -900_00, isBusiness: true }]);
 });

@@ -92,3 +92,37 @@ test('business on another plan', async ({ app, page, capture }) => {
   await expect(page.getByTestId('invoice-row')).toBeVisible();
   await capture('business-read-only');
 });
+
+test('scope and override switches', async ({ app, page, capture }) => {
+  await app.open({ user: { plan: 'business' }, hasSampleData: true });
+  for (const route of ['Spending', 'NetWorth', 'Accounts', 'Bills']) {
+    await app.navigate(route);
+    await page.getByRole('radio', { name: 'Business' }).click();
+    await capture(`scope-${route}`);
+  }
+
+  await app.navigate('TransactionEditor');
+  await page.getByRole('switch', { name: 'Business transaction' }).click();
+  await capture('transaction-override');
+});
+
+test('business warnings', async ({ app, page, capture }) => {
+  const { balance: _balance, ...card } = buildAccount({ id: 'card', name: 'Studio card' });
+  await app.open({
+    user: { plan: 'business' },
+    now: '2027-01-11T10:00',
+    documents: {
+      accounts: [buildAccount({ isBusiness: true }), { ...card, type: 'card', isBusiness: true }],
+      transactions: [buildTransaction({ amountMinor: 1_000_00, category: 'income' })],
+      invoices: [buildIssuedInvoice()],
+    },
+  });
+  await app.navigate('Business');
+  await expect(page.getByText(/until a balance is set/)).toBeVisible();
+  await capture('business-missing-balance');
+
+  await app.navigate('InvoicePayment', { invoiceId: 'invoice' });
+  await page.getByRole('radio', { name: 'Add new' }).click();
+  await page.getByRole('button', { name: 'Link it instead' }).scrollIntoViewIfNeeded();
+  await capture('invoice-payment-duplicate');
+});

@@ -1,6 +1,6 @@
 import { buildSpendingSource } from '../spending/testing/buildSpendingSource';
 import { buildTransaction } from '../testing/ledgerBuilders';
-import { listPaymentCandidates } from './paymentCandidates';
+import { findDuplicateIncome, listPaymentCandidates } from './paymentCandidates';
 import { buildIssuedInvoice } from './testing/invoiceBuilders';
 
 function buildIncome(id, amountMinor, fields = {}) {
@@ -39,4 +39,27 @@ test('income that pays another invoice comes last', () => {
       [buildIssuedInvoice({ id: 'other', payments })],
     ),
   ).toEqual(['free', 'linked']);
+});
+
+describe('the income that a new deposit would duplicate', () => {
+  const income = buildIncome('wire', 1_000_00);
+
+  function findDuplicate(deposit, invoices = []) {
+    const query = { ...buildSpendingSource([income]), invoice: buildIssuedInvoice(), invoices };
+    return findDuplicateIncome(query, { ...income, ...deposit });
+  }
+
+  test('has its account and amount', () => {
+    expect(findDuplicate({})).toEqual(income);
+  });
+
+  test.each([{ accountId: 'savings' }, { amountMinor: 999_99 }])('is none for %j', (deposit) => {
+    expect(findDuplicate(deposit)).toBeUndefined();
+  });
+
+  test('is not income that already pays an invoice', () => {
+    const payments = [{ id: 'payment', date: '2027-01-05', amountMinor: 1, transactionId: 'wire' }];
+
+    expect(findDuplicate({}, [buildIssuedInvoice({ id: 'other', payments })])).toBeUndefined();
+  });
 });

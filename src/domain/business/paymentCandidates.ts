@@ -9,7 +9,7 @@ import { getRemainderMinor } from './invoiceTotals';
 const ADVANCE_DAY_COUNT = 30;
 const MAX_CANDIDATE_COUNT = 50;
 
-interface CandidateQuery {
+export interface CandidateQuery {
   invoice: IssuedInvoice;
   invoices: readonly Invoice[];
   transactionsByMonth: Ledger['transactionsByMonth'];
@@ -24,13 +24,20 @@ function listLinkedIds(invoices: readonly Invoice[]): Set<string | undefined> {
   return new Set(payments.map((payment) => payment.transactionId));
 }
 
+function listRecentIncome({ invoice, transactionsByMonth, today }: CandidateQuery): Transaction[] {
+  const firstDay = addDays(invoice.issueDate, -ADVANCE_DAY_COUNT);
+  return Object.entries(transactionsByMonth)
+    .filter(([month]) => month >= getMonth(firstDay))
+    .flatMap(([, transactions]) => transactions.filter(({ category }) => category === 'income'))
+    .filter(({ date, amountMinor }) => amountMinor > 0 && date >= firstDay && date <= today);
+}
+
 /**
  * Lists the income that may pay `invoice`, in any currency, nearest to its remainder first.
  * Income that pays another invoice comes last, because one transfer can settle several.
  */
 export function listPaymentCandidates(query: CandidateQuery): Transaction[] {
-  const { invoice, converter, today } = query;
-  const firstDay = addDays(invoice.issueDate, -ADVANCE_DAY_COUNT);
+  const { invoice, converter } = query;
   const ownIds = listLinkedIds([invoice]);
   const linkedIds = listLinkedIds(query.invoices);
   const remaindersByCurrency: Record<string, number | null> = {};
@@ -46,13 +53,8 @@ export function listPaymentCandidates(query: CandidateQuery): Transaction[] {
       : 1;
   }
 
-  return Object.entries(query.transactionsByMonth)
-    .filter(([month]) => month >= getMonth(firstDay))
-    .flatMap(([, transactions]) => transactions.filter(({ category }) => category === 'income'))
-    .filter(
-      ({ id, date, amountMinor }) =>
-        amountMinor > 0 && date >= firstDay && date <= today && !ownIds.has(id),
-    )
+  return listRecentIncome(query)
+    .filter(({ id }) => !ownIds.has(id))
     .map((transaction) => ({
       transaction,
       rank: getDeviation(transaction) + Number(linkedIds.has(transaction.id)),
@@ -60,4 +62,16 @@ export function listPaymentCandidates(query: CandidateQuery): Transaction[] {
     .sort((left, right) => left.rank - right.rank)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ transaction }) => transaction);
+}
+
+/** Finds the income, not yet linked to an invoice, that recording `deposit` would count twice. */
+export function findDuplicateIncome(
+  query: CandidateQuery,
+  deposit: Pick<Transaction, 'accountId' | 'amountMinor'>,
+): Transaction | undefined {
+  const linkedIds = listLinkedIds(query.invoices);
+  return listRecentIncome(query).find(
+    ({ id, accountId, amountMinor }) =>
+      accountId === deposit.accountId && amountMinor === deposit.amountMinor && !linkedIds.has(id),
+  );
 }

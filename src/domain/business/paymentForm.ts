@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Account } from '../accounts/account';
-import { daySchema } from '../dates/day';
+import { type Day, daySchema } from '../dates/day';
 import { parseAmountInput } from '../money/parseAmountInput';
 import type { InvoicePayment, IssuedInvoice } from './invoice';
 import type { PaymentRequest } from './invoiceCallables';
@@ -31,6 +31,7 @@ export function createPaymentFormSchema(
   invoice: IssuedInvoice,
   accounts: Readonly<Record<string, Account>>,
   locale: string,
+  today: Day,
 ): z.ZodType<PaymentDraft, PaymentFormValues> {
   return paymentFormFields.transform((values, context) => {
     const { mode, date, transactionId, accountId } = values;
@@ -43,6 +44,8 @@ export function createPaymentFormSchema(
       parseAmountInput({ text: values.amountText, currency: invoice.currency, locale }) ?? 0;
     if (amountMinor <= 0 || amountMinor > getRemainderMinor(invoice))
       return rejectField('amountText');
+    // A future payment would leave the forecast before it is part of the cash.
+    if (date > today) return rejectField('date');
     const payment = { date, amountMinor };
     if (mode === 'none') return { payment };
     if (mode === 'link') {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { MissingRatesBanner } from '../../components/rates/MissingRatesBanner';
@@ -18,8 +19,16 @@ export function BusinessFigures(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const forecast = useForecast();
-  const hasCashBalance = useDataStore(({ accounts }) =>
-    listCashAccounts(accounts).some(({ balance }) => balance),
+  const cashAccounts = listCashAccounts(useDataStore((state) => state.accounts));
+  const namesWithoutBalance = cashAccounts
+    .filter(({ balance }) => !balance)
+    .map(({ name }) => name);
+  const missingBalanceBanner = namesWithoutBalance.length > 0 && (
+    <Banner
+      tone="caution"
+      message={t('business.accounts.missingBalance', { names: namesWithoutBalance.join(', ') })}
+      action={{ label: t('accounts.title'), onPress: () => navigation.navigate('Accounts') }}
+    />
   );
 
   if (!forecast) {
@@ -30,7 +39,7 @@ export function BusinessFigures(): ReactElement {
       </>
     );
   }
-  if (!hasCashBalance) {
+  if (cashAccounts.length === 0) {
     return (
       <EmptyState
         icon="briefcase-outline"
@@ -43,9 +52,13 @@ export function BusinessFigures(): ReactElement {
       />
     );
   }
+  if (missingBalanceBanner && namesWithoutBalance.length === cashAccounts.length) {
+    return missingBalanceBanner;
+  }
   return (
     <>
       <RunwayCard forecast={forecast} />
+      {missingBalanceBanner}
       <MissingRatesBanner currencies={forecast.missingCurrencies} />
       <RunOutBanner forecast={forecast} />
       <ForecastCard forecast={forecast} onDetailsPress={() => navigation.navigate('Forecast')} />

@@ -58,7 +58,7 @@ function PaymentSheet({
     ({ currency, type }) => currency === invoice.currency && type !== 'card',
   );
   const form = useForm<PaymentFormValues, unknown, PaymentDraft>({
-    resolver: zodResolver(createPaymentFormSchema(invoice, accounts, format.locale)),
+    resolver: zodResolver(createPaymentFormSchema(invoice, accounts, format.locale, today)),
     defaultValues: {
       amountText: format.formatAmountInput(getRemainderMinor(invoice), invoice.currency),
       date: today,

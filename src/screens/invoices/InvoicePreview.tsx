@@ -27,11 +27,12 @@ export function InvoicePreview({
 }): ReactElement {
   const { t } = useTranslation();
   const country = useDataStore((state) => state.user?.homeCountry);
+  const areAmountsHidden = useDataStore((state) => state.user?.areAmountsHidden);
   const profile = useDataStore(selectBusinessProfile);
   const [isExpanded, setIsExpanded] = useState(false);
   const content = useMemo(
-    () => createInvoiceDocument(invoice, { language, country, profile }),
-    [invoice, language, country, profile],
+    () => createInvoiceDocument(invoice, { language, country, profile, areAmountsHidden }),
+    [invoice, language, country, profile, areAmountsHidden],
   );
   const { issuer, client } = content;
   const lines = isExpanded ? content.lines : content.lines.slice(0, INITIAL_LINE_COUNT);

@@ -20,6 +20,7 @@ import type { Transaction } from '../../domain/transactions/transaction';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormValues } from '../../hooks/useFormValues';
 import { useDataStore } from '../../state/dataStore';
+import { DuplicateIncomeBanner } from './DuplicateIncomeBanner';
 import { PaymentTransactionRow } from './PaymentTransactionRow';
 
 interface PaymentFieldsProps {
@@ -35,10 +36,12 @@ export function PaymentFields({ form, invoice }: PaymentFieldsProps): ReactEleme
   const accountCurrency = useDataStore(
     (state) => state.accounts[values.accountId]?.currency ?? currency,
   );
+  const depositText = accountCurrency === currency ? values.amountText : values.receivedText;
   const remainderMinor = getRemainderMinor(invoice);
   const amount = format.formatMoney(remainderMinor, currency, { isAlwaysVisible: true });
 
   function linkTransaction(transaction: Transaction): void {
+    setField('mode', 'link');
     setField('transactionId', transaction.id);
     setField('date', transaction.date);
     // In another currency, only the user knows how much of the invoice the transaction settles.
@@ -64,6 +67,7 @@ export function PaymentFields({ form, invoice }: PaymentFieldsProps): ReactEleme
           label={t('business.payment.date')}
           value={values.date}
           onChange={(date) => setField('date', date)}
+          error={errors.date && t('business.payment.dateError')}
         />
       </ListGroup>
       <Section title={t('business.payment.transaction')}>
@@ -102,6 +106,14 @@ export function PaymentFields({ form, invoice }: PaymentFieldsProps): ReactEleme
             value={values.receivedText}
             onChangeText={(text) => setField('receivedText', text)}
             error={errors.receivedText && t('business.payment.receivedError')}
+          />
+        )}
+        {values.mode === 'record' && (
+          <DuplicateIncomeBanner
+            invoice={invoice}
+            accountId={values.accountId}
+            amountMinor={format.parseAmount(depositText, accountCurrency)}
+            onLink={linkTransaction}
           />
         )}
       </Section>

@@ -7,11 +7,8 @@ import { SelectRow } from '../../components/pickers/SelectRow';
 import type { IssuedInvoice } from '../../domain/business/invoice';
 import { listPaymentCandidates } from '../../domain/business/paymentCandidates';
 import type { Transaction } from '../../domain/transactions/transaction';
-import { useInvoices } from '../../hooks/business/useInvoices';
-import { useCurrencyConverter } from '../../hooks/rates/useCurrencyConverter';
+import { useCandidateQuery } from '../../hooks/business/useCandidateQuery';
 import { useFormat } from '../../hooks/useFormat';
-import { useDataStore } from '../../state/dataStore';
-import { useDeviceStore } from '../../state/deviceStore';
 
 interface PaymentTransactionRowProps {
   invoice: IssuedInvoice;
@@ -30,14 +27,8 @@ export function PaymentTransactionRow({
 }: PaymentTransactionRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const invoices = useInvoices();
-  const converter = useCurrencyConverter();
-  const transactionsByMonth = useDataStore((state) => state.transactionsByMonth);
-  const today = useDeviceStore((state) => state.today);
-  const candidates = useMemo(
-    () => listPaymentCandidates({ invoice, invoices, transactionsByMonth, converter, today }),
-    [invoice, invoices, transactionsByMonth, converter, today],
-  );
+  const query = useCandidateQuery(invoice);
+  const candidates = useMemo(() => listPaymentCandidates(query), [query]);
   if (candidates.length === 0)
     return (
       <Banner tone={error ? 'negative' : 'neutral'} message={t('business.payment.noCandidates')} />
