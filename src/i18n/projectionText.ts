@@ -15,13 +15,15 @@ export function describeSpendingPeriod(
 }
 
 export function describeShortfall(
-  { account, day, balanceMinor }: Shortfall,
+  { account, day, balanceMinor, unconfirmedBills }: Shortfall,
   t: TFunction,
   format: Format,
 ): { title: string; message: string } {
   const amount = format.formatMoney(balanceMinor, account.currency);
+  const titles = [...new Set(unconfirmedBills.map(({ content }) => content.title))].join(', ');
+  const values = { amount, day: format.formatDay(day), titles };
   return {
     title: t('projection.shortfall.title', { account: account.name }),
-    message: t('projection.shortfall.message', { amount, day: format.formatDay(day) }),
+    message: t(titles ? 'projection.shortfall.unlessPaid' : 'projection.shortfall.message', values),
   };
 }

@@ -1,3 +1,4 @@
+import { setPaid } from '../../src/domain/calendar/occurrenceData';
 import { createBill } from '../../src/domain/calendar/testing/calendarFixtures';
 import { buildFundedAccount, buildPayday } from '../../src/domain/projection/testing/buildSource';
 import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
@@ -78,4 +79,53 @@ test('empty states', async ({ app, page, capture }) => {
   await capture('bills-empty');
   await app.navigate('Projection');
   await capture('projection-empty');
+});
+
+test('notices', async ({ app, page, capture }) => {
+  const payments = [
+    ['2026-11-05', 1549],
+    ['2026-12-05', 1549],
+    ['2027-01-05', 1799],
+  ] as const;
+  const netflix = payments.reduce(
+    (item, [day, amountMinor]) => setPaid(item, day, { paidAtMs: 0, amountMinor, currency: 'USD' }),
+    createBill({
+      id: 'netflix',
+      kind: 'subscription',
+      title: 'Netflix',
+      start: '2026-11-05',
+      rrule: 'FREQ=MONTHLY;BYMONTHDAY=5',
+      amountMinor: 1549,
+    }),
+  );
+  const salary = buildPayday({
+    start: '2027-01-07',
+    rrule: 'FREQ=MONTHLY;BYMONTHDAY=7',
+    accountId: 'checking',
+  });
+  const transfer = buildTransaction({
+    date: '2027-01-15',
+    description: 'ZELLE TO M KOWALSKI',
+    amountMinor: -90_000,
+    category: 'other',
+    source: 'statement',
+  });
+  await app.open({
+    now: '2027-01-20T10:00',
+    documents: {
+      accounts: [
+        buildFundedAccount(100_000, {
+          source: 'statement',
+          balance: { amountMinor: 100_000, date: '2027-01-10', recordedAtMs: 1 },
+        }),
+      ],
+      transactions: [transfer],
+      calendarItems: [createBill(), netflix, salary],
+    },
+  });
+  await expect(page.getByText(/unless you already paid Rent/)).toBeVisible();
+  await capture('notice-home');
+  await page.getByRole('button', { name: 'Review' }).click();
+  await expect(page.getByText('Netflix costs more')).toBeVisible();
+  await capture('notices');
 });

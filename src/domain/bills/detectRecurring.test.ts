@@ -5,6 +5,8 @@ import { buildTransaction } from '../testing/ledgerBuilders';
 import { analyzeBills } from './analyzeBills';
 import { createAcceptWrites } from './recurringSuggestion';
 import { runSteps } from './steps';
+import { US_PROFILE } from './testing/householdProfiles';
+import { BRAZIL_PROFILE, GERMANY_PROFILE, JAPAN_PROFILE } from './testing/internationalProfiles';
 import { scoreHouseholds } from './testing/scoreHouseholds';
 
 const MONTHLY_DAYS = ['2026-10-05', '2026-11-05', '2026-12-07', '2027-01-05'];
@@ -167,19 +169,22 @@ test('an accepted suggestion keeps its transactions as payment history', () => {
   ]);
 });
 
-describe('on generated households with three months of statements', () => {
-  const score = scoreHouseholds(5000, 30, 3);
+describe.each([US_PROFILE, BRAZIL_PROFILE, GERMANY_PROFILE, JAPAN_PROFILE])(
+  'on generated $country households with three months of statements',
+  (profile) => {
+    const score = scoreHouseholds(5000, 30, 3, profile);
 
-  test('at least 95% of the suggestions are right', () => {
-    expect(score.foundCount / score.suggestionCount).toBeGreaterThanOrEqual(0.95);
-  });
+    test('at least 95% of the suggestions are right', () => {
+      expect(score.foundCount / score.suggestionCount).toBeGreaterThanOrEqual(0.95);
+    });
 
-  test('at least 90% of the series are found', () => {
-    expect(score.foundCount / score.seriesCount).toBeGreaterThanOrEqual(0.9);
-  });
+    test('at least 90% of the series are found', () => {
+      expect(score.foundCount / score.seriesCount).toBeGreaterThanOrEqual(0.9);
+    });
 
-  test('no bill is wrongly marked paid in the fourth month', () => {
-    expect(score.clearCount).toBeGreaterThan(0);
-    expect(score.wrongMatches).toEqual([]);
-  });
-});
+    test('no bill is wrongly marked paid in the fourth month', () => {
+      expect(score.clearCount).toBeGreaterThan(0);
+      expect(score.wrongMatches).toEqual([]);
+    });
+  },
+);

@@ -145,11 +145,34 @@ function getFitCost({ payments, irregularityCount, meanOffsetDays }: ScheduleFit
   return meanOffsetDays * payments.length + irregularityCount * IRREGULARITY_COST;
 }
 
-/** Returns the schedule that explains the dates of `entries` (oldest first) best, if any may. */
-export function fitSchedule(entries: readonly PayeeEntry[]): ScheduleFit | undefined {
+function computeFit(entries: readonly PayeeEntry[]): ScheduleFit | undefined {
   const [fit] = listHypotheses(entries)
     .map((hypothesis) => alignEntries(hypothesis, entries))
     .sort((left, right) => getFitCost(left) - getFitCost(right));
   if (fit?.repeat.interval !== 12) return fit;
   return { ...fit, repeat: { frequency: 'yearly' } };
+}
+
+interface CachedFit {
+  entries: readonly PayeeEntry[];
+  fit: ScheduleFit | undefined;
+}
+
+// Analysis reruns after every change, which leaves the entries of all other payees identical.
+const fitsByLastEntry = new WeakMap<PayeeEntry, CachedFit[]>();
+
+/** Returns the schedule that explains the dates of `entries` (oldest first) best, if any may. */
+export function fitSchedule(entries: readonly PayeeEntry[]): ScheduleFit | undefined {
+  const lastEntry = entries.at(-1);
+  if (lastEntry === undefined) return undefined;
+  const cachedFits = fitsByLastEntry.get(lastEntry) ?? [];
+  const cached = cachedFits.find(
+    (other) =>
+      other.entries.length === entries.length &&
+      other.entries.every((entry, index) => entry === entries[index]),
+  );
+  if (cached) return cached.fit;
+  const fit = computeFit(entries);
+  fitsByLastEntry.set(lastEntry, [...cachedFits, { entries, fit }]);
+  return fit;
 }

@@ -1,7 +1,7 @@
 import { setPaid } from '../calendar/occurrenceData';
 import { applyItemWrites, createBill } from '../calendar/testing/calendarFixtures';
 import { buildSource } from '../projection/testing/buildSource';
-import { buildTransaction } from '../testing/ledgerBuilders';
+import { buildAccount, buildTransaction } from '../testing/ledgerBuilders';
 import { matchPayments } from './matchPayments';
 import { createAutomaticMatchWrites, createUndoMatchWrites } from './matchWrites';
 import { runSteps } from './steps';
@@ -153,4 +153,40 @@ test('an undone match is neither applied nor suggested again', () => {
     clear: [],
     doubtful: [],
   });
+});
+
+test.each([
+  ['a business account', { isBusiness: true }, {}],
+  ['an account in another currency', { currency: 'BRL' }, { currency: 'BRL', amountMinor: -7290 }],
+])(
+  'a charge in %s is only suggested for a personal bill without an account',
+  (_, account, charge) => {
+    const accounts = [buildAccount(), buildAccount({ id: 'second', ...account })];
+    const transactions = [buildCharge({ accountId: 'second', ...charge })];
+
+    expect(
+      findMatches([{ ...netflix, accountId: undefined }], transactions, { accounts }),
+    ).toMatchObject({ clear: [], doubtful: [{}] });
+  },
+);
+
+test('a bill linked to a loan is paid by the debit in checking', () => {
+  const accounts = [buildAccount(), buildAccount({ id: 'loan', type: 'loan' })];
+  const bill = createBill({ title: 'Rocket Mortgage', accountId: 'loan' });
+  const debit = buildCharge({
+    description: 'ROCKET MORTGAGE 8841',
+    amountMinor: -90_000,
+    category: 'housing',
+  });
+
+  expect(findMatches([bill], [debit], { accounts }).clear).toHaveLength(1);
+});
+
+test('a payment whose transaction was deleted is linked to the one that replaces it', () => {
+  const bill = setPaid(netflix, '2027-01-15', {
+    paidAtMs: Date.parse('2027-01-15'),
+    transactionId: 'deleted',
+  });
+
+  expect(findMatches([bill], [buildCharge()]).clear).toHaveLength(1);
 });

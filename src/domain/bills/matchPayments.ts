@@ -5,18 +5,17 @@ import {
   isPayableKind,
 } from '../calendar/calendarItem';
 import { getPaymentStatus, isTracked } from '../calendar/dueBills';
-import { listLinkedTransactionIds } from '../calendar/linkCandidates';
 import { listOccurrences, type Occurrence } from '../calendar/occurrences';
 import { listSeries } from '../calendar/series';
 import { addDays, type Day, toEpochDay } from '../dates/day';
 import { getLocalDay } from '../dates/timeZone';
-import { appendToGroup } from '../lists/groupBy';
+import { createMissingTransactionTest } from '../projection/createMissingTransactionTest';
 import type { Transaction } from '../transactions/transaction';
 import type { BillSource } from './billSource';
 import { getPeriodDays } from './cadence';
 import { getMatchDismissalId } from './dismissalIds';
-import { getPayeeKey, groupByPayee, type PayeeEntry } from './payeeIndex';
-import { type MatchRating, rateMatch, type SeriesProfile } from './rateMatch';
+import { createMatchIndex, createProfile, type MatchIndex } from './matchIndex';
+import { CLEAR_DISTANCE_DAYS, type MatchRating, rateMatch, type SeriesProfile } from './rateMatch';
 import type { Steps } from './steps';
 
 const HISTORY_DAY_COUNT = 120;
@@ -40,58 +39,6 @@ interface Candidate extends PaymentMatch, MatchRating {
   distanceDays: number;
 }
 
-interface MatchIndex {
-  /** The transactions that pay nothing yet, by epoch day. */
-  unlinkedByDay: Map<number, PayeeEntry[]>;
-  linkedById: Map<string, PayeeEntry>;
-  minGapDaysByGroup: Map<string, number>;
-}
-
-function* createMatchIndex({ ledger, items, today }: BillSource): Steps<MatchIndex> {
-  const range = { start: addDays(today, -HISTORY_DAY_COUNT - MAX_DISTANCE_DAYS), end: today };
-  const groups = yield* groupByPayee(ledger, range);
-  const linkedIds = listLinkedTransactionIds(items);
-  const index: MatchIndex = {
-    unlinkedByDay: new Map(),
-    linkedById: new Map(),
-    minGapDaysByGroup: new Map(),
-  };
-  for (const [groupKey, entries] of groups) {
-    let minGapDays = Infinity;
-    let previousDay = -Infinity;
-    for (const entry of entries) {
-      minGapDays = Math.min(minGapDays, entry.epochDay - previousDay);
-      previousDay = entry.epochDay;
-      if (linkedIds.has(entry.transaction.id)) index.linkedById.set(entry.transaction.id, entry);
-      else appendToGroup(index.unlinkedByDay, entry.epochDay, entry);
-    }
-    index.minGapDaysByGroup.set(groupKey, minGapDays);
-    yield;
-  }
-  return index;
-}
-
-function createProfile(
-  item: CalendarItem,
-  occurrences: Occurrence[],
-  index: MatchIndex,
-): SeriesProfile {
-  const linkedEntries = occurrences.flatMap(
-    ({ payment }) => index.linkedById.get(payment?.transactionId ?? '') ?? [],
-  );
-  const titleKey = getPayeeKey(item.title);
-  // A transaction that was recorded from the item carries its title, not the payee's name.
-  const linkedKeys = linkedEntries
-    .map(({ payeeKey }) => payeeKey)
-    .filter((key) => key !== titleKey);
-  const lastPaid = linkedEntries.at(-1)?.transaction;
-  return {
-    payeeKeys: [...new Set([item.merchantKey ?? '', ...linkedKeys])].filter(Boolean),
-    titleKey,
-    lastPaidMinor: lastPaid && Math.abs(lastPaid.amountMinor),
-  };
-}
-
 /** Lists the epoch days around which a payment is expected: when due, and when it was marked paid. */
 function listExpectedDays({ day, payment }: Occurrence, timeZone: string): number[] {
   return (payment ? [day, getLocalDay(payment.paidAtMs, timeZone)] : [day]).map(toEpochDay);
@@ -110,10 +57,12 @@ function listCandidates(
 
   for (const expectedDay of listExpectedDays(occurrence, timeZone)) {
     for (let offsetDays = -radiusDays; offsetDays <= radiusDays; offsetDays += 1) {
+      const distanceDays = Math.abs(offsetDays);
       for (const entry of index.unlinkedByDay.get(expectedDay + offsetDays) ?? []) {
+        if (distanceDays > CLEAR_DISTANCE_DAYS && !profile.relatedKeys.has(entry.payeeKey))
+          continue;
         const { transaction, groupKey } = entry;
         if (Math.sign(transaction.amountMinor) !== expectedSign) continue;
-        const distanceDays = Math.abs(offsetDays);
         const minGapDays = index.minGapDaysByGroup.get(groupKey) ?? Infinity;
         const isSharedPayee = minGapDays < periodDays * MIN_GAP_RATIO;
         const rating = rateMatch({
@@ -123,6 +72,7 @@ function listCandidates(
           distanceDays,
           isSharedPayee,
           converter,
+          accountsById: index.accountsById,
         });
         if (!rating || dismissals[getMatchDismissalId(occurrence.item, transaction.id)]) continue;
         candidates.push({ ...rating, occurrence, transaction, distanceDays });
@@ -182,21 +132,31 @@ export function* matchPayments(source: BillSource): Steps<PaymentMatches> {
   const { today } = source;
   const moneyItems = source.items.filter(({ kind }) => isMoneyKind(kind));
   if (moneyItems.length === 0) return { clear: [], doubtful: [] };
-  const index = yield* createMatchIndex(source);
+  const range = { start: addDays(today, -HISTORY_DAY_COUNT - MAX_DISTANCE_DAYS), end: today };
+  const index = yield* createMatchIndex(source, range);
   const query = {
     rangeStart: addDays(today, -HISTORY_DAY_COUNT),
     rangeEnd: addDays(today, MAX_DISTANCE_DAYS),
     timeZone: source.timeZone,
   };
 
+  // An automatic payment that lost its transaction is reopened first: see `listOrphanedPayments`.
+  const isTransactionMissing = createMissingTransactionTest(source.ledger);
+  const needsTransaction = ({ payment }: Occurrence): boolean =>
+    payment?.transactionId === undefined ||
+    (!payment.isAutomatic && isTransactionMissing(payment.transactionId));
+
   const candidates: Candidate[] = [];
   const overdue: Occurrence[] = [];
   for (const series of listSeries(moneyItems)) {
     const occurrences = listOccurrences({ items: series, ...query });
+    const profiles = new Map<CalendarItem, SeriesProfile>();
     for (const occurrence of occurrences) {
-      if (occurrence.payment?.transactionId !== undefined) continue;
+      if (!needsTransaction(occurrence)) continue;
       if (getPaymentStatus(occurrence, today) === 'overdue') overdue.push(occurrence);
-      const profile = createProfile(occurrence.item, occurrences, index);
+      const profile =
+        profiles.get(occurrence.item) ?? createProfile(occurrence.item, occurrences, index);
+      profiles.set(occurrence.item, profile);
       candidates.push(...listCandidates(occurrence, profile, index, source));
       yield;
     }

@@ -4,6 +4,7 @@ import { createLinkPaymentWrites, createMarkUnpaidWrites } from '../calendar/pay
 import { listSeries } from '../calendar/series';
 import { MS_PER_DAY } from '../dates/day';
 import { createDocument, type Write } from '../sync/writes';
+import type { BillSource } from './billSource';
 import { getMatchDismissalId } from './dismissalIds';
 import type { PaymentMatch } from './matchPayments';
 
@@ -77,4 +78,32 @@ export function listOrphanedPayments({
     ({ transactionId = '', paidAtMs }) =>
       nowMs - paidAtMs <= REOPEN_WINDOW_MS && !hasTransaction(transactionId),
   ).filter(({ content }) => content.accountId === undefined || hasAccount(content.accountId));
+}
+
+/**
+ * Lists the recent automatic payments that a device wrote without knowing another's answer: the
+ * match was undone there, or its transaction pays something else. The user's own link, or else the
+ * lowest occurrence key, is kept, so that every device reopens the same payments.
+ */
+export function listConflictingPayments(
+  items: readonly CalendarItem[],
+  dismissals: BillSource['dismissals'],
+  nowMs: number,
+): Occurrence[] {
+  const isRecent = ({ paidAtMs }: Payment): boolean => nowMs - paidAtMs <= REOPEN_WINDOW_MS;
+  const usedIds = new Set<string | undefined>();
+  for (const item of listSeries(items).flat()) {
+    for (const payment of Object.values(item.payments ?? {})) {
+      if (!payment.isAutomatic) usedIds.add(payment.transactionId);
+    }
+  }
+  return listAutomaticPayments(items, isRecent)
+    .sort((left, right) => (left.key < right.key ? -1 : 1))
+    .filter(({ item, payment }) => {
+      const { transactionId = '' } = payment ?? {};
+      if (usedIds.has(transactionId) || getMatchDismissalId(item, transactionId) in dismissals)
+        return true;
+      usedIds.add(transactionId);
+      return false;
+    });
 }

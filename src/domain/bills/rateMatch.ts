@@ -1,11 +1,14 @@
+import type { Account } from '../accounts/account';
 import type { Occurrence } from '../calendar/occurrences';
 import type { CategoryId } from '../categories/categoryIds';
+import { isPayingAccount } from '../projection/projectionSource';
 import type { CurrencyConverter } from '../rates/createCurrencyConverter';
+import { isInScope } from '../spending/moneyScope';
 import { isImported, type Transaction } from '../transactions/transaction';
 import { containsKey, type PayeeEntry } from './payeeIndex';
 
 /** A weekend and a public holiday together move a payment by up to this many days. */
-const CLEAR_DISTANCE_DAYS = 5;
+export const CLEAR_DISTANCE_DAYS = 5;
 const FIXED_TOLERANCE = 0.25;
 const VARIABLE_TOLERANCE = 0.5;
 const CATEGORY_TOLERANCE = 0.2;
@@ -28,6 +31,10 @@ export interface SeriesProfile {
   /** The item's merchant key and the payees of its linked transactions. */
   payeeKeys: string[];
   titleKey: string;
+  /** The payees in the ledger that are the same as, or similar to, those keys. */
+  relatedKeys: ReadonlySet<string>;
+  /** The accounts of its linked transactions. */
+  accountIds: string[];
   /** The unsigned amount of the latest linked transaction. */
   lastPaidMinor: number | undefined;
 }
@@ -40,6 +47,7 @@ export interface MatchInput {
   /** Whether the payee also charges the account between this series' occurrences. */
   isSharedPayee: boolean;
   converter: CurrencyConverter;
+  accountsById: ReadonlyMap<string | undefined, Account>;
 }
 
 export interface MatchRating {
@@ -64,7 +72,7 @@ function getDeviation({ occurrence, entry, profile, converter }: MatchInput): nu
 
 export function comparePayee(
   { payeeKeys, titleKey }: Pick<SeriesProfile, 'payeeKeys' | 'titleKey'>,
-  { payeeKey }: PayeeEntry,
+  { payeeKey }: Pick<PayeeEntry, 'payeeKey'>,
 ): 'same' | 'similar' | 'different' {
   if (payeeKey === '') return 'different';
   if (payeeKey === titleKey || payeeKeys.includes(payeeKey)) return 'same';
@@ -132,6 +140,25 @@ function rateDifferentPayee(
   return isLikelyCategory && deviation <= CATEGORY_TOLERANCE ? 'doubtful' : undefined;
 }
 
+/** Whether the transaction is in the account that pays the item or, without one, in a likely one. */
+function isExpectedAccount({ occurrence, entry, profile, accountsById }: MatchInput): boolean {
+  const { content } = occurrence;
+  const { transaction } = entry;
+  if (content.accountId === transaction.accountId) return true;
+  const linked = accountsById.get(content.accountId);
+  const isOwnCardBill = linked?.type === 'card' && content.category === 'transfer';
+  if (linked && !linked.isArchived && isPayingAccount(linked) && !isOwnCardBill) return false;
+  if (profile.accountIds.includes(transaction.accountId)) return true;
+
+  // The same payee often charges a user's business, or their account in another country, too.
+  const scope = isInScope('business', linked, content) ? 'business' : 'personal';
+  const { currency = transaction.currency } = content;
+  return (
+    isInScope(scope, accountsById.get(transaction.accountId), transaction) &&
+    (currency === transaction.currency || currency === transaction.original?.currency)
+  );
+}
+
 const RATE_FUNCTIONS_BY_SIMILARITY = {
   same: rateSamePayee,
   similar: rateSimilarPayee,
@@ -142,11 +169,13 @@ const RATE_FUNCTIONS_BY_SIMILARITY = {
 export function rateMatch(input: MatchInput): MatchRating | undefined {
   const { occurrence, entry, profile, distanceDays } = input;
   const { transaction } = entry;
-  const payee = comparePayee(profile, entry);
-  const isOtherAccount =
-    (occurrence.content.accountId ?? transaction.accountId) !== transaction.accountId;
+  const payee = profile.relatedKeys.has(entry.payeeKey)
+    ? comparePayee(profile, entry)
+    : 'different';
   const isNear = distanceDays <= CLEAR_DISTANCE_DAYS;
-  if (payee === 'different' && (isOtherAccount || !isNear)) return undefined;
+  if (payee === 'different' && !isNear) return undefined;
+  const isOtherAccount = !isExpectedAccount(input);
+  if (payee === 'different' && isOtherAccount) return undefined;
 
   const deviation = getDeviation(input);
   const confidence = RATE_FUNCTIONS_BY_SIMILARITY[payee](input, deviation);

@@ -3,12 +3,13 @@ import { getCurrentBalance, isInRecordedBalance } from '../accounts/balances';
 import type { ItemContent, Payment } from '../calendar/calendarItem';
 import { getPaymentStatus, getSignedAmountMinor, isTracked } from '../calendar/dueBills';
 import type { Occurrence } from '../calendar/occurrences';
-import { addDays, type Day } from '../dates/day';
+import { addDays, addMonths, type Day, getFirstDay, getMonth } from '../dates/day';
 import { getLocalDay } from '../dates/timeZone';
 import { MATCH_WINDOW_DAYS } from '../imports/matchEntries';
 import { listTransactionsInRange } from '../transactions/listTransactionsInRange';
 import type { Transaction } from '../transactions/transaction';
 import { getLastCoveredDay } from './accountActivity';
+import { createMissingTransactionTest } from './createMissingTransactionTest';
 import { findBilledCard } from './findBilledCard';
 import { findPayingAccount } from './findPayingAccount';
 import { listOpenOccurrences, LOOKBACK_DAY_COUNT } from './openOccurrences';
@@ -17,6 +18,9 @@ import {
   PROJECTION_DAY_COUNT,
   type ProjectionSource,
 } from './projectionSource';
+
+/** A payment's transaction is at most this many days older than the occurrence or its payment. */
+const MAX_PAYMENT_LEAD_DAYS = 14;
 
 /**
  * `due`: unpaid, including overdue. `uncleared`: paid, but not in the balance yet. `assumed`: past
@@ -47,6 +51,9 @@ export interface ExpectedFlows {
 interface FlowContext extends ProjectionSource {
   fundedAccounts: FundedAccount[];
   coveredDays: Map<string, Day | undefined>;
+  /** From this day on, a payment's transaction lies in the months that are always loaded. */
+  firstVerifiableDay: Day;
+  isTransactionMissing: (id: string) => boolean;
   futureTransactions: Transaction[];
 }
 
@@ -80,6 +87,28 @@ function listPossiblePayers(
   );
 }
 
+/** Whether the payment has no transaction, or lost it to a deletion or an undone import. */
+function isUnlinked(
+  { day, content }: Occurrence,
+  { transactionId, paidAtMs }: Payment,
+  context: FlowContext,
+): boolean {
+  if (transactionId === undefined) return true;
+  if (day < context.firstVerifiableDay || !context.isTransactionMissing(transactionId))
+    return false;
+  // Deleting an account removes its transactions, but no other account owes their amounts.
+  const hasAccount = context.accounts.some(({ id }) => id === (content.accountId ?? id));
+  return hasAccount && getLocalDay(paidAtMs, context.timeZone) >= context.firstVerifiableDay;
+}
+
+/** Whether a doubtful match may be most of this payday, which would then count twice. */
+function mayHaveArrived({ key, content }: Occurrence, context: FlowContext): boolean {
+  const transaction = context.unconfirmedPayments?.[key];
+  if (content.kind !== 'payday' || transaction === undefined) return false;
+  const { amountMinor = 0, currency } = content;
+  return transaction.currency !== currency || transaction.amountMinor * 2 >= amountMinor;
+}
+
 function getFlowStatus(
   occurrence: Occurrence,
   account: Account,
@@ -87,19 +116,19 @@ function getFlowStatus(
 ): FlowStatus | undefined {
   const { payment, day } = occurrence;
   const status = getPaymentStatus(occurrence, context.today);
+  if (mayHaveArrived(occurrence, context)) return undefined;
   if (status === 'due' || status === 'overdue') return 'due';
   if (status === 'untracked') {
     const coveredDay = context.coveredDays.get(account.id) ?? day;
     return account.source !== 'manual' && day > coveredDay ? 'assumed' : undefined;
   }
   if (payment === undefined) return undefined;
-  const isUncleared =
-    payment.transactionId === undefined
-      ? isTracked(occurrence) &&
-        !listPossiblePayers(occurrence, account, context).some((payer) =>
-          hasNewerBalance(payer, payment, context.timeZone),
-        )
-      : context.futureTransactions.some(({ id }) => id === payment.transactionId);
+  const isUncleared = isUnlinked(occurrence, payment, context)
+    ? isTracked(occurrence) &&
+      !listPossiblePayers(occurrence, account, context).some((payer) =>
+        hasNewerBalance(payer, payment, context.timeZone),
+      )
+    : context.futureTransactions.some(({ id }) => id === payment.transactionId);
   return isUncleared ? 'uncleared' : undefined;
 }
 
@@ -168,7 +197,15 @@ function createFlowContext(source: ProjectionSource): FlowContext {
       return balanceDay !== undefined && date > balanceDay;
     },
   );
-  return { ...source, fundedAccounts, coveredDays, futureTransactions };
+  const firstLoadedDay = getFirstDay(addMonths(getMonth(today), -1));
+  return {
+    ...source,
+    fundedAccounts,
+    coveredDays,
+    futureTransactions,
+    firstVerifiableDay: addDays(firstLoadedDay, MAX_PAYMENT_LEAD_DAYS),
+    isTransactionMissing: createMissingTransactionTest(ledger),
+  };
 }
 
 function computeExpectedFlows(source: ProjectionSource): ExpectedFlows {

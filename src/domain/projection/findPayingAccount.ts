@@ -1,9 +1,5 @@
-import type { AccountType } from '../accounts/account';
 import type { ItemContent } from '../calendar/calendarItem';
-import { type FundedAccount, isSpendingAccount } from './projectionSource';
-
-/** A bill linked to a loan or an investment pays into that account, not from it. */
-const PAYING_TYPES: AccountType[] = ['checking', 'savings', 'cash', 'card'];
+import { type FundedAccount, isPayingAccount, isSpendingAccount } from './projectionSource';
 
 /**
  * Returns the account that the item's money leaves or enters. Without a usable linked account it is
@@ -16,7 +12,7 @@ export function findPayingAccount(
 ): FundedAccount | undefined {
   const linked = accounts.find(({ account }) => account.id === content.accountId);
   const isBilledCard = isCardBill && linked?.account.type === 'card';
-  if (linked && !isBilledCard && PAYING_TYPES.includes(linked.account.type)) return linked;
+  if (linked && !isBilledCard && isPayingAccount(linked.account)) return linked;
 
   const isBusiness = content.isBusiness ?? linked?.account.isBusiness ?? false;
   const getRank = ({ account }: FundedAccount): number =>

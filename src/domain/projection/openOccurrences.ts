@@ -1,6 +1,11 @@
 import { type CalendarItem, isMoneyKind } from '../calendar/calendarItem';
 import { isTracked, listOverdue } from '../calendar/dueBills';
-import { createOccurrence, listOccurrences, type Occurrence } from '../calendar/occurrences';
+import {
+  compareOccurrences,
+  createOccurrence,
+  listOccurrences,
+  type Occurrence,
+} from '../calendar/occurrences';
 import { listSeries } from '../calendar/series';
 import { addDays, type Day } from '../dates/day';
 import { PROJECTION_DAY_COUNT } from './projectionSource';
@@ -20,16 +25,33 @@ function listUnlinkedPayments(items: readonly CalendarItem[]): Occurrence[] {
   return occurrences.filter((occurrence) => occurrence.isPaid && isTracked(occurrence));
 }
 
-/** Lists each money occurrence that may still change a balance in the projected days, once. */
-export function listOpenOccurrences(allItems: readonly CalendarItem[], today: Day): Occurrence[] {
-  const items = allItems.filter(({ kind }) => isMoneyKind(kind));
+function computeOpenOccurrences(item: CalendarItem, today: Day): Occurrence[] {
+  const items = [item];
   const rangeStart = addDays(today, -LOOKBACK_DAY_COUNT);
   const rangeEnd = addDays(today, PROJECTION_DAY_COUNT);
   // Money kinds are all-day, so the time zone has no effect.
   const occurrences = listOccurrences({ items, rangeStart, rangeEnd, timeZone: 'UTC' });
-  const earlierOverdue = listOverdue(items, rangeStart);
   const otherPayments = listUnlinkedPayments(items).filter(
     ({ day }) => day < rangeStart || day > rangeEnd,
   );
-  return [...earlierOverdue, ...otherPayments, ...occurrences];
+  return [...listOverdue(items, rangeStart), ...otherPayments, ...occurrences];
+}
+
+// Items are immutable, and a change replaces few of them.
+const occurrenceCache = new WeakMap<CalendarItem, { today: Day; occurrences: Occurrence[] }>();
+
+function getOpenOccurrences(item: CalendarItem, today: Day): Occurrence[] {
+  const cached = occurrenceCache.get(item);
+  if (cached?.today === today) return cached.occurrences;
+  const occurrences = computeOpenOccurrences(item, today);
+  occurrenceCache.set(item, { today, occurrences });
+  return occurrences;
+}
+
+/** Lists each money occurrence that may still change a balance in the projected days, in order. */
+export function listOpenOccurrences(items: readonly CalendarItem[], today: Day): Occurrence[] {
+  return listSeries(items.filter(({ kind }) => isMoneyKind(kind)))
+    .flat()
+    .flatMap((item) => getOpenOccurrences(item, today))
+    .sort(compareOccurrences);
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { setPaid } from '../calendar/occurrenceData';
 import { listOccurrences } from '../calendar/occurrences';
 import { createBill, createRef, payItems } from '../calendar/testing/calendarFixtures';
 import { addDays } from '../dates/day';
@@ -141,4 +142,62 @@ test('marking any bill of the period paid changes neither left to spend nor the 
     }),
     { seed: 9, numRuns: 50 },
   );
+});
+
+test('a bill of an account without a balance does not lower another account', () => {
+  const accounts = [
+    buildFundedAccount(200_000),
+    buildFundedAccount(0, { id: 'second', balance: undefined }),
+  ];
+
+  expect(
+    getBalanceMinor({ accounts, items: [createBill({ accountId: 'second' })] }, '2027-01-15'),
+  ).toBe(200_000);
+});
+
+test('a paid bill whose transaction was deleted stays deducted', () => {
+  const bill = setPaid(createBill(), '2027-01-15', {
+    paidAtMs: Date.parse('2027-01-11'),
+    transactionId: 'deleted',
+  });
+
+  expect(getLeftToSpend(buildSource({ items: [bill] }), 'free').total.amountMinor).toBe(110_000);
+});
+
+describe('with an unanswered doubtful match', () => {
+  function buildDoubtfulSource(balanceMinor, item, transactionFields) {
+    const transaction = buildTransaction({ date: '2027-01-11', ...transactionFields });
+    const source = buildSource({
+      accounts: [buildFundedAccount(balanceMinor)],
+      items: [item],
+      transactions: [transaction],
+    });
+    return { ...source, unconfirmedPayments: { [`${item.id}:${item.start}`]: transaction } };
+  }
+
+  test('a shortfall that the match would remove names the bill', () => {
+    const source = buildDoubtfulSource(100_000, createBill(), { amountMinor: -90_000 });
+
+    expect(projectBalances(source).shortfalls[0].unconfirmedBills).toMatchObject([
+      { day: '2027-01-15' },
+    ]);
+  });
+
+  test('a shortfall that would remain names no bill', () => {
+    const source = buildDoubtfulSource(50_000, createBill(), { amountMinor: -90_000 });
+
+    expect(projectBalances(source).shortfalls[0].unconfirmedBills).toEqual([]);
+  });
+
+  test('a salary that the user typed in early is not projected again', () => {
+    const source = buildDoubtfulSource(0, buildPayday(), { amountMinor: 265_000 });
+
+    expect(getBalanceAfter(source, '2027-01-25', 'free').total.amountMinor).toBe(265_000);
+  });
+
+  test('a small refund from the employer leaves the salary projected', () => {
+    const source = buildDoubtfulSource(0, buildPayday(), { amountMinor: 5000 });
+
+    expect(getBalanceAfter(source, '2027-01-25', 'free').total.amountMinor).toBe(270_000);
+  });
 });

@@ -1,10 +1,15 @@
 import type { Account } from '../accounts/account';
 import type { Occurrence } from '../calendar/occurrences';
-import { addDays, type Day, diffDays } from '../dates/day';
+import { addDays, type Day, diffDays, toEpochDay } from '../dates/day';
 import type { PlanId } from '../plans/planLimits';
 import { type CurrencyTotals, getCurrencyTotals } from './currencyTotals';
 import { getExpectedFlows } from './expectedFlows';
-import { isSpendingAccount, PROJECTION_DAY_COUNT, type ProjectionSource } from './projectionSource';
+import {
+  isPayingAccount,
+  isSpendingAccount,
+  PROJECTION_DAY_COUNT,
+  type ProjectionSource,
+} from './projectionSource';
 
 interface Change {
   key: string;
@@ -36,6 +41,8 @@ export interface Shortfall {
   balanceMinor: number;
   /** Whether the balance was zero or more on the day before. */
   isFirstDay: boolean;
+  /** The bills with a doubtful match, when confirming them would remove the shortfall. */
+  unconfirmedBills: Occurrence[];
 }
 
 export interface Projection {
@@ -55,9 +62,16 @@ function groupChangesByAccount(source: ProjectionSource): Map<string, Change[]> 
   for (const { id, accountId, date, description, amountMinor } of futureTransactions) {
     groups.get(accountId)?.push({ key: id, day: date, title: description, amountMinor });
   }
+  // A bill or payday of an account without a balance does not move another account.
+  const unfundedIds = new Set<string | undefined>(
+    source.accounts
+      .filter((account) => isPayingAccount(account) && !account.isArchived && !account.balance)
+      .map(({ id }) => id),
+  );
   for (const { occurrence, account, day, amountMinor } of flows) {
     if (amountMinor === null || futureIds.has(occurrence.payment?.transactionId)) continue;
     const { key, content } = occurrence;
+    if (unfundedIds.has(content.accountId) && content.category !== 'transfer') continue;
     groups.get(account.id)?.push({ key, day, title: content.title, amountMinor, occurrence });
   }
   return groups;
@@ -65,23 +79,43 @@ function groupChangesByAccount(source: ProjectionSource): Map<string, Change[]> 
 
 function listDailyBalances(currentMinor: number, changes: Change[], today: Day): number[] {
   const netAmountsMinor = Array<number>(PROJECTION_DAY_COUNT + 1).fill(0);
+  const firstEpochDay = toEpochDay(today);
   for (const { day, amountMinor } of changes) {
-    const dayIndex = diffDays(day, today);
+    const dayIndex = toEpochDay(day) - firstEpochDay;
     netAmountsMinor[dayIndex] = (netAmountsMinor[dayIndex] ?? 0) + amountMinor;
   }
   let balanceMinor = currentMinor;
   return netAmountsMinor.map((netMinor) => (balanceMinor += netMinor));
 }
 
-function listShortfalls(projection: AccountProjection, today: Day): Shortfall[] {
-  const { account, currentMinor, balancesMinor } = projection;
+function listShortfalls(
+  projection: AccountProjection,
+  { today, unconfirmedPayments = {} }: ProjectionSource,
+): Shortfall[] {
+  const { account, currentMinor, balancesMinor, changes } = projection;
   if (account.type === 'card' || account.type === 'loan') return [];
+  const unconfirmedChanges = changes.filter(
+    ({ key, amountMinor }) => amountMinor < 0 && key in unconfirmedPayments,
+  );
   const shortfalls: Shortfall[] = [];
   balancesMinor.forEach((balanceMinor, dayIndex) => {
     const previousMinor = balancesMinor[dayIndex - 1] ?? currentMinor;
     if (balanceMinor >= 0 || balanceMinor >= previousMinor) return;
     const day = addDays(today, dayIndex);
-    shortfalls.push({ account, day, balanceMinor, isFirstDay: previousMinor >= 0 });
+    const dueChanges = unconfirmedChanges.filter((change) => change.day <= day);
+    const confirmedMinor = dueChanges.reduce(
+      (sum, change) => sum - change.amountMinor,
+      balanceMinor,
+    );
+    const unconfirmedBills =
+      confirmedMinor >= 0 ? dueChanges.flatMap(({ occurrence }) => occurrence ?? []) : [];
+    shortfalls.push({
+      account,
+      day,
+      balanceMinor,
+      isFirstDay: previousMinor >= 0,
+      unconfirmedBills,
+    });
   });
   return shortfalls;
 }
@@ -97,7 +131,7 @@ function computeProjection(source: ProjectionSource): Projection {
     const balancesMinor = listDailyBalances(balanceMinor, changes, source.today);
     return { account, currentMinor: balanceMinor, balancesMinor, changes };
   });
-  const shortfalls = accounts.flatMap((projection) => listShortfalls(projection, source.today));
+  const shortfalls = accounts.flatMap((projection) => listShortfalls(projection, source));
   return { accounts, shortfalls: shortfalls.sort(compareDays) };
 }
 

@@ -3,6 +3,7 @@ import type { Ledger } from '../accounts/ledger';
 import type { CalendarItem } from '../calendar/calendarItem';
 import type { Day } from '../dates/day';
 import type { CurrencyConverter } from '../rates/createCurrencyConverter';
+import type { Transaction } from '../transactions/transaction';
 
 /** The number of days after today that are projected. */
 export const PROJECTION_DAY_COUNT = 90;
@@ -13,6 +14,8 @@ export interface ProjectionSource {
   /** Needs last month, this month, future months and each account's balance month loaded. */
   ledger: Ledger;
   items: readonly CalendarItem[];
+  /** By occurrence key: the transaction of each doubtful match that the user has yet to answer. */
+  unconfirmedPayments?: Readonly<Record<string, Transaction>>;
   converter: CurrencyConverter;
   today: Day;
   timeZone: string;
@@ -27,4 +30,9 @@ export interface FundedAccount {
 /** Whether the account holds money for everyday spending. */
 export function isSpendingAccount({ type }: Account): boolean {
   return type === 'checking' || type === 'cash';
+}
+
+/** A bill linked to a loan or an investment pays into that account, not from it. */
+export function isPayingAccount({ type }: Account): boolean {
+  return type === 'checking' || type === 'savings' || type === 'cash' || type === 'card';
 }

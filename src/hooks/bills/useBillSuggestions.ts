@@ -23,10 +23,11 @@ export function useDoubtfulMatches(): PaymentMatch[] {
   const calendarItems = useDataStore((state) => state.calendarItems);
   return useMemo(
     () =>
-      matches.filter(({ occurrence: { item, originalDay }, transaction }) => {
+      matches.filter(({ occurrence: { item, originalDay, payment }, transaction }) => {
         const storedItem = calendarItems[item.id];
         const isOpen =
-          storedItem && storedItem.payments?.[originalDay]?.transactionId === undefined;
+          storedItem &&
+          storedItem.payments?.[originalDay]?.transactionId === payment?.transactionId;
         return isOpen && !dismissals[getMatchDismissalId(item, transaction.id)];
       }),
     [matches, dismissals, calendarItems],

@@ -17,15 +17,22 @@ export function ShortfallBanner({ shortfall, onDismiss }: ShortfallBannerProps):
   const format = useFormat();
   const navigation = useNavigation();
 
+  const isUnconfirmed = shortfall.unconfirmedBills.length > 0;
+  const reviewAction = {
+    label: t('projection.review'),
+    onPress: () => navigation.navigate('Bills'),
+  };
+  const projectionAction = {
+    label: t('projection.shortfall.action'),
+    onPress: () => navigation.navigate('Projection', { accountId: shortfall.account.id }),
+  };
+
   return (
     <Banner
-      tone="negative"
+      tone={isUnconfirmed ? 'caution' : 'negative'}
       icon="trending-down"
       {...describeShortfall(shortfall, t, format)}
-      action={{
-        label: t('projection.shortfall.action'),
-        onPress: () => navigation.navigate('Projection', { accountId: shortfall.account.id }),
-      }}
+      action={isUnconfirmed ? reviewAction : projectionAction}
       onDismiss={onDismiss}
     />
   );

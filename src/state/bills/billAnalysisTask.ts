@@ -2,7 +2,11 @@ import { shallow } from 'zustand/shallow';
 
 import { analyzeBills } from '../../domain/bills/analyzeBills';
 import type { PaymentMatch } from '../../domain/bills/matchPayments';
-import { createAutomaticMatchWrites, listOrphanedPayments } from '../../domain/bills/matchWrites';
+import {
+  createAutomaticMatchWrites,
+  listConflictingPayments,
+  listOrphanedPayments,
+} from '../../domain/bills/matchWrites';
 import type { CalendarItem } from '../../domain/calendar/calendarItem';
 import { createMarkUnpaidWrites } from '../../domain/calendar/paymentWrites';
 import type { Write } from '../../domain/sync/writes';
@@ -11,10 +15,11 @@ import { commitWrites, getTransaction } from '../dataActions';
 import { useDataStore } from '../dataStore';
 import {
   getProjectionSource,
+  selectProjectionInputs,
   subscribeToProjectionSource,
 } from '../projection/getProjectionSource';
 import { getServices } from '../serviceRegistry';
-import { INITIAL_BILL_STATE, useBillStore } from './billStore';
+import { type BillState, INITIAL_BILL_STATE, useBillStore } from './billStore';
 import { runInSlices } from './runInSlices';
 
 /** Keeps the analysis out of the frame that handles a tap, and joins a burst of changes. */
@@ -34,13 +39,15 @@ function canWriteMatches(): boolean {
 }
 
 function createReopenWrites(items: readonly CalendarItem[], nowMs: number): Write[] {
-  const { accounts } = useDataStore.getState();
-  return listOrphanedPayments({
+  const { accounts, dismissals } = useDataStore.getState();
+  const orphans = listOrphanedPayments({
     items,
     nowMs,
     hasTransaction: (id) => getTransaction(id) !== undefined,
     hasAccount: (id) => id in accounts,
-  })
+  });
+  // An orphan can be in conflict too, and is reopened once.
+  return (orphans.length > 0 ? orphans : listConflictingPayments(items, dismissals, nowMs))
     .slice(0, MAX_CHANGES_PER_COMMIT)
     .flatMap((occurrence) => createMarkUnpaidWrites(items, occurrence));
 }
@@ -60,6 +67,17 @@ async function applyMatches(
   useBillStore.setState({
     unannouncedMatches: matches.filter(({ occurrence }) => !occurrence.isPaid),
   });
+}
+
+/** Keeps the stored object when nothing changed, because a new one recomputes the projection. */
+function getUnconfirmedPayments(
+  matches: readonly PaymentMatch[],
+): BillState['unconfirmedPayments'] {
+  const previous = useBillStore.getState().unconfirmedPayments;
+  const next = Object.fromEntries(
+    matches.map(({ occurrence, transaction }) => [occurrence.key, transaction]),
+  );
+  return shallow(previous, next) ? previous : next;
 }
 
 /** Marks clearly matched bills paid and keeps the suggestions current. A session task. */
@@ -82,14 +100,20 @@ export function startBillAnalysis(): () => void {
     const analysis = await runInSlices(analyzeBills(source), () => runNumber !== runCount);
     if (analysis === undefined || runNumber !== runCount) return;
     const { matches, suggestions } = analysis;
-    useBillStore.setState({ isAnalyzed: true, doubtfulMatches: matches.doubtful, suggestions });
+    useBillStore.setState({
+      isAnalyzed: true,
+      doubtfulMatches: matches.doubtful,
+      unconfirmedPayments: getUnconfirmedPayments(matches.doubtful),
+      suggestions,
+    });
     unapplied = { items: source.items, matches: matches.clear };
     applyIfPossible();
   }
 
   function handleChange(): void {
-    const { isHistoryLoaded, dismissals } = useDataStore.getState();
-    const nextInputs = [isHistoryLoaded, dismissals, getProjectionSource()];
+    const data = useDataStore.getState();
+    const { isHistoryLoaded, dismissals } = data;
+    const nextInputs = [isHistoryLoaded, dismissals, ...selectProjectionInputs(data)];
     if (shallow(nextInputs, inputs)) {
       applyIfPossible();
       return;

@@ -1,34 +1,30 @@
-import { ALL_DAY_REMINDER_TIME } from '../../domain/calendar/planReminders';
-import { addDays } from '../../domain/dates/day';
-import { toEpochMs } from '../../domain/dates/timeZone';
+import { getNoticeDismissalId } from '../../domain/bills/dismissalIds';
+import { getWarningTimeMs } from '../../domain/projection/getWarningTimeMs';
 import { projectBalances } from '../../domain/projection/projectBalances';
 import { i18n } from '../../i18n/i18n';
 import { describeShortfall } from '../../i18n/projectionText';
 import type { NotificationSource } from '../reminders/notificationSource';
-import { getProjectionSource, selectProjectionInputs } from './getProjectionSource';
-
-const WARNING_LEAD_DAYS = 3;
+import { getProjectionSource } from './getProjectionSource';
 
 export const shortfallNotificationSource: NotificationSource = {
-  selectInputs: (data) => [data.isDownloadComplete, ...selectProjectionInputs(data)],
-  listNotifications({ data, timeZone, format, areAmountsHidden }) {
+  selectInputs: (data) => [data.isDownloadComplete, data.dismissals, getProjectionSource()],
+  listNotifications({ data, nowMs, timeZone, format, areAmountsHidden }) {
     if (!data.isDownloadComplete) return [];
-    return projectBalances(getProjectionSource())
-      .shortfalls.filter(({ isFirstDay }) => isFirstDay)
-      .map((shortfall) => {
-        const { account, day } = shortfall;
-        const { title, message } = describeShortfall(shortfall, i18n.t, format);
-        return {
-          id: `shortfall:${account.id}:${day}`,
-          channel: 'alerts',
-          title,
-          body: areAmountsHidden ? format.formatDay(day) : message,
-          data: { route: 'Projection', accountId: account.id },
-          fireAtMs: toEpochMs(
-            `${addDays(day, -WARNING_LEAD_DAYS)}T${ALL_DAY_REMINDER_TIME}`,
-            timeZone,
-          ),
-        };
-      });
+    return projectBalances(getProjectionSource()).shortfalls.flatMap((shortfall) => {
+      const { account, day, isFirstDay } = shortfall;
+      if (!isFirstDay) return [];
+      const isDismissed = getNoticeDismissalId('shortfall', account.id, day) in data.dismissals;
+      const fireAtMs = getWarningTimeMs(day, nowMs, timeZone, { isDismissed });
+      if (fireAtMs === undefined) return [];
+      const { title, message } = describeShortfall(shortfall, i18n.t, format);
+      return {
+        id: `shortfall:${account.id}:${day}`,
+        channel: 'alerts',
+        title,
+        body: areAmountsHidden ? format.formatDay(day) : message,
+        data: { route: 'Projection', accountId: account.id },
+        fireAtMs,
+      };
+    });
   },
 };

@@ -10,7 +10,7 @@ import {
 } from '../../dates/day';
 import { buildAccount } from '../../testing/ledgerBuilders';
 import type { Transaction } from '../../transactions/transaction';
-import { SERIES_PROFILES, type SeriesProfile, SHOP_PROFILES } from './householdProfiles';
+import { type HouseholdProfile, type SeriesProfile, US_PROFILE } from './householdProfiles';
 
 export interface Household {
   accounts: Account[];
@@ -80,9 +80,14 @@ function listSeriesRows(
   });
 }
 
-function listPurchaseRows(random: Random, start: Day, end: Day): Row[] {
+function listPurchaseRows(
+  random: Random,
+  shops: HouseholdProfile['shops'],
+  start: Day,
+  end: Day,
+): Row[] {
   const rows: Row[] = [];
-  for (const [pattern, countPerMonth, prices] of SHOP_PROFILES) {
+  for (const [pattern, countPerMonth, prices] of shops) {
     const dailyChance = (countPerMonth * (0.4 + random() * 1.2)) / 30;
     const accountId = random() < 0.7 ? 'card' : 'checking';
     for (let date = start; date <= end; date = addDays(date, 1)) {
@@ -106,11 +111,23 @@ function fillPattern(random: Random, { pattern, date }: Row): string {
 }
 
 /** Generates the statements of one household, categorised as an import would, from `start` to `end`. */
-export function generateHousehold(seed: number, start: Day, end: Day): Household {
+export function generateHousehold(
+  seed: number,
+  start: Day,
+  end: Day,
+  { country, currency, series, shops } = US_PROFILE,
+): Household {
   const random = createRandom(seed);
   const accounts = [
-    buildAccount({ source: 'statement' }),
-    buildAccount({ id: 'card', name: 'Card', type: 'card', source: 'statement' }),
+    buildAccount({ source: 'statement', country, currency }),
+    buildAccount({
+      id: 'card',
+      name: 'Card',
+      type: 'card',
+      source: 'statement',
+      country,
+      currency,
+    }),
   ];
   const household: Household = { accounts, transactions: [], truthById: new Map() };
 
@@ -119,7 +136,7 @@ export function generateHousehold(seed: number, start: Day, end: Day): Household
     const id = `row-${household.transactions.length}`;
     const description = fillPattern(random, row);
     const accountType = accountId === 'card' ? 'card' : 'checking';
-    const category = suggestCategory({ description, amountMinor, country: 'US', accountType });
+    const category = suggestCategory({ description, amountMinor, country, accountType });
     household.transactions.push({
       id,
       accountId,
@@ -127,14 +144,14 @@ export function generateHousehold(seed: number, start: Day, end: Day): Household
       amountMinor,
       description,
       category,
-      currency: 'USD',
+      currency,
       source: 'statement',
       createdAtMs: 0,
     });
     return id;
   }
 
-  for (const alternatives of SERIES_PROFILES) {
+  for (const alternatives of series) {
     const profile = alternatives[pickInteger(random, 0, alternatives.length - 1)];
     if (!profile || random() < 0.25) continue;
     for (const row of listSeriesRows(random, profile, start, end)) {
@@ -145,6 +162,6 @@ export function generateHousehold(seed: number, start: Day, end: Day): Household
       });
     }
   }
-  listPurchaseRows(random, start, end).forEach(addRow);
+  listPurchaseRows(random, shops, start, end).forEach(addRow);
   return household;
 }

@@ -14,7 +14,7 @@ const monthlyCharge = { cadence: 'monthly', accountId: 'card', lagDays: 1 } as c
 
 /** A household has at most one series of each row. */
 // prettier-ignore
-export const SERIES_PROFILES: SeriesProfile[][] = [
+const SERIES_PROFILES: SeriesProfile[][] = [
   [
     { ...monthlyDebit, pattern: 'ACME CORP PAYROLL PPD ID: ##########', cadence: 'biweekly', amountMinor: 190_000, variation: 0.03 },
     { ...monthlyDebit, pattern: 'NORTHWIND LLC DIRECT DEP ######', cadence: 'semimonthly', amountMinor: 240_000 },
@@ -53,7 +53,7 @@ type ShopProfile = [
 
 /** Ordinary purchases. Some repeat a price, or share a payee or an amount with a series. */
 // prettier-ignore
-export const SHOP_PROFILES: ShopProfile[] = [
+const SHOP_PROFILES: ShopProfile[] = [
   ['STARBUCKS STORE #####', 10, [450, 450, 575, 625]], ['MTA*NYCT PAYGO', 14, [290]],
   ['WHOLE FOODS MARKET #####', 5, { min: 1500, max: 16_000 }], ['TRADER JOE S ###', 3, { min: 2000, max: 9000 }],
   ['COSTCO WHSE ####', 1, { min: 12_000, max: 26_000 }], ['SHELL OIL ###########', 2.5, [4000, 4000, 5000, 4312, 3877]],
@@ -67,3 +67,17 @@ export const SHOP_PROFILES: ShopProfile[] = [
   ['ZELLE TO JAMIE LIN CONF# @@@@@@@@', 0.8, [2000, 5000, 12_000, 4300]], ['PAYPAL *OLDTOWNBOOKS', 0.6, { min: 700, max: 4000 }],
   ['PARKMOBILE ###', 1.5, [250, 400, 800]], ['STEAMGAMES.COM ##########', 0.7, [999, 1499, 1999, 5999]],
 ];
+
+export interface HouseholdProfile {
+  country: string;
+  currency: string;
+  series: SeriesProfile[][];
+  shops: ShopProfile[];
+}
+
+export const US_PROFILE: HouseholdProfile = {
+  country: 'US',
+  currency: 'USD',
+  series: SERIES_PROFILES,
+  shops: SHOP_PROFILES,
+};

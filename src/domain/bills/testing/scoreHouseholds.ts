@@ -6,6 +6,7 @@ import { matchPayments } from '../matchPayments';
 import { createAcceptWrites, type RecurringSuggestion } from '../recurringSuggestion';
 import { runSteps } from '../steps';
 import { generateHousehold, type Household } from './generateHousehold';
+import { type HouseholdProfile, US_PROFILE } from './householdProfiles';
 
 const MAX_DUE_DAY_ERROR = 5;
 
@@ -39,11 +40,21 @@ function findSeriesName(
 }
 
 /** Imports `monthCount` months, accepts the right suggestions, then imports one more month. */
-function scoreHousehold(seed: number, monthCount: number, score: HouseholdScore): void {
+function scoreHousehold(
+  seed: number,
+  monthCount: number,
+  profile: HouseholdProfile,
+  score: HouseholdScore,
+): void {
   const firstMonth = addMonths('2026-01', seed % 12);
   const importEnd = getLastDay(addMonths(firstMonth, monthCount - 1));
   const nextImportEnd = getLastDay(addMonths(firstMonth, monthCount));
-  const household = generateHousehold(seed, getFirstDay(firstMonth), addDays(nextImportEnd, 14));
+  const household = generateHousehold(
+    seed,
+    getFirstDay(firstMonth),
+    addDays(nextImportEnd, 14),
+    profile,
+  );
   const { accounts, truthById } = household;
   const [history = [], transactions = []] = [importEnd, nextImportEnd].map((end) =>
     household.transactions.filter(({ date }) => date <= end),
@@ -98,6 +109,7 @@ export function scoreHouseholds(
   firstSeed: number,
   householdCount: number,
   monthCount: number,
+  profile = US_PROFILE,
 ): HouseholdScore {
   const score: HouseholdScore = {
     seriesCount: 0,
@@ -111,6 +123,6 @@ export function scoreHouseholds(
     wrongMatches: [],
   };
   for (let index = 0; index < householdCount; index += 1)
-    scoreHousehold(firstSeed + index, monthCount, score);
+    scoreHousehold(firstSeed + index, monthCount, profile, score);
   return score;
 }
