@@ -45,6 +45,15 @@ const nodeProject = {
   moduleNameMapper: { '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs' },
 };
 
+// Metro resolves these to their sources. In their CommonJS builds, Babel compiles worklets wrongly.
+const WORKLET_PACKAGE_SOURCES = {
+  '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+  '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
+  '^react-native-gesture-handler/ReanimatedSwipeable$':
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+};
+
 function createPhoneProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   // The preset's watch plugins are a global option, which Jest rejects inside a project.
@@ -54,6 +63,7 @@ function createPhoneProject(platform) {
     displayName: platform,
     modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
     testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
+    moduleNameMapper: { ...preset.moduleNameMapper, ...WORKLET_PACKAGE_SOURCES },
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
