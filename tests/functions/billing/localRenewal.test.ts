@@ -1,16 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
 import { renewSubscriptions } from '../../../dev/billing/renewSubscriptions';
-import { createTestServices, createTestUser } from '../support/testUsers';
-import { readSubscription } from './billingFixtures';
+import { adminFirestore } from '../../../dev/seed/emulatorAdmin';
 
 async function renewOverduePlan(fields = {}) {
-  const email = `${randomUUID()}@example.com`;
-  const { id } = await createTestUser({ email, plan: 'pro', planRenewsAtMs: 1, ...fields });
-  await renewSubscriptions(
-    createTestServices().firestore.collection('users').where('email', '==', email),
-  );
-  return readSubscription(id);
+  const users = adminFirestore.collection('users');
+  const reference = users.doc();
+  const email = `${reference.id}@example.com`;
+  await reference.set({ email, plan: 'pro', planRenewsAtMs: 1, ...fields });
+  await renewSubscriptions(users.where('email', '==', email));
+  return (await reference.get()).data();
 }
 
 test('the local checkout renews an overdue plan', async () => {
