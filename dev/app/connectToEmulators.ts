@@ -13,7 +13,7 @@ import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../stack/addresses';
 import { IS_BROWSER } from './devStore';
 
 /** The emulators run on the machine that serves the bundle. */
-export function getEmulatorHost(): string {
+function getEmulatorHost(): string {
   const host = IS_BROWSER ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
   return host === undefined || host === 'localhost' ? LOOPBACK_HOST : host;
 }

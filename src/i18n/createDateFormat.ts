@@ -34,7 +34,6 @@ const MONTH_STYLES = {
   /** January, or January 2026 outside the current year */
   long: { month: 'long' },
   /** Jan 2027 */
-  shortWithYear: { month: 'short', year: 'numeric' },
   /** January 2027 */
   withYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

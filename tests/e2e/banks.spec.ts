@@ -5,13 +5,10 @@ import { buildBudget } from '../../src/domain/budgets/testing/buildBudget';
 import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
 import { allowAccess, chooseBank, getBankControls, openConsentPage } from './support/bankSteps';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/getButton';
 import { endSubscription, subscribe } from './support/planSteps';
 
 const SAMPLE_ROW_COUNT = 96;
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function expectToast(page: Page, text: string) {
   await expect(page.getByRole('status').filter({ hasText: text })).toBeVisible();

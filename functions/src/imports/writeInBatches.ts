@@ -1,16 +1,10 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { splitIntoChunks } from '../../../src/domain/lists/splitIntoChunks';
 import { lockActiveUser } from '../shared/userDocuments';
 
 const BATCH_SIZE = 400;
 const PARALLEL_TASK_COUNT = 4;
-
-export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
-  const chunkCount = Math.ceil(items.length / chunkSize);
-  return Array.from({ length: chunkCount }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
 
 /** Runs one transaction for each item, a few at a time. None commits once the user is being deleted. */
 export async function runUserTransactions<Item>(

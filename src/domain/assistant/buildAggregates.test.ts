@@ -1,4 +1,4 @@
-import { runSteps } from '../bills/steps';
+import { runSteps } from '../bills/testing/runSteps';
 import { buildBudget } from '../budgets/testing/buildBudget';
 import { createBill } from '../calendar/testing/calendarFixtures';
 import { buildGoal } from '../goals/testing/buildGoal';

@@ -4,9 +4,9 @@ import { buildSource } from '../projection/testing/buildSource';
 import { buildTransaction } from '../testing/ledgerBuilders';
 import { analyzeBills } from './analyzeBills';
 import { createAcceptWrites } from './recurringSuggestion';
-import { runSteps } from './steps';
 import { US_PROFILE } from './testing/householdProfiles';
 import { BRAZIL_PROFILE, GERMANY_PROFILE, JAPAN_PROFILE } from './testing/internationalProfiles';
+import { runSteps } from './testing/runSteps';
 import { scoreHouseholds } from './testing/scoreHouseholds';
 
 const MONTHLY_DAYS = ['2026-10-05', '2026-11-05', '2026-12-07', '2027-01-05'];

@@ -4,7 +4,7 @@ import { buildSource } from '../projection/testing/buildSource';
 import { buildAccount, buildTransaction } from '../testing/ledgerBuilders';
 import { matchPayments } from './matchPayments';
 import { createAutomaticMatchWrites, createUndoMatchWrites } from './matchWrites';
-import { runSteps } from './steps';
+import { runSteps } from './testing/runSteps';
 
 const netflix = createBill({
   id: 'netflix',

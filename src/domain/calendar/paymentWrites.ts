@@ -61,7 +61,7 @@ export function createLinkPaymentWrites(
   });
 }
 
-export function getPaymentCategory({ category, kind }: ItemContent): CategoryId {
+function getPaymentCategory({ category, kind }: ItemContent): CategoryId {
   if (category !== undefined) return category;
   if (kind === 'payday') return 'income';
   return kind === 'subscription' ? 'subscriptions' : 'other';

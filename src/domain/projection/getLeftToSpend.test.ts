@@ -1,6 +1,6 @@
 import { createAutomaticMatchWrites } from '../bills/matchWrites';
 import { matchPayments } from '../bills/matchPayments';
-import { runSteps } from '../bills/steps';
+import { runSteps } from '../bills/testing/runSteps';
 import { setPaid } from '../calendar/occurrenceData';
 import { applyItemWrites, createBill } from '../calendar/testing/calendarFixtures';
 import { buildTransaction } from '../testing/ledgerBuilders';

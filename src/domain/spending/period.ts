@@ -4,12 +4,11 @@ import {
   createDay,
   diffDays,
   diffMonths,
+  getClampedDay,
   getDayOfMonth,
-  getDaysInMonth,
   getFirstDay,
   getLastDay,
   getMonth,
-  getMonthNumber,
   getWeekday,
   getYear,
   type Day,
@@ -56,8 +55,7 @@ function getCorrespondingDay(period: Period, day: Day): Day {
     return addDays(day, -(diffDays(period.end, period.start) + 1));
   }
   const month = addMonths(getMonth(day), period.unit === 'month' ? -1 : -12);
-  const dayOfMonth = Math.min(getDayOfMonth(day), getDaysInMonth(month));
-  return createDay(getYear(month), getMonthNumber(month), dayOfMonth);
+  return getClampedDay(month, getDayOfMonth(day));
 }
 
 /**

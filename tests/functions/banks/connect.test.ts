@@ -1,7 +1,8 @@
 import { submitConsent } from '../../../dev/banks/submitConsent';
 import { MS_PER_HOUR } from '../../../src/domain/dates/day';
 import { buildAccount } from '../../../src/domain/testing/ledgerBuilders';
-import { createBankUser, createConnectedUser, withErrorCode } from './createBankUser';
+import { buildErrorMatcher } from '../support/buildErrorMatcher';
+import { createBankUser, createConnectedUser } from './createBankUser';
 import {
   createCustomer,
   createLocalAccount,
@@ -44,14 +45,16 @@ test('no stored document holds a token or the CPF in plain text', async () => {
 test.each([undefined, '529.982.247-24'])('the CPF %p is refused in Brazil', async (cpf) => {
   const user = await createBankUser();
 
-  await expect(user.start('BR', { cpf })).rejects.toMatchObject(withErrorCode('banks/invalid-cpf'));
+  await expect(user.start('BR', { cpf })).rejects.toMatchObject(
+    buildErrorMatcher('banks/invalid-cpf'),
+  );
 });
 
 test('an institution that the operator has not configured is refused', async () => {
   const user = await createBankUser();
 
   await expect(user.start('US', { institutionId: 'uk-bank' })).rejects.toMatchObject(
-    withErrorCode('banks/unknown-institution'),
+    buildErrorMatcher('banks/unknown-institution'),
   );
 });
 
@@ -60,7 +63,7 @@ test('without configuration, no institution is listed and none can be connected'
   user.services.banks.loadConfiguration = async () => undefined;
 
   expect(await user.call('bankInstitutions', {})).toEqual({ institutions: [] });
-  await expect(user.start('US')).rejects.toMatchObject(withErrorCode('common/not-configured'));
+  await expect(user.start('US')).rejects.toMatchObject(buildErrorMatcher('common/not-configured'));
 });
 
 test('the list of institutions holds no credentials', async () => {
@@ -77,7 +80,7 @@ test("another user's state is refused, and stays valid for its owner", async () 
   const response = await owner.authorize(await createCustomer('US'));
 
   await expect(otherUser.complete(response)).rejects.toMatchObject(
-    withErrorCode('banks/authorization-expired'),
+    buildErrorMatcher('banks/authorization-expired'),
   );
   await expect(owner.complete(response)).resolves.toHaveProperty('connectionId');
 });
@@ -88,7 +91,7 @@ test('a state is accepted only once', async () => {
   await user.complete(response);
 
   await expect(user.complete(response)).rejects.toMatchObject(
-    withErrorCode('banks/authorization-expired'),
+    buildErrorMatcher('banks/authorization-expired'),
   );
 });
 
@@ -98,7 +101,7 @@ test('a state expires after an hour', async () => {
   user.advanceClock(MS_PER_HOUR);
 
   await expect(user.complete(response)).rejects.toMatchObject(
-    withErrorCode('banks/authorization-expired'),
+    buildErrorMatcher('banks/authorization-expired'),
   );
 });
 
@@ -107,7 +110,7 @@ test('a declined consent stores no connection', async () => {
   const response = await submitConsent((await user.start('BR')).url, 'nobody', 'deny');
 
   await expect(user.complete(response)).rejects.toMatchObject(
-    withErrorCode('banks/consent-denied'),
+    buildErrorMatcher('banks/consent-denied'),
   );
   expect(await user.list('bankConnections')).toEqual([]);
 });
@@ -116,7 +119,9 @@ test('a consent without accounts is refused and revoked', async () => {
   const user = await createBankUser();
   const customer = await createCustomer('US', { accounts: [] });
 
-  await expect(user.connect(customer)).rejects.toMatchObject(withErrorCode('banks/no-accounts'));
+  await expect(user.connect(customer)).rejects.toMatchObject(
+    buildErrorMatcher('banks/no-accounts'),
+  );
   expect(await customer.controls.getStatus()).toMatchObject({ activeConsentCount: 0 });
 });
 
@@ -161,7 +166,7 @@ test('an account in another currency cannot be attached', async () => {
 
   await expect(
     createConnectedUser('US', {}, { documents, accountId: 'euro' }),
-  ).rejects.toMatchObject(withErrorCode('banks/cannot-attach'));
+  ).rejects.toMatchObject(buildErrorMatcher('banks/cannot-attach'));
 });
 
 test('two bank accounts cannot attach to one account', async () => {
@@ -170,5 +175,5 @@ test('two bank accounts cannot attach to one account', async () => {
 
   await expect(
     createConnectedUser('US', { accounts }, { documents, accountId: 'checking' }),
-  ).rejects.toMatchObject(withErrorCode('banks/cannot-attach'));
+  ).rejects.toMatchObject(buildErrorMatcher('banks/cannot-attach'));
 });

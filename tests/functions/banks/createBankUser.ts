@@ -91,7 +91,3 @@ export async function createConnectedUser(
     sync: () => user.call('bankSync', { connectionId }),
   };
 }
-
-export function withErrorCode(code: string) {
-  return { details: { code } };
-}

@@ -3,7 +3,8 @@ import { syncDueConnections } from '../../../functions/src/banks/sync/syncDueCon
 import { acquireLease, writeWithLease } from '../../../functions/src/banks/sync/syncLease';
 import { BANK_COUNTRIES } from '../../../src/domain/banks/bankCountries';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../../src/domain/dates/day';
-import { createConnectedUser, withErrorCode } from './createBankUser';
+import { buildErrorMatcher } from '../support/buildErrorMatcher';
+import { createConnectedUser } from './createBankUser';
 import {
   createCustomer,
   createLocalAccount,
@@ -25,8 +26,8 @@ describe.each(BANK_COUNTRIES)('a %s connection', (country) => {
     await user.sync();
     await user.customer.controls.expireConsents();
 
-    await expect(user.sync()).rejects.toMatchObject(withErrorCode('banks/needs-reauth'));
-    await expect(user.sync()).rejects.toMatchObject(withErrorCode('banks/needs-reauth'));
+    await expect(user.sync()).rejects.toMatchObject(buildErrorMatcher('banks/needs-reauth'));
+    await expect(user.sync()).rejects.toMatchObject(buildErrorMatcher('banks/needs-reauth'));
 
     expect(await user.getConnection()).toMatchObject({ status: 'needs_reauth' });
     expect(await user.list('transactions')).toHaveLength(1);
@@ -90,7 +91,7 @@ test('an outage sets the status to error, without an alert', async () => {
   const user = await createConnectedUser('US');
   await user.customer.controls.update({ isDown: true });
 
-  await expect(user.sync()).rejects.toMatchObject(withErrorCode('banks/unavailable'));
+  await expect(user.sync()).rejects.toMatchObject(buildErrorMatcher('banks/unavailable'));
 
   expect(await user.getConnection()).toMatchObject({ status: 'error' });
   expect(user.services.pushSender.calls).toEqual([]);
@@ -130,7 +131,7 @@ test('Brazil allows three extra syncs a day', async () => {
   await user.sync();
   await user.sync();
 
-  await expect(user.sync()).rejects.toMatchObject(withErrorCode('banks/sync-limit'));
+  await expect(user.sync()).rejects.toMatchObject(buildErrorMatcher('banks/sync-limit'));
   user.advanceClock(MS_PER_DAY);
   await user.sync();
   await expect(user.sync()).resolves.toEqual({ addedCount: 0 });
@@ -140,7 +141,7 @@ test('a second sync is refused while one is running', async () => {
   const user = await createConnectedUser('US');
   await acquireLease(user.services, user.id, user.connectionId);
 
-  await expect(user.sync()).rejects.toMatchObject(withErrorCode('banks/sync-in-progress'));
+  await expect(user.sync()).rejects.toMatchObject(buildErrorMatcher('banks/sync-in-progress'));
 });
 
 test('a running sync cannot write after a disconnection', async () => {

@@ -243,13 +243,13 @@ test('a sync that dies midway resumes without loss or duplicates', async () => {
   const countRows = async () =>
     (await user.reference.collection('transactions').count().get()).data().count;
   // Once some rows are stored, every later commit fails, including the one that releases the lease.
-  const dyingFirestore = Object.create(firestore);
-  dyingFirestore.runTransaction = async (update) => {
+  const failingFirestore = Object.create(firestore);
+  failingFirestore.runTransaction = async (update) => {
     if ((await countRows()) > 0) throw new Error('The process died');
     return firestore.runTransaction(update);
   };
   await expect(
-    syncConnection({ ...user.services, firestore: dyingFirestore }, user.id, user.connectionId),
+    syncConnection({ ...user.services, firestore: failingFirestore }, user.id, user.connectionId),
   ).rejects.toThrow('The process died');
   expect(await countRows()).toBeLessThan(1_700);
   user.advanceClock(LEASE_DURATION_MS);

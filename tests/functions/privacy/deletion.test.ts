@@ -1,8 +1,9 @@
 import { createDeletionFunctions } from '../../../functions/src/deletion/createDeletionFunctions';
 import { getPendingDeletions } from '../../../functions/src/deletion/pendingDeletions';
 import { createUserFunctions } from '../../../functions/src/users/createUserFunctions';
-import { createConnectedUser, withErrorCode } from '../banks/createBankUser';
+import { createConnectedUser } from '../banks/createBankUser';
 import { getLocalBankGateway, setUpLocalBanks } from '../banks/localBankFixtures';
+import { buildErrorMatcher } from '../support/buildErrorMatcher';
 import { createTestServices, runCallable, TEST_NOW_MS } from '../support/testUsers';
 import { createCompleteUser, listDescendantPaths } from './createCompleteUser';
 
@@ -47,12 +48,12 @@ async function interruptAmongCollections(userId) {
     .spyOn(firestore, 'recursiveDelete')
     .mockImplementationOnce(recursiveDelete)
     .mockRejectedValueOnce(new Error('Interrupted'));
-  await expect(deleteUser(userId)).rejects.toMatchObject(withErrorCode('common/server-error'));
+  await expect(deleteUser(userId)).rejects.toMatchObject(buildErrorMatcher('common/server-error'));
 }
 
 async function interruptBeforeSignIn(userId) {
   jest.spyOn(auth, 'deleteUser').mockRejectedValueOnce(new Error('Interrupted'));
-  await expect(deleteUser(userId)).rejects.toMatchObject(withErrorCode('common/server-error'));
+  await expect(deleteUser(userId)).rejects.toMatchObject(buildErrorMatcher('common/server-error'));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -98,12 +99,14 @@ test('another user is untouched, even when the request names them', async () => 
 });
 
 test('a request without the confirmation is refused', async () => {
-  await expect(deleteUser('user', {})).rejects.toMatchObject(withErrorCode('common/invalid-input'));
+  await expect(deleteUser('user', {})).rejects.toMatchObject(
+    buildErrorMatcher('common/invalid-input'),
+  );
 });
 
 test('a request without an ID token is refused', async () => {
   await expect(deleteUser(undefined)).rejects.toMatchObject(
-    withErrorCode('common/unauthenticated'),
+    buildErrorMatcher('common/unauthenticated'),
   );
 });
 
@@ -165,7 +168,7 @@ test('createUser finishes a deletion that left only the sign-in, and recreates n
   await interruptBeforeSignIn(user.id);
 
   await expect(createUserDocument(user.id)).rejects.toMatchObject(
-    withErrorCode('common/user-deleted'),
+    buildErrorMatcher('common/user-deleted'),
   );
 
   expect(await readStoredState(user)).toEqual(NOTHING_STORED);

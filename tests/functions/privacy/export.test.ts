@@ -5,8 +5,9 @@ import { strFromU8, unzipSync } from 'fflate';
 import { createExportFunctions } from '../../../functions/src/export/createExportFunctions';
 import { readUserData } from '../../../functions/src/export/readUserData';
 import { COLLECTION_NAMES } from '../../../src/domain/sync/collections';
-import { createConnectedUser, withErrorCode } from '../banks/createBankUser';
+import { createConnectedUser } from '../banks/createBankUser';
 import { setUpLocalBanks } from '../banks/localBankFixtures';
+import { buildErrorMatcher } from '../support/buildErrorMatcher';
 import { createTestServices, createTestUser, runCallable } from '../support/testUsers';
 import { createCompleteUser } from './createCompleteUser';
 
@@ -91,6 +92,6 @@ test('an export that a deletion overtakes fails instead of being incomplete', as
 
 test('a request without an ID token is refused', async () => {
   await expect(exportFiles(undefined)).rejects.toMatchObject(
-    withErrorCode('common/unauthenticated'),
+    buildErrorMatcher('common/unauthenticated'),
   );
 });

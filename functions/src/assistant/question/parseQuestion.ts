@@ -41,7 +41,7 @@ export interface ParsedQuestion extends ConsumedPeriods {
   isFullyRecognized: boolean;
 }
 
-export const DEFAULT_FIRST_DAY_OF_WEEK = 1;
+const DEFAULT_FIRST_DAY_OF_WEEK = 1;
 const SHORT_WORD = /[a-z]{3}|[一-鿿]{2}|[ァ-ヶ]{3}/;
 const CONTENT_WORD = /[a-z]{6}|[ァ-ヶ]{3}|[一-鿿]{3}/;
 

@@ -6,11 +6,12 @@ import type {
 } from 'firebase-admin/firestore';
 
 import type { Account } from '../../../../src/domain/accounts/account';
+import { splitIntoChunks } from '../../../../src/domain/lists/splitIntoChunks';
 import type { Transaction } from '../../../../src/domain/transactions/transaction';
 import { createCategorizer } from '../../imports/createCategorizer';
 import { isUnmatchedEntry, listNearbyTransactions } from '../../imports/listNearbyTransactions';
 import { createSkippedRowTombstone } from '../../imports/skippedRows';
-import { runUserTransactions, splitIntoChunks } from '../../imports/writeInBatches';
+import { runUserTransactions } from '../../imports/writeInBatches';
 import type { CoreServices } from '../../shared/serverServices';
 import {
   createTombstone,

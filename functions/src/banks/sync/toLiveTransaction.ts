@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import type { Account } from '../../../../src/domain/accounts/account';
 import { getMerchantCodeCategory } from '../../../../src/domain/banks/getMerchantCodeCategory';
 import type { CategoryId } from '../../../../src/domain/categories/categoryIds';
@@ -7,6 +5,7 @@ import { truncateText } from '../../../../src/domain/text/truncateText';
 import type { Transaction } from '../../../../src/domain/transactions/transaction';
 import { MAX_TITLE_LENGTH } from '../../../../src/domain/validation/fields';
 import type { Categorizer } from '../../imports/createCategorizer';
+import { getSha256Hex } from '../../shared/getSha256Hex';
 import type { ProviderTransaction } from '../providers/bankProvider';
 
 interface ImportContext {
@@ -17,7 +16,7 @@ interface ImportContext {
 }
 
 export function getLiveTransactionId(accountId: string, bankTransactionId: string): string {
-  const hash = createHash('sha256').update(`${accountId}/${bankTransactionId}`).digest('hex');
+  const hash = getSha256Hex(`${accountId}/${bankTransactionId}`);
   return `live-${hash.slice(0, 32)}`;
 }
 

@@ -1,9 +1,10 @@
 import type { CollectionReference, DocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Day } from '../../../../src/domain/dates/day';
+import { splitIntoChunks } from '../../../../src/domain/lists/splitIntoChunks';
 import { truncateText } from '../../../../src/domain/text/truncateText';
 import { MAX_TITLE_LENGTH } from '../../../../src/domain/validation/fields';
-import { runUserTransactions, splitIntoChunks } from '../../imports/writeInBatches';
+import { runUserTransactions } from '../../imports/writeInBatches';
 import type { StatementRow } from './prepareRows';
 import type { StatementStore } from './storedStatement';
 

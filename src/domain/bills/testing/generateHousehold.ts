@@ -2,11 +2,11 @@ import type { Account } from '../../accounts/account';
 import { suggestCategory } from '../../categories/suggestCategory';
 import {
   addDays,
-  type Day,
-  getDaysInMonth,
+  getClampedDay,
   getMonth,
   getWeekday,
   listMonths,
+  type Day,
 } from '../../dates/day';
 import { buildAccount } from '../../testing/ledgerBuilders';
 import type { Transaction } from '../../transactions/transaction';
@@ -50,10 +50,7 @@ function listDueDays(random: Random, { cadence }: SeriesProfile, start: Day, end
   const monthDays =
     cadence === 'monthly' ? [pickInteger(random, 1, 31)] : random() < 0.5 ? [1, 15] : [15, 31];
   return listMonths(getMonth(start), getMonth(end)).flatMap((month) =>
-    monthDays.map(
-      (monthDay) =>
-        `${month}-${String(Math.min(monthDay, getDaysInMonth(month))).padStart(2, '0')}`,
-    ),
+    monthDays.map((monthDay) => getClampedDay(month, monthDay)),
   );
 }
 

@@ -4,9 +4,9 @@ import { buildSource } from '../../projection/testing/buildSource';
 import { detectRecurring } from '../detectRecurring';
 import { matchPayments } from '../matchPayments';
 import { createAcceptWrites, type RecurringSuggestion } from '../recurringSuggestion';
-import { runSteps } from '../steps';
 import { generateHousehold, type Household } from './generateHousehold';
 import { type HouseholdProfile, US_PROFILE } from './householdProfiles';
+import { runSteps } from './runSteps';
 
 const MAX_DUE_DAY_ERROR = 5;
 
