@@ -316,3 +316,21 @@ test('a bill switched to business is paid with business money', async ({ app, pa
     .poll(() => app.readDocuments('transactions'), { timeout: 30_000 })
     .toMatchObject([{ amountMinor: -900_00, isBusiness: true }]);
 });
+
+test('the business scope of Bills leaves out personal suggestions', async ({ app, page }) => {
+  const transactions = ['2026-10-20', '2026-11-20', '2026-12-20'].map((date) =>
+    buildTransaction({ id: date, date, description: 'Netflix', amountMinor: -15_49 }),
+  );
+  await app.open({
+    user: BUSINESS_USER,
+    now: NOW,
+    documents: { accounts: [buildAccount()], calendarItems: [createBill()], transactions },
+  });
+  await app.navigate('Bills');
+  const suggestion = page.getByTestId('suggestion-row').locator('visible=true');
+  await expect(suggestion).toContainText('Netflix');
+
+  await page.getByRole('radio', { name: 'Business' }).click();
+
+  await expect(suggestion).toHaveCount(0);
+});

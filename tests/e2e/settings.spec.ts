@@ -197,7 +197,9 @@ test('a device whose sign-in is lost after the deletion clears its data and remi
 }) => {
   const user = await app.open(WITH_RENT_REMINDER);
   await expect.poll(() => app.listScheduledNotifications()).not.toEqual([]);
-  await page.goto('about:blank');
+  // Closes the app, so that it cannot learn of the deletion with its still valid token.
+  await page.route('**/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/closed');
   await adminFirestore.recursiveDelete(adminFirestore.doc(`users/${user.id}`));
   await adminAuth.deleteUser(user.id);
 

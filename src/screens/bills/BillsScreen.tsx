@@ -71,7 +71,7 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactElement 
         <BillNoticeBanner key={notice.dismissalId} notice={notice} />
       ))}
       <DoubtfulMatches />
-      <RecurringSuggestions startsCollapsed={hasSeries} />
+      <RecurringSuggestions scope={scope} startsCollapsed={hasSeries} />
       <BillGroups series={series} />
       <RecentMatches />
       {hasSeries && (

@@ -8,9 +8,11 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { Section } from '../../components/lists/Section';
 import { Text } from '../../components/Text';
 import type { RecurringSuggestion } from '../../domain/bills/recurringSuggestion';
+import { isInScope, type MoneyScope } from '../../domain/spending/moneyScope';
 import { useRecurringSuggestions } from '../../hooks/bills/useBillSuggestions';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { acceptSuggestions } from '../../state/bills/billActions';
+import { useDataStore } from '../../state/dataStore';
 import { dismissSuggestion } from '../../state/dismissalActions';
 import { getServices } from '../../state/serviceRegistry';
 import { SuggestionRow } from './SuggestionRow';
@@ -19,12 +21,17 @@ const COLLAPSED_COUNT = 3;
 
 /** `startsCollapsed` leaves room for the content below. */
 export function RecurringSuggestions({
+  scope = 'all',
   startsCollapsed = false,
 }: {
+  scope?: MoneyScope;
   startsCollapsed?: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const suggestions = useRecurringSuggestions();
+  const accounts = useDataStore((state) => state.accounts);
+  const suggestions = useRecurringSuggestions().filter(({ content }) =>
+    isInScope(scope, accounts[content.accountId ?? ''], content),
+  );
   const { run } = useAsyncAction();
   const [isCollapsed, setIsCollapsed] = useState(startsCollapsed);
   if (suggestions.length === 0) return null;
