@@ -33,7 +33,6 @@ const MONTH_STYLES = {
   name: { month: 'long' },
   /** January, or January 2026 outside the current year */
   long: { month: 'long' },
-  /** Jan 2027 */
   /** January 2027 */
   withYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -6,13 +6,10 @@ import {
 import { createBill } from '../../src/domain/calendar/testing/calendarFixtures';
 import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/getButton';
 
 const BUSINESS_USER = { plan: 'business' } as const;
 const NOW = '2027-01-11T10:00';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function fillField(page, name, text) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
