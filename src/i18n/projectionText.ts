@@ -19,7 +19,10 @@ export function describeShortfall(
   t: TFunction,
   format: Format,
 ): { title: string; message: string } {
-  const amount = format.formatMoney(balanceMinor, account.currency);
+  // A word joiner keeps the line from breaking between the minus sign and the currency symbol.
+  const amount = format
+    .formatMoney(balanceMinor, account.currency)
+    .replace('\u2212', '\u2212\u2060');
   const titles = [...new Set(unconfirmedBills.map(({ content }) => content.title))].join(', ');
   const values = { amount, day: format.formatDay(day), titles };
   return {

@@ -127,5 +127,6 @@ test('notices', async ({ app, page, capture }) => {
   await capture('notice-home');
   await page.getByRole('button', { name: 'Review' }).click();
   await expect(page.getByText('Netflix costs more')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'See what is due' })).toBeVisible();
   await capture('notices');
 });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +16,7 @@ export function ShortfallBanner({ shortfall, onDismiss }: ShortfallBannerProps):
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const isOnBillsScreen = useRoute().name === 'Bills';
 
   const isUnconfirmed = shortfall.unconfirmedBills.length > 0;
   const reviewAction = {
@@ -32,7 +33,7 @@ export function ShortfallBanner({ shortfall, onDismiss }: ShortfallBannerProps):
       tone={isUnconfirmed ? 'caution' : 'negative'}
       icon="trending-down"
       {...describeShortfall(shortfall, t, format)}
-      action={isUnconfirmed ? reviewAction : projectionAction}
+      action={isUnconfirmed && !isOnBillsScreen ? reviewAction : projectionAction}
       onDismiss={onDismiss}
     />
   );
