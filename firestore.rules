@@ -111,8 +111,7 @@ service cloud.firestore {
           && user.get('areAmountsHidden', false) is bool;
       }
 
-      // A device that lost its sign-in learns of the user's deletion from the absent document.
-      allow get: if isOwner() || resource == null;
+      allow get: if isOwner();
       allow update: if canWrite()
         && changesOnly(['language', 'homeCountry', 'displayCurrency', 'timeZone', 'isTimeZoneFixed',
           'firstDayOfWeek', 'billReminderOffsets', 'areAmountsHidden'])

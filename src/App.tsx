@@ -17,7 +17,6 @@ import { registerServices } from './state/serviceRegistry';
 import { startSession } from './state/sessionLifecycle';
 import { useSessionStore } from './state/sessionStore';
 import { SESSION_TASKS } from './state/sessionTasks';
-import { startDeletedUserCleanup } from './state/settings/deletedUserCleanup';
 import { FONT_ASSETS } from './theme/fonts';
 
 void preventAutoHideAsync();
@@ -37,10 +36,8 @@ export function App({ services }: { services: Services }): ReactElement | null {
     );
     // The language is synced first, because session tasks translate notifications when they start.
     const stopLanguageSync = startLanguageSync();
-    const stopDeletedUserCleanup = startDeletedUserCleanup();
     const stopSession = startSession(SESSION_TASKS);
     return () => {
-      stopDeletedUserCleanup();
       stopSession();
       stopLanguageSync();
     };

@@ -5,21 +5,13 @@ import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 /** The version of the offline copy and the queue. A change to either needs a migration. */
 export const FORMAT_VERSION = 1;
 
-const USERS_KEY_PREFIX = 'kalends/users/';
-
 /** Every stored value that belongs to `userId` has a key with this prefix. */
 export function getUserKeyPrefix(userId: string): string {
-  return `${USERS_KEY_PREFIX}${userId}/`;
+  return `kalends/users/${userId}/`;
 }
 
 export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-}
-
-export async function listStoredUserIds(storage: KeyValueStorage): Promise<string[]> {
-  const keys = await listKeys(storage, USERS_KEY_PREFIX);
-  const { length } = USERS_KEY_PREFIX;
-  return [...new Set(keys.map((key) => key.slice(length, key.indexOf('/', length))))];
 }
 
 export async function clearUserStorage(storage: KeyValueStorage, userId: string): Promise<void> {

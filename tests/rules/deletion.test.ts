@@ -1,5 +1,5 @@
 import { COLLECTION_NAMES } from '../../src/domain/sync/collections';
-import { assertFails, assertSucceeds, setUpRulesEnvironment } from './rulesEnvironment';
+import { assertFails, setUpRulesEnvironment } from './rulesEnvironment';
 
 const { createUser } = setUpRulesEnvironment();
 const SUBCOLLECTION_NAMES = COLLECTION_NAMES.filter((name) => name !== 'users');
@@ -10,11 +10,11 @@ test('the owner cannot take back the deletion marker', async () => {
   await assertFails(owner.update('', { isDeleting: false }));
 });
 
-test('a signed-out device can read that the user document is gone', async () => {
+test('a signed-out device cannot read that the user document is gone', async () => {
   const { signedOut, runAsServer } = await createUser();
   await runAsServer((server) => server.remove(''));
 
-  await assertSucceeds(signedOut.get(''));
+  await assertFails(signedOut.get(''));
 });
 
 test('a signed-out device cannot read the document of a user who is being deleted', async () => {
