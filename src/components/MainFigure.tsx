@@ -18,6 +18,7 @@ interface MainFigureProps extends MoneyOptions {
 }
 
 const FRACTION_SCALE = 0.6;
+const MIN_FRACTION_FONT_SIZE = 12;
 /** An upper bound of the mean glyph advance in an amount, relative to the font size. */
 const GLYPH_WIDTH_RATIO = 0.6;
 
@@ -49,6 +50,10 @@ export function MainFigure({
     size,
     Math.floor(availableWidth / (glyphCount * GLYPH_WIDTH_RATIO)) || size,
   );
+  const fractionFontSize = Math.max(
+    fontSize * FRACTION_SCALE,
+    Math.min(fontSize, MIN_FRACTION_FONT_SIZE),
+  );
   const fontStyle = {
     fontSize,
     lineHeight: Math.round(size * 1.2),
@@ -74,7 +79,7 @@ export function MainFigure({
         <Text
           variant="figure"
           color="textSecondary"
-          style={[fontStyle, { fontSize: fontSize * FRACTION_SCALE }]}
+          style={[fontStyle, { fontSize: fractionFontSize }]}
         >
           {displayed.fractionText}
         </Text>

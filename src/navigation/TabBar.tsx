@@ -98,5 +98,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.full,
   },
   activeTab: { backgroundColor: getTint(colors.text, 0.08) },
-  label: { minWidth: 50, textAlign: 'center', letterSpacing: -0.2 },
+  label: { minWidth: 38, textAlign: 'center', letterSpacing: -0.2 },
 }));

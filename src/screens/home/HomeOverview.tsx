@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
+import { useBillNotices } from '../../hooks/bills/useBillNotices';
 import { SPACING } from '../../theme/metrics';
+import { BillNoticeBanner } from '../bills/BillNoticeBanner';
+import { BillReviewBanner } from './BillReviewBanner';
 import { DuplicatePaymentSection } from './DuplicatePaymentSection';
-import { HomeBillNotice } from './HomeBillNotice';
 import { LeftToSpendCard } from './LeftToSpendCard';
 import { MonthSpendingCard } from './MonthSpendingCard';
 import { NetWorthCard } from './NetWorthCard';
@@ -17,6 +19,7 @@ import { TodaySection } from './TodaySection';
 export function HomeOverview({ hasAccounts }: { hasAccounts: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [notice] = useBillNotices();
 
   return (
     <>
@@ -39,10 +42,11 @@ export function HomeOverview({ hasAccounts }: { hasAccounts: boolean }): ReactEl
           />
         </ListGroup>
       )}
-      <HomeBillNotice />
+      {notice && <BillNoticeBanner notice={notice} />}
       <DuplicatePaymentSection />
       <TodaySection />
       <NextBillsSection />
+      {!notice && <BillReviewBanner />}
     </>
   );
 }

@@ -63,7 +63,7 @@ function Figures({ leftToSpend }: { leftToSpend: LeftToSpend }): ReactElement {
           color={amountMinor < 0 ? 'negative' : 'text'}
         />
       ))}
-      <Text variant="secondary">{describeSpendingPeriod(leftToSpend, t, format)}</Text>
+      <Text variant="caption">{describeSpendingPeriod(leftToSpend, t, format)}</Text>
       {staleSince && (
         <Text variant="secondary" color="caution">
           {t('projection.leftToSpend.balanceFrom', { day: format.formatDay(staleSince, 'short') })}

@@ -29,11 +29,6 @@ export function MonthSpendingCard(): ReactElement {
     changeRatio >= MIN_CHANGE_RATIO && changeRatio <= MAX_CHANGE_RATIO
       ? format.formatPercent(changeRatio)
       : format.formatMoney(differenceMinor, currency, { sign: 'never' });
-  // The no-break space and the word joiner keep `Dec 1–11` on one line of the narrow card.
-  const rangeText = format
-    .formatDayRange(spending.previousRange)
-    .replaceAll(' ', '\u00a0')
-    .replace('–', '–\u2060');
 
   return (
     <Card
@@ -53,7 +48,7 @@ export function MonthSpendingCard(): ReactElement {
             <ComparisonText
               comparison={spending}
               differenceText={differenceText}
-              rangeText={rangeText}
+              variant="caption"
             />
           )}
         </>

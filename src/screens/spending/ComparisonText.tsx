@@ -11,21 +11,29 @@ interface ComparisonTextProps {
   differenceText: string;
   /** Defaults to the days of the previous range. */
   rangeText?: string;
+  variant?: 'secondary' | 'caption';
 }
 
 export function ComparisonText({
   comparison,
   differenceText,
   rangeText,
+  variant = 'secondary',
 }: ComparisonTextProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const direction = getDirection(comparison);
-  const range = rangeText ?? format.formatDayRange(comparison.previousRange);
+  // The no-break space and the word joiner keep `Dec 1–11` on one line of a narrow card.
+  const range =
+    rangeText ??
+    format
+      .formatDayRange(comparison.previousRange)
+      .replaceAll(' ', '\u00a0')
+      .replace('–', '–\u2060');
 
   return (
     <Text
-      variant="secondary"
+      variant={variant}
       weight={500}
       color={direction === 'less' ? 'positive' : 'textSecondary'}
     >

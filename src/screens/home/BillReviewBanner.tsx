@@ -3,18 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
-import { useBillNotices } from '../../hooks/bills/useBillNotices';
 import { useDoubtfulMatches, useRecurringSuggestions } from '../../hooks/bills/useBillSuggestions';
-import { BillNoticeBanner } from '../bills/BillNoticeBanner';
 
-/** At most one notice: a shortfall, a late payday, a price rise, a doubtful match or suggestions. */
-export function HomeBillNotice(): ReactElement | null {
+/** Links to the doubtful matches or, without any, to the recurring payment suggestions. */
+export function BillReviewBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [notice] = useBillNotices();
   const matchCount = useDoubtfulMatches().length;
   const suggestionCount = useRecurringSuggestions().length;
-  if (notice) return <BillNoticeBanner notice={notice} />;
   if (matchCount === 0 && suggestionCount === 0) return null;
 
   return (
