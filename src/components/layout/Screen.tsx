@@ -44,6 +44,8 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          // A hardware keyboard can scroll a screen without controls only if its scroll view takes focus.
+          tabIndex={0}
           bottomOffset={KEYBOARD_OFFSET}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
