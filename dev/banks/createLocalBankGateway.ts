@@ -1,6 +1,6 @@
 import { bankConfigurationSchema } from '../../functions/src/banks/bankConfiguration';
 import { createBankGateway, type BankGateway } from '../../functions/src/banks/bankServices';
-import { fetchJson } from '../../functions/src/shared/fetchJson';
+import { fetchJson } from '../../functions/src/core/fetchJson';
 import { BANK_RETURN_LINK } from '../../src/domain/banks/bankCallables';
 import { getAuthReturnUrl } from '../stack/publicAddresses';
 

@@ -1,6 +1,6 @@
 import type { Query } from 'firebase-admin/firestore';
 
-import { readDocuments } from '../../functions/src/shared/userDocuments';
+import { readDocuments } from '../../functions/src/core/userDocuments';
 import type { User } from '../../src/domain/users/user';
 import { adminFirestore } from '../seed/emulatorAdmin';
 import { PERIOD_MS } from './localBillingConfiguration';

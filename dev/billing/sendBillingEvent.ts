@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 
 import type { BillingEventPayload } from '../../functions/src/billing/billingEvent';
-import { fetchJson } from '../../functions/src/shared/fetchJson';
+import { fetchJson } from '../../functions/src/core/fetchJson';
 import { getFunctionUrl } from '../stack/addresses';
 import { LOCAL_BILLING_CONFIGURATION } from './localBillingConfiguration';
 

@@ -3,7 +3,7 @@ import { createServer, type IncomingMessage } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
 import type { BillingEventPayload } from '../../functions/src/billing/billingEvent';
-import { getUserReference, readActiveUser } from '../../functions/src/shared/userDocuments';
+import { getUserReference, readActiveUser } from '../../functions/src/core/userDocuments';
 import { planIdSchema, type PlanId } from '../../src/domain/plans/planLimits';
 import type { User } from '../../src/domain/users/user';
 import { adminFirestore } from '../seed/emulatorAdmin';

@@ -1,7 +1,7 @@
 import { createAlertPushSender } from '../../functions/src/alerts/createAlertPushSender';
 import { loadLanguageModel } from '../../functions/src/assistant/model/createHttpLanguageModel';
 import { createFunctions } from '../../functions/src/createFunctions';
-import { createCoreServices } from '../../functions/src/shared/serverServices';
+import { createCoreServices } from '../../functions/src/core/serverServices';
 import { loadSpeechRecognizer } from '../../functions/src/voice/createHttpSpeechRecognizer';
 import { createLocalBankGateway } from '../banks/createLocalBankGateway';
 import { localBillingGateway } from '../billing/localBillingGateway';

@@ -6,7 +6,7 @@ import { createDeletionFunctions } from './deletion/createDeletionFunctions';
 import { createExportFunctions } from './export/createExportFunctions';
 import { createInvoiceFunctions } from './invoices/createInvoiceFunctions';
 import { createRateFunctions } from './rates/createRateFunctions';
-import type { ServerServices } from './shared/serverServices';
+import type { ServerServices } from './core/serverServices';
 import { createStatementFunctions } from './statements/createStatementFunctions';
 import { createUsageFunctions } from './usage/createUsageFunctions';
 import { createUserFunctions } from './users/createUserFunctions';

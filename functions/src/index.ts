@@ -4,7 +4,7 @@ import { createBankGateway } from './banks/bankServices';
 import { createBillingGateway } from './billing/createBillingGateway';
 import { createFunctions } from './createFunctions';
 import { createHttpRateSource } from './rates/createHttpRateSource';
-import { createCoreServices } from './shared/serverServices';
+import { createCoreServices } from './core/serverServices';
 import { loadSpeechRecognizer } from './voice/createHttpSpeechRecognizer';
 
 const coreServices = createCoreServices();

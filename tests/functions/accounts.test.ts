@@ -1,5 +1,5 @@
 import { createAccountFunctions } from '../../functions/src/accounts/createAccountFunctions';
-import { createTombstone, getUserCollection } from '../../functions/src/shared/userDocuments';
+import { createTombstone, getUserCollection } from '../../functions/src/core/userDocuments';
 import { buildAccount, buildTransaction } from '../../src/domain/testing/ledgerBuilders';
 import {
   createTestServices,

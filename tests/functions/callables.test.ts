@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { createCallable } from '../../functions/src/shared/createCallable';
-import { getUserReference } from '../../functions/src/shared/userDocuments';
+import { createCallable } from '../../functions/src/core/createCallable';
+import { getUserReference } from '../../functions/src/core/userDocuments';
 import { createUserFunctions } from '../../functions/src/users/createUserFunctions';
 import { defineCallable } from '../../src/domain/callables/defineCallable';
 import { createTestServices, createTestUser, runCallable, TEST_NOW_MS } from './support/testUsers';

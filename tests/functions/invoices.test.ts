@@ -1,5 +1,5 @@
 import { createInvoiceFunctions } from '../../functions/src/invoices/createInvoiceFunctions';
-import { getUserCollection } from '../../functions/src/shared/userDocuments';
+import { getUserCollection } from '../../functions/src/core/userDocuments';
 import {
   buildBusinessProfile,
   buildDraftInvoice,

@@ -1,4 +1,4 @@
-import { getUserReference } from '../../functions/src/shared/userDocuments';
+import { getUserReference } from '../../functions/src/core/userDocuments';
 import { meterUsage } from '../../functions/src/usage/meterUsage';
 import { RESERVATION_LIFETIME_MS, reserveUsage } from '../../functions/src/usage/usageReservations';
 import {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getUserCollection } from '../../functions/src/shared/userDocuments';
+import { getUserCollection } from '../../functions/src/core/userDocuments';
 import { DRAFTS_PER_CAPTURE } from '../../functions/src/voice/createVoiceDraft';
 import { createVoiceFunctions } from '../../functions/src/voice/createVoiceFunctions';
 import { MAX_DAILY_TRANSCRIPTIONS_WITHOUT_DRAFT } from '../../functions/src/voice/transcriptionCap';

@@ -3,8 +3,8 @@ import {
   deleteFinancialAccountCallable,
   restoreFinancialAccountCallable,
 } from '../../../src/domain/accounts/accountCallables';
-import { createCallable, type Callable } from '../shared/createCallable';
-import type { CoreServices } from '../shared/serverServices';
+import { createCallable, type Callable } from '../core/createCallable';
+import type { CoreServices } from '../core/serverServices';
 import { createFinancialAccount } from './createFinancialAccount';
 import { deleteFinancialAccount } from './deleteFinancialAccount';
 import { restoreFinancialAccount } from './restoreFinancialAccount';

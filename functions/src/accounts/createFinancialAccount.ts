@@ -5,7 +5,7 @@ import { AppError } from '../../../src/domain/errors/AppError';
 import { isCountryCode } from '../../../src/domain/money/countries';
 import { isCurrencyCode } from '../../../src/domain/money/currencies';
 import { PLAN_LIMITS } from '../../../src/domain/plans/planLimits';
-import { getUserCollection, lockActiveUser, withUpdatedAt } from '../shared/userDocuments';
+import { getUserCollection, lockActiveUser, withUpdatedAt } from '../core/userDocuments';
 import { enforceAccountLimit } from './enforceAccountLimit';
 
 /** Does nothing when `account.id` is in use or was deleted, so a repeated request is harmless. */

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { createTombstone, getUserCollection, lockActiveUser } from '../shared/userDocuments';
+import { createTombstone, getUserCollection, lockActiveUser } from '../core/userDocuments';
 import { deleteAccountStatements } from '../statements/workflow/deleteStatement';
 import { StatementStore } from '../statements/workflow/storedStatement';
 

@@ -4,7 +4,7 @@ import type { Account } from '../../../src/domain/accounts/account';
 import { canAddAccount } from '../../../src/domain/accounts/accountLimit';
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { User } from '../../../src/domain/users/user';
-import { getUserCollection, readDocuments } from '../shared/userDocuments';
+import { getUserCollection, readDocuments } from '../core/userDocuments';
 
 /**
  * Throws `common/plan-limit` unless the plan allows one more account. It must be the last read of

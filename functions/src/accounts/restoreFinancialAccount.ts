@@ -7,7 +7,7 @@ import {
   lockActiveUser,
   readDocument,
   withUpdatedAt,
-} from '../shared/userDocuments';
+} from '../core/userDocuments';
 import { enforceAccountLimit } from './enforceAccountLimit';
 
 export async function restoreFinancialAccount(

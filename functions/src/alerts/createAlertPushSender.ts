@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ServerAlert } from '../../../src/domain/alerts/alert';
-import type { CoreServices } from '../shared/serverServices';
-import { getUserCollection, lockActiveUser, withUpdatedAt } from '../shared/userDocuments';
+import type { CoreServices } from '../core/serverServices';
+import { getUserCollection, lockActiveUser, withUpdatedAt } from '../core/userDocuments';
 import type { PushSender } from './pushSender';
 
 /** There is no push vendor: this writes an `alerts` document, which devices raise on their next pull. */

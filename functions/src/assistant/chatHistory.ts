@@ -1,7 +1,7 @@
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import { writeInBatches } from '../imports/writeInBatches';
-import { createTombstone, getUserCollection } from '../shared/userDocuments';
+import { createTombstone, getUserCollection } from '../core/userDocuments';
 
 /** Keeps a device's stored copy of the history far below the storage limit for one value. */
 export const MAX_MESSAGE_COUNT = 200;

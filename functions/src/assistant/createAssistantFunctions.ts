@@ -2,8 +2,8 @@ import {
   assistantCallable,
   clearChatCallable,
 } from '../../../src/domain/assistant/assistantCallables';
-import { createCallable, type Callable } from '../shared/createCallable';
-import type { CoreServices } from '../shared/serverServices';
+import { createCallable, type Callable } from '../core/createCallable';
+import type { CoreServices } from '../core/serverServices';
 import { trimChatHistory } from './chatHistory';
 import type { AssistantServices } from './model/languageModel';
 import { replyToQuestion } from './replyToQuestion';

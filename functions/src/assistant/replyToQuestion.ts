@@ -7,9 +7,9 @@ import {
 } from '../../../src/domain/assistant/chatMessage';
 import { redactAccountNumbers } from '../../../src/domain/assistant/redactAccountNumbers';
 import type { User } from '../../../src/domain/users/user';
-import { logError } from '../shared/logError';
-import type { CoreServices } from '../shared/serverServices';
-import { withUpdatedAt } from '../shared/userDocuments';
+import { logError } from '../core/logError';
+import type { CoreServices } from '../core/serverServices';
+import { withUpdatedAt } from '../core/userDocuments';
 import { meterUsage } from '../usage/meterUsage';
 import { answerQuestion, type QuestionInput } from './answerQuestion';
 import { getChatCollection, MAX_MESSAGE_COUNT, trimChatHistory } from './chatHistory';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isSecureUrl } from '../shared/sendHttpRequest';
+import { isSecureUrl } from '../core/sendHttpRequest';
 
 const secureUrlSchema = z.string().refine(isSecureUrl, 'Expected an HTTPS or loopback URL');
 const pemSchema = z.string().includes('-----BEGIN ');

@@ -15,7 +15,7 @@ import {
   readDocument,
   readDocuments,
   withUpdatedAt,
-} from '../shared/userDocuments';
+} from '../core/userDocuments';
 import type { SyncCursor } from './providers/bankProvider';
 
 /** No client can read these collections, and an export leaves them out. */

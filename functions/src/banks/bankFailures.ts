@@ -1,7 +1,7 @@
 import { warn as writeWarningLog } from 'firebase-functions/logger';
 
 import { AppError } from '../../../src/domain/errors/AppError';
-import { logError } from '../shared/logError';
+import { logError } from '../core/logError';
 import { BankError } from './providers/BankError';
 
 export function logBankFailure(operationName: string, institutionId: string, error: unknown): void {

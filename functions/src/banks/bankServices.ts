@@ -1,8 +1,8 @@
 import { BANK_RETURN_LINK } from '../../../src/domain/banks/bankCallables';
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { PushSender } from '../alerts/pushSender';
-import { parseSecretConfiguration } from '../shared/parseSecretConfiguration';
-import type { CoreServices } from '../shared/serverServices';
+import { parseSecretConfiguration } from '../core/parseSecretConfiguration';
+import type { CoreServices } from '../core/serverServices';
 import {
   bankConfigurationSchema,
   type BankConfiguration,

@@ -9,13 +9,13 @@ import {
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { PlanId } from '../../../src/domain/plans/planLimits';
 import type { User } from '../../../src/domain/users/user';
-import type { CoreServices } from '../shared/serverServices';
+import type { CoreServices } from '../core/serverServices';
 import {
   getUserReference,
   readDocument,
   readDocuments,
   withUpdatedAt,
-} from '../shared/userDocuments';
+} from '../core/userDocuments';
 import { getBankCollections } from './bankDocuments';
 
 /** Checks that `plan` covers `existingConnection`, or one more connection when there is none. */

@@ -9,7 +9,7 @@ import {
   bankSyncCallable,
   type Institution,
 } from '../../../src/domain/banks/bankCallables';
-import { createCallable, type Callable } from '../shared/createCallable';
+import { createCallable, type Callable } from '../core/createCallable';
 import type { BankServices } from './bankServices';
 import { completeConnection } from './connect/completeConnection';
 import { linkAccounts } from './connect/linkAccounts';

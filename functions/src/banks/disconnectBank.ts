@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-import { lockActiveUser, readDocument, withUpdatedAt } from '../shared/userDocuments';
+import { lockActiveUser, readDocument, withUpdatedAt } from '../core/userDocuments';
 import {
   detachAccount,
   getBankCollections,

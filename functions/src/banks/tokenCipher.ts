@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 
-import { getSha256Hex } from '../shared/getSha256Hex';
+import { getSha256Hex } from '../core/getSha256Hex';
 
 const ALGORITHM = 'aes-256-gcm';
 const IV_LENGTH_BYTES = 12;

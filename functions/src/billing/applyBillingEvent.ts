@@ -1,9 +1,9 @@
 import { hasLapsed } from '../../../src/domain/plans/subscription';
 import type { User } from '../../../src/domain/users/user';
 import { applyConnectionLimit } from '../banks/connectionLimit';
-import { getSha256Hex } from '../shared/getSha256Hex';
-import type { CoreServices } from '../shared/serverServices';
-import { getUserCollection, getUserReference, readDocument } from '../shared/userDocuments';
+import { getSha256Hex } from '../core/getSha256Hex';
+import type { CoreServices } from '../core/serverServices';
+import { getUserCollection, getUserReference, readDocument } from '../core/userDocuments';
 import type { BillingEvent } from './billingEvent';
 import { writeSubscription } from './writeSubscription';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { priceListSchema } from '../../../src/domain/plans/priceList';
-import { isSecureUrl } from '../shared/sendHttpRequest';
+import { isSecureUrl } from '../core/sendHttpRequest';
 
 const secureUrlSchema = z.string().refine(isSecureUrl, 'Must be an HTTPS URL');
 

@@ -1,6 +1,6 @@
 import type { BillingOffer, PlanSelection } from '../../../src/domain/plans/billingCallables';
 import type { User } from '../../../src/domain/users/user';
-import type { CoreServices } from '../shared/serverServices';
+import type { CoreServices } from '../core/serverServices';
 
 export interface BillingLinkRequest extends PlanSelection {
   user: User;

@@ -9,7 +9,7 @@ import {
 } from '../../../src/domain/plans/billingCallables';
 import { getPriceMinor } from '../../../src/domain/plans/priceList';
 import type { User } from '../../../src/domain/users/user';
-import { createCallable, type Callable } from '../shared/createCallable';
+import { createCallable, type Callable } from '../core/createCallable';
 import type { BillingProvider, BillingServices } from './billingProvider';
 import { expireLapsedPlans } from './expireLapsedPlans';
 import { handleBillingWebhook } from './handleBillingWebhook';

@@ -1,4 +1,4 @@
-import { parseSecretConfiguration } from '../shared/parseSecretConfiguration';
+import { parseSecretConfiguration } from '../core/parseSecretConfiguration';
 import { billingConfigurationSchema } from './billingConfiguration';
 import type { BillingGateway } from './billingProvider';
 import { createBillingProvider } from './createBillingProvider';

@@ -4,7 +4,7 @@ import { getCountryCurrency } from '../../../src/domain/money/countries';
 import { BILLING_RETURN_LINK } from '../../../src/domain/plans/billingCallables';
 import type { PriceList } from '../../../src/domain/plans/priceList';
 import type { User } from '../../../src/domain/users/user';
-import { HttpError, sendHttpRequest } from '../shared/sendHttpRequest';
+import { HttpError, sendHttpRequest } from '../core/sendHttpRequest';
 import type { BillingConfiguration } from './billingConfiguration';
 import type { BillingLinkRequest, BillingProvider } from './billingProvider';
 import { signLink } from './signLink';

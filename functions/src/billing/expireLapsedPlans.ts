@@ -3,9 +3,9 @@ import type { Query } from 'firebase-admin/firestore';
 import { hasLapsed } from '../../../src/domain/plans/subscription';
 import type { User } from '../../../src/domain/users/user';
 import { applyConnectionLimit } from '../banks/connectionLimit';
-import { logError } from '../shared/logError';
-import type { CoreServices } from '../shared/serverServices';
-import { getUserReference, readDocument, readDocuments } from '../shared/userDocuments';
+import { logError } from '../core/logError';
+import type { CoreServices } from '../core/serverServices';
+import { getUserReference, readDocument, readDocuments } from '../core/userDocuments';
 import { writeSubscription } from './writeSubscription';
 
 const PAGE_SIZE = 100;

@@ -1,4 +1,4 @@
-import { logError } from '../shared/logError';
+import { logError } from '../core/logError';
 import { applyBillingEvent } from './applyBillingEvent';
 import { parseBillingEvent } from './billingEvent';
 import type { BillingServices, WebhookRequest } from './billingProvider';

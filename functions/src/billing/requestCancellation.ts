@@ -1,5 +1,5 @@
-import { logError } from '../shared/logError';
-import { getUserCollection } from '../shared/userDocuments';
+import { logError } from '../core/logError';
+import { getUserCollection } from '../core/userDocuments';
 import type { BillingServices } from './billingProvider';
 
 /**

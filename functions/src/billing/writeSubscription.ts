@@ -1,7 +1,7 @@
 import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 
 import type { Subscription } from '../../../src/domain/plans/subscription';
-import { withUpdatedAt } from '../shared/userDocuments';
+import { withUpdatedAt } from '../core/userDocuments';
 
 /** An update, never a set, so that it cannot recreate a deleted user. */
 export function writeSubscription(

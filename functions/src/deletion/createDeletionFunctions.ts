@@ -1,7 +1,7 @@
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/v2/scheduler';
 
 import { deleteUserCallable } from '../../../src/domain/privacy/privacyCallables';
-import { createAuthenticatedCallable, type Callable } from '../shared/createCallable';
+import { createAuthenticatedCallable, type Callable } from '../core/createCallable';
 import { deleteUser, type DeletionServices, finishInterruptedDeletions } from './deleteUser';
 
 export function createDeletionFunctions(services: DeletionServices): {

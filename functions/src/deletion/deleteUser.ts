@@ -4,8 +4,8 @@ import type { BankServices } from '../banks/bankServices';
 import { revokeAllConnections } from '../banks/disconnectBank';
 import type { BillingServices } from '../billing/billingProvider';
 import { requestCancellation } from '../billing/requestCancellation';
-import { logError } from '../shared/logError';
-import { getUserReference, withUpdatedAt } from '../shared/userDocuments';
+import { logError } from '../core/logError';
+import { getUserReference, withUpdatedAt } from '../core/userDocuments';
 import { deleteAuthUser, markAuthUserAsDeleting } from './authUserDeletion';
 import { getPendingDeletions, listInterruptedUserIds } from './pendingDeletions';
 

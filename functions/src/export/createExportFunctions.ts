@@ -1,8 +1,8 @@
 import { exportDataCallable, type DataExport } from '../../../src/domain/privacy/privacyCallables';
 import type { User } from '../../../src/domain/users/user';
-import { createCallable, type Callable } from '../shared/createCallable';
-import { getUserDay } from '../shared/getUserDay';
-import type { CoreServices } from '../shared/serverServices';
+import { createCallable, type Callable } from '../core/createCallable';
+import { getUserDay } from '../core/getUserDay';
+import type { CoreServices } from '../core/serverServices';
 import { encodeArchive } from './encodeArchive';
 import type { DecimalSeparator } from './formatCsv';
 import { readUserData } from './readUserData';

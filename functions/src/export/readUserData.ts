@@ -2,7 +2,7 @@ import { FieldPath, type CollectionReference, type Firestore } from 'firebase-ad
 
 import { COLLECTION_NAMES, type StoredDocument } from '../../../src/domain/sync/collections';
 import type { User } from '../../../src/domain/users/user';
-import { getUserReference, readActiveUser, readDocuments } from '../shared/userDocuments';
+import { getUserReference, readActiveUser, readDocuments } from '../core/userDocuments';
 import { readChunks } from '../statements/workflow/statementChunks';
 import { StatementStore } from '../statements/workflow/storedStatement';
 

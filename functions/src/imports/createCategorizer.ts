@@ -4,7 +4,7 @@ import type { Account } from '../../../src/domain/accounts/account';
 import type { CategoryId } from '../../../src/domain/categories/categoryIds';
 import { indexCategoryRules, type CategoryRule } from '../../../src/domain/categories/categoryRule';
 import { suggestCategory } from '../../../src/domain/categories/suggestCategory';
-import { getUserCollection, readDocuments } from '../shared/userDocuments';
+import { getUserCollection, readDocuments } from '../core/userDocuments';
 
 export type Categorizer = (row: { description: string; amountMinor: number }) => CategoryId;
 

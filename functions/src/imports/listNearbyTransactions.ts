@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { addDays, type DayRange } from '../../../src/domain/dates/day';
 import { MATCH_WINDOW_DAYS } from '../../../src/domain/imports/matchEntries';
 import { isUserEntered, type Transaction } from '../../../src/domain/transactions/transaction';
-import { getUserCollection, readDocuments } from '../shared/userDocuments';
+import { getUserCollection, readDocuments } from '../core/userDocuments';
 
 /** Lists the account's transactions from `sources` that rows dated within `range` could match. */
 export async function listNearbyTransactions(

@@ -1,7 +1,7 @@
 import type { DocumentData, Firestore } from 'firebase-admin/firestore';
 
 import type { Transaction } from '../../../src/domain/transactions/transaction';
-import { createTombstone, getUserCollection } from '../shared/userDocuments';
+import { createTombstone, getUserCollection } from '../core/userDocuments';
 import { writeInBatches } from './writeInBatches';
 
 /** Takes the id of a bank row that is not added because the account has it as `counterpart`. */

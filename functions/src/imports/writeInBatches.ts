@@ -1,7 +1,7 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { splitIntoChunks } from '../../../src/domain/lists/splitIntoChunks';
-import { lockActiveUser } from '../shared/userDocuments';
+import { lockActiveUser } from '../core/userDocuments';
 
 const BATCH_SIZE = 400;
 const PARALLEL_TASK_COUNT = 4;

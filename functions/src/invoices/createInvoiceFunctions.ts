@@ -5,8 +5,8 @@ import {
   voidInvoiceCallable,
 } from '../../../src/domain/business/invoiceCallables';
 import type { CallableContract } from '../../../src/domain/callables/defineCallable';
-import { type Callable, createCallable } from '../shared/createCallable';
-import type { CoreServices } from '../shared/serverServices';
+import { type Callable, createCallable } from '../core/createCallable';
+import type { CoreServices } from '../core/serverServices';
 import { recordInvoicePayment, removeInvoicePayment } from './invoicePayments';
 import { issueInvoice } from './issueInvoice';
 import { type InvoiceTransaction, runInvoiceTransaction } from './runInvoiceTransaction';

@@ -4,7 +4,7 @@ import type { PaymentRequest } from '../../../src/domain/business/invoiceCallabl
 import { getRemainderMinor } from '../../../src/domain/business/invoiceTotals';
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { Transaction } from '../../../src/domain/transactions/transaction';
-import { createTombstone, readDocument, withUpdatedAt } from '../shared/userDocuments';
+import { createTombstone, readDocument, withUpdatedAt } from '../core/userDocuments';
 import type { InvoiceTransaction } from './runInvoiceTransaction';
 
 async function readTransaction(

@@ -7,7 +7,7 @@ import { draftInvoiceSchema, type IssuedInvoice } from '../../../src/domain/busi
 import type { IssueRequest } from '../../../src/domain/business/invoiceCallables';
 import { getInvoiceTotals, isWithinAmountLimit } from '../../../src/domain/business/invoiceTotals';
 import { AppError } from '../../../src/domain/errors/AppError';
-import { readDocument, withUpdatedAt } from '../shared/userDocuments';
+import { readDocument, withUpdatedAt } from '../core/userDocuments';
 import type { InvoiceTransaction } from './runInvoiceTransaction';
 
 /** Assigns the next number and fixes the content. An issued invoice returns the number it has. */

@@ -3,7 +3,7 @@ import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/f
 import type { Invoice } from '../../../src/domain/business/invoice';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { PLAN_LIMITS } from '../../../src/domain/plans/planLimits';
-import { getUserCollection, lockActiveUser, readDocument } from '../shared/userDocuments';
+import { getUserCollection, lockActiveUser, readDocument } from '../core/userDocuments';
 
 export interface InvoiceTransaction {
   transaction: Transaction;

@@ -1,5 +1,5 @@
 import { AppError } from '../../../src/domain/errors/AppError';
-import { withUpdatedAt } from '../shared/userDocuments';
+import { withUpdatedAt } from '../core/userDocuments';
 import type { InvoiceTransaction } from './runInvoiceTransaction';
 
 /** The invoice keeps its number, its content and its payments. */

@@ -1,4 +1,4 @@
-import { startTestServer, type TestServer } from '../shared/testing/startTestServer';
+import { startTestServer, type TestServer } from '../core/testing/startTestServer';
 import { createHttpRateSource } from './createHttpRateSource';
 
 let server: TestServer;

@@ -1,4 +1,4 @@
-import { fetchJson } from '../shared/fetchJson';
+import { fetchJson } from '../core/fetchJson';
 import { parseRateFeed } from './parseRateFeed';
 import type { RateSource } from './rateSource';
 

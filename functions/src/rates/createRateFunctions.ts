@@ -1,7 +1,7 @@
 import { logger } from 'firebase-functions';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/v2/scheduler';
 
-import type { CoreServices } from '../shared/serverServices';
+import type { CoreServices } from '../core/serverServices';
 import type { RateServices } from './rateSource';
 import { refreshRates } from './refreshRates';
 

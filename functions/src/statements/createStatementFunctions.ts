@@ -5,8 +5,8 @@ import {
   reviewStatementCallable,
   undoImportCallable,
 } from '../../../src/domain/statements/statementCallables';
-import { createCallable, type Callable } from '../shared/createCallable';
-import type { CoreServices } from '../shared/serverServices';
+import { createCallable, type Callable } from '../core/createCallable';
+import type { CoreServices } from '../core/serverServices';
 import { deleteStatement } from './workflow/deleteStatement';
 import { importStatement } from './workflow/importStatement';
 import { parseStatement } from './workflow/parseStatement';

@@ -1,6 +1,6 @@
 import { checkUsageCallable } from '../../../src/domain/usage/usageCounter';
-import { createCallable, type Callable } from '../shared/createCallable';
-import type { CoreServices } from '../shared/serverServices';
+import { createCallable, type Callable } from '../core/createCallable';
+import type { CoreServices } from '../core/serverServices';
 import { checkUsage } from './meterUsage';
 
 export function createUsageFunctions(services: CoreServices): { usage: Callable } {

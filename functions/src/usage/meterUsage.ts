@@ -3,9 +3,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { getUsage, type MeteredFeature } from '../../../src/domain/usage/usageCounter';
 import type { User } from '../../../src/domain/users/user';
-import { getSha256Hex } from '../shared/getSha256Hex';
-import { logError } from '../shared/logError';
-import type { CoreServices } from '../shared/serverServices';
+import { getSha256Hex } from '../core/getSha256Hex';
+import { logError } from '../core/logError';
+import type { CoreServices } from '../core/serverServices';
 import { readCurrentCounter, reserveUsage, settleUsage } from './usageReservations';
 
 export interface MeteredRequest {

@@ -16,14 +16,14 @@ import {
   type UsageCounter,
 } from '../../../src/domain/usage/usageCounter';
 import type { User } from '../../../src/domain/users/user';
-import { getUserDay } from '../shared/getUserDay';
-import type { CoreServices } from '../shared/serverServices';
+import { getUserDay } from '../core/getUserDay';
+import type { CoreServices } from '../core/serverServices';
 import {
   getUserCollection,
   lockActiveUser,
   readDocument,
   withUpdatedAt,
-} from '../shared/userDocuments';
+} from '../core/userDocuments';
 
 /** Longer than any metered function's timeout, so only an abandoned reservation expires. */
 export const RESERVATION_LIFETIME_MS = 5 * 60_000;

@@ -3,8 +3,8 @@ import type { UserRecord } from 'firebase-admin/auth';
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { User, UserPreferences } from '../../../src/domain/users/user';
 import { deleteAuthUser, isAuthUserDeleting } from '../deletion/authUserDeletion';
-import type { CoreServices } from '../shared/serverServices';
-import { getUserReference, readActiveUser, withUpdatedAt } from '../shared/userDocuments';
+import type { CoreServices } from '../core/serverServices';
+import { getUserReference, readActiveUser, withUpdatedAt } from '../core/userDocuments';
 
 /** An ID token outlives its deleted user, so the Auth record is what proves that the user exists. */
 async function getAuthRecord({ auth }: CoreServices, userId: string): Promise<UserRecord> {

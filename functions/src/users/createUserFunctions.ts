@@ -1,6 +1,6 @@
 import { createUserCallable } from '../../../src/domain/users/userCallables';
-import { createAuthenticatedCallable, type Callable } from '../shared/createCallable';
-import type { CoreServices } from '../shared/serverServices';
+import { createAuthenticatedCallable, type Callable } from '../core/createCallable';
+import type { CoreServices } from '../core/serverServices';
 import { createUser } from './createUser';
 
 export function createUserFunctions(services: CoreServices): { createUser: Callable } {

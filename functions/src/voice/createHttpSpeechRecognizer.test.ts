@@ -1,6 +1,6 @@
 import { text } from 'node:stream/consumers';
 
-import { startTestServer } from '../shared/testing/startTestServer';
+import { startTestServer } from '../core/testing/startTestServer';
 import { createHttpSpeechRecognizer, loadSpeechRecognizer } from './createHttpSpeechRecognizer';
 
 const REQUEST = { bytes: Buffer.from('audio bytes'), mimeType: 'audio/mp4', language: 'pt' };

@@ -1,6 +1,6 @@
 import { parseVoiceCallable, transcribeCallable } from '../../../src/domain/voice/voiceCallables';
-import { createCallable, type Callable } from '../shared/createCallable';
-import type { CoreServices } from '../shared/serverServices';
+import { createCallable, type Callable } from '../core/createCallable';
+import type { CoreServices } from '../core/serverServices';
 import { createVoiceDraft } from './createVoiceDraft';
 import type { VoiceServices } from './speechRecognizer';
 import { transcribeAudio } from './transcribeAudio';

@@ -6,9 +6,9 @@ import {
   MAX_TRANSCRIPT_LENGTH,
   type TranscribeInput,
 } from '../../../src/domain/voice/voiceCallables';
-import { logError } from '../shared/logError';
-import type { CoreServices } from '../shared/serverServices';
-import { lockActiveUser } from '../shared/userDocuments';
+import { logError } from '../core/logError';
+import type { CoreServices } from '../core/serverServices';
+import { lockActiveUser } from '../core/userDocuments';
 import { checkUsage } from '../usage/meterUsage';
 import type { VoiceServices } from './speechRecognizer';
 import { releaseTranscription, reserveTranscription } from './transcriptionCap';

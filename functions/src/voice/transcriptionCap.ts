@@ -3,8 +3,8 @@ import { FieldValue, type DocumentReference, type Transaction } from 'firebase-a
 import type { Day } from '../../../src/domain/dates/day';
 import { getLocalDay } from '../../../src/domain/dates/timeZone';
 import { AppError } from '../../../src/domain/errors/AppError';
-import type { CoreServices } from '../shared/serverServices';
-import { getUserCollection, lockActiveUser } from '../shared/userDocuments';
+import type { CoreServices } from '../core/serverServices';
+import { getUserCollection, lockActiveUser } from '../core/userDocuments';
 
 /** Only a draft uses the monthly allowance, so without this cap `transcribe` would be free. */
 export const MAX_DAILY_TRANSCRIPTIONS_WITHOUT_DRAFT = 30;

@@ -2,7 +2,7 @@ import type { CustomerSettings } from '../../../dev/banks/localCustomer';
 import { submitConsent } from '../../../dev/banks/submitConsent';
 import { createRecordingPushSender } from '../../../dev/functions/createRecordingPushSender';
 import { createBankFunctions } from '../../../functions/src/banks/createBankFunctions';
-import { getUserReference } from '../../../functions/src/shared/userDocuments';
+import { getUserReference } from '../../../functions/src/core/userDocuments';
 import type { BankCountry } from '../../../src/domain/banks/bankCountries';
 import {
   createTestServices,

@@ -1,6 +1,6 @@
 import { LEASE_DURATION_MS } from '../../../functions/src/banks/sync/syncLease';
 import { syncConnection } from '../../../functions/src/banks/sync/syncConnection';
-import { createTombstone } from '../../../functions/src/shared/userDocuments';
+import { createTombstone } from '../../../functions/src/core/userDocuments';
 import { getMerchantKey } from '../../../src/domain/categories/getMerchantKey';
 import { addDays, MS_PER_DAY } from '../../../src/domain/dates/day';
 import { buildAccount, buildTransaction } from '../../../src/domain/testing/ledgerBuilders';

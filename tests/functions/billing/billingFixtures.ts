@@ -2,7 +2,7 @@ import { LOCAL_BILLING_CONFIGURATION } from '../../../dev/billing/localBillingCo
 import { createWebhookHeaders } from '../../../dev/billing/sendBillingEvent';
 import { createBillingGateway } from '../../../functions/src/billing/createBillingGateway';
 import { handleBillingWebhook } from '../../../functions/src/billing/handleBillingWebhook';
-import { getUserReference } from '../../../functions/src/shared/userDocuments';
+import { getUserReference } from '../../../functions/src/core/userDocuments';
 import { createBankConnection } from '../../../src/domain/banks/testing/bankFixtures';
 import { createTestServices, listUserDocuments } from '../support/testUsers';
 

@@ -1,6 +1,6 @@
 import { requestCancellation } from '../../../functions/src/billing/requestCancellation';
 import { signLink } from '../../../functions/src/billing/signLink';
-import { startTestServer } from '../../../functions/src/shared/testing/startTestServer';
+import { startTestServer } from '../../../functions/src/core/testing/startTestServer';
 import { createTestUser } from '../support/testUsers';
 import { buildEvent, CONFIGURATION, createBillingServices, postEvent } from './billingFixtures';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getUserReference } from '../../../functions/src/shared/userDocuments';
+import { getUserReference } from '../../../functions/src/core/userDocuments';
 import { createStatementFunctions } from '../../../functions/src/statements/createStatementFunctions';
 import { createBankConnection } from '../../../src/domain/banks/testing/bankFixtures';
 import { buildBudget } from '../../../src/domain/budgets/testing/buildBudget';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getUserCollection } from '../../../functions/src/shared/userDocuments';
+import { getUserCollection } from '../../../functions/src/core/userDocuments';
 import { createStatementFunctions } from '../../../functions/src/statements/createStatementFunctions';
 import { listSelections, NO_REVIEW_EDITS } from '../../../src/domain/statements/statementReview';
 import {

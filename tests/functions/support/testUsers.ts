@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { createCoreServices } from '../../../functions/src/shared/serverServices';
+import { createCoreServices } from '../../../functions/src/core/serverServices';
 import {
   getUserCollection,
   getUserReference,
   readDocuments,
   withUpdatedAt,
-} from '../../../functions/src/shared/userDocuments';
+} from '../../../functions/src/core/userDocuments';
 import { TEST_USER_FIELDS } from '../../../src/domain/testing/testUserFields';
 
 export const TEST_NOW_MS = Date.parse('2027-01-11T15:00:00Z');

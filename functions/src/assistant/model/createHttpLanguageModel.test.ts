@@ -1,6 +1,6 @@
 import { json } from 'node:stream/consumers';
 
-import { startTestServer } from '../../shared/testing/startTestServer';
+import { startTestServer } from '../../core/testing/startTestServer';
 import { createHttpLanguageModel, loadLanguageModel } from './createHttpLanguageModel';
 
 const REQUEST = {

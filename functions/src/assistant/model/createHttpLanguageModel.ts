@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { fetchJson } from '../../shared/fetchJson';
-import { retryTransientFailure } from '../../shared/retryTransientFailure';
+import { fetchJson } from '../../core/fetchJson';
+import { retryTransientFailure } from '../../core/retryTransientFailure';
 import type { LanguageModel } from './languageModel';
 
 export interface HttpModelSettings {

@@ -1,7 +1,7 @@
 import type { Day } from '../../../../src/domain/dates/day';
 import { getLocalDay } from '../../../../src/domain/dates/timeZone';
-import type { CoreServices } from '../../shared/serverServices';
-import { getUserCollection, lockActiveUser } from '../../shared/userDocuments';
+import type { CoreServices } from '../../core/serverServices';
+import { getUserCollection, lockActiveUser } from '../../core/userDocuments';
 
 /** A discarded reply uses no allowance, so without this cap the model's cost would have no limit. */
 export const MAX_DAILY_MODEL_REQUESTS = 30;

@@ -12,8 +12,8 @@ import {
 } from '../../../../src/domain/banks/connectionRules';
 import { getLocalDay } from '../../../../src/domain/dates/timeZone';
 import { AppError } from '../../../../src/domain/errors/AppError';
-import type { CoreServices } from '../../shared/serverServices';
-import { lockActiveUser, readDocuments, withUpdatedAt } from '../../shared/userDocuments';
+import type { CoreServices } from '../../core/serverServices';
+import { lockActiveUser, readDocuments, withUpdatedAt } from '../../core/userDocuments';
 import { getBankCollections, lockOpenConnection } from '../bankDocuments';
 import { assertWithinConnectionLimit } from '../connectionLimit';
 

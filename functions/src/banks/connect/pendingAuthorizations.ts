@@ -2,9 +2,9 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { MS_PER_HOUR } from '../../../../src/domain/dates/day';
 import { AppError } from '../../../../src/domain/errors/AppError';
-import { getSha256Hex } from '../../shared/getSha256Hex';
-import type { CoreServices } from '../../shared/serverServices';
-import { lockActiveUser } from '../../shared/userDocuments';
+import { getSha256Hex } from '../../core/getSha256Hex';
+import type { CoreServices } from '../../core/serverServices';
+import { lockActiveUser } from '../../core/userDocuments';
 import { getBankCollections } from '../bankDocuments';
 import type { PendingAuthorization } from '../providers/bankProvider';
 import { decryptJson, encryptJson, type EncryptionKeys } from '../tokenCipher';

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import type { BankAccount, BankConnection } from '../../../../src/domain/banks/bankConnection';
-import type { CoreServices } from '../../shared/serverServices';
+import type { CoreServices } from '../../core/serverServices';
 import {
   lockActiveUser,
   readDocument,
   readDocuments,
   withUpdatedAt,
-} from '../../shared/userDocuments';
+} from '../../core/userDocuments';
 import type { InstitutionConfiguration } from '../bankConfiguration';
 import {
   detachAccount,

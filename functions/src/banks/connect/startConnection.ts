@@ -3,7 +3,7 @@ import type { BankConnection } from '../../../../src/domain/banks/bankConnection
 import { cpfSchema } from '../../../../src/domain/banks/cpf';
 import { AppError } from '../../../../src/domain/errors/AppError';
 import type { User } from '../../../../src/domain/users/user';
-import { readDocuments } from '../../shared/userDocuments';
+import { readDocuments } from '../../core/userDocuments';
 import { getBankCollections } from '../bankDocuments';
 import { runAuthorizationStep } from '../bankFailures';
 import {

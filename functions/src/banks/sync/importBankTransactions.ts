@@ -12,13 +12,13 @@ import { createCategorizer } from '../../imports/createCategorizer';
 import { isUnmatchedEntry, listNearbyTransactions } from '../../imports/listNearbyTransactions';
 import { createSkippedRowTombstone } from '../../imports/skippedRows';
 import { runUserTransactions } from '../../imports/writeInBatches';
-import type { CoreServices } from '../../shared/serverServices';
+import type { CoreServices } from '../../core/serverServices';
 import {
   createTombstone,
   getUserCollection,
   readDocument,
   withUpdatedAt,
-} from '../../shared/userDocuments';
+} from '../../core/userDocuments';
 import type { ProviderTransaction } from '../providers/bankProvider';
 import { planBankImport, type ImportStep } from './planBankImport';
 import { lockLease, type SyncLease } from './syncLease';

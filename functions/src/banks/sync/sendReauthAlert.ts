@@ -1,7 +1,7 @@
 import type { BankConnection } from '../../../../src/domain/banks/bankConnection';
 import type { Language } from '../../../../src/domain/users/user';
-import { getSha256Hex } from '../../shared/getSha256Hex';
-import { getUserReference, readActiveUser } from '../../shared/userDocuments';
+import { getSha256Hex } from '../../core/getSha256Hex';
+import { getUserReference, readActiveUser } from '../../core/userDocuments';
 import type { BankServices } from '../bankServices';
 
 const TEXTS: Record<Language, (bankName: string) => [title: string, body: string]> = {

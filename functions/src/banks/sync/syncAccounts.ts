@@ -4,13 +4,13 @@ import type { Account } from '../../../../src/domain/accounts/account';
 import type { BankAccount } from '../../../../src/domain/banks/bankConnection';
 import { sumAmounts } from '../../../../src/domain/money/sumAmounts';
 import { isImported, type Transaction } from '../../../../src/domain/transactions/transaction';
-import type { CoreServices } from '../../shared/serverServices';
+import type { CoreServices } from '../../core/serverServices';
 import {
   getUserCollection,
   readDocument,
   readDocuments,
   withUpdatedAt,
-} from '../../shared/userDocuments';
+} from '../../core/userDocuments';
 import { isBankError } from '../providers/BankError';
 import type { BankSession } from '../providers/bankProvider';
 import { importBankTransactions } from './importBankTransactions';

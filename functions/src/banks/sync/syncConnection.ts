@@ -2,7 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../../../src/domain/dates/day';
 import { AppError } from '../../../../src/domain/errors/AppError';
-import { withUpdatedAt } from '../../shared/userDocuments';
+import { withUpdatedAt } from '../../core/userDocuments';
 import type { BankConfiguration } from '../bankConfiguration';
 import type { CredentialsDocument } from '../bankDocuments';
 import { logBankFailure } from '../bankFailures';

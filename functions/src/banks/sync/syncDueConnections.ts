@@ -1,7 +1,7 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { AppError } from '../../../../src/domain/errors/AppError';
-import { logError } from '../../shared/logError';
+import { logError } from '../../core/logError';
 import { CREDENTIALS_COLLECTION } from '../bankDocuments';
 import type { BankServices } from '../bankServices';
 import { syncConnection } from './syncConnection';

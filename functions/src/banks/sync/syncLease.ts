@@ -7,8 +7,8 @@ import { BANK_TIME_ZONES } from '../../../../src/domain/banks/bankCountries';
 import { MS_PER_MINUTE, type Day } from '../../../../src/domain/dates/day';
 import { getLocalDay } from '../../../../src/domain/dates/timeZone';
 import { AppError } from '../../../../src/domain/errors/AppError';
-import type { CoreServices } from '../../shared/serverServices';
-import { lockActiveUser, readDocument } from '../../shared/userDocuments';
+import type { CoreServices } from '../../core/serverServices';
+import { lockActiveUser, readDocument } from '../../core/userDocuments';
 import {
   getBankCollections,
   lockOpenConnection,

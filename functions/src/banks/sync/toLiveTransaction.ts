@@ -5,7 +5,7 @@ import { truncateText } from '../../../../src/domain/text/truncateText';
 import type { Transaction } from '../../../../src/domain/transactions/transaction';
 import { MAX_TITLE_LENGTH } from '../../../../src/domain/validation/fields';
 import type { Categorizer } from '../../imports/createCategorizer';
-import { getSha256Hex } from '../../shared/getSha256Hex';
+import { getSha256Hex } from '../../core/getSha256Hex';
 import type { ProviderTransaction } from '../providers/bankProvider';
 
 interface ImportContext {

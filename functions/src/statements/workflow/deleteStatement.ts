@@ -1,6 +1,6 @@
 import { AppError } from '../../../../src/domain/errors/AppError';
 import { writeInBatches } from '../../imports/writeInBatches';
-import { createTombstone, lockActiveUser } from '../../shared/userDocuments';
+import { createTombstone, lockActiveUser } from '../../core/userDocuments';
 import { deleteChunks } from './statementChunks';
 import { hasImportedRows, type StatementStore } from './storedStatement';
 

@@ -4,7 +4,7 @@ import type { Account } from '../../../../src/domain/accounts/account';
 import type { RowSelection } from '../../../../src/domain/statements/statementReview';
 import type { Transaction } from '../../../../src/domain/transactions/transaction';
 import { isUnmatchedEntry } from '../../imports/listNearbyTransactions';
-import { withUpdatedAt } from '../../shared/userDocuments';
+import { withUpdatedAt } from '../../core/userDocuments';
 import type { KeyedRow } from './importKeys';
 import {
   encodeImportRecords,

@@ -7,9 +7,9 @@ import type {
 } from '../../../../src/domain/statements/statementCallables';
 import type { User } from '../../../../src/domain/users/user';
 import { runUserTransactions } from '../../imports/writeInBatches';
-import { getUserDay } from '../../shared/getUserDay';
-import type { CoreServices } from '../../shared/serverServices';
-import { lockActiveUser, withUpdatedAt } from '../../shared/userDocuments';
+import { getUserDay } from '../../core/getUserDay';
+import type { CoreServices } from '../../core/serverServices';
+import { lockActiveUser, withUpdatedAt } from '../../core/userDocuments';
 import { getStatementBalances } from './getStatementBalances';
 import { importChunk, type SelectedRow } from './importChunk';
 import { loadStatementRows, type LoadedRows } from './loadStatementRows';

@@ -10,10 +10,10 @@ import type {
   ParseStatementOutput,
 } from '../../../../src/domain/statements/statementCallables';
 import type { User } from '../../../../src/domain/users/user';
-import { getSha256Hex } from '../../shared/getSha256Hex';
-import { getUserDay } from '../../shared/getUserDay';
-import type { CoreServices } from '../../shared/serverServices';
-import { lockActiveUser, withUpdatedAt } from '../../shared/userDocuments';
+import { getSha256Hex } from '../../core/getSha256Hex';
+import { getUserDay } from '../../core/getUserDay';
+import type { CoreServices } from '../../core/serverServices';
+import { lockActiveUser, withUpdatedAt } from '../../core/userDocuments';
 import { meterUsage } from '../../usage/meterUsage';
 import { parseStatementFile } from '../parseStatementFile';
 import { getDayRange, prepareRows } from './prepareRows';

@@ -10,7 +10,7 @@ import { AppError } from '../../../../src/domain/errors/AppError';
 import type { LayoutHints, ParsedStatement } from '../../../../src/domain/statements/parseResult';
 import type { Statement } from '../../../../src/domain/statements/statement';
 import type { Transaction as LedgerTransaction } from '../../../../src/domain/transactions/transaction';
-import { getUserCollection, readDocument, readDocuments } from '../../shared/userDocuments';
+import { getUserCollection, readDocument, readDocuments } from '../../core/userDocuments';
 
 export type ParseSummary = Omit<ParsedStatement, 'status' | 'transactions' | 'unreadableRows'>;
 

@@ -14,7 +14,7 @@ import {
   lockActiveUser,
   readDocument,
   withUpdatedAt,
-} from '../../shared/userDocuments';
+} from '../../core/userDocuments';
 import { encodeImportRecords, getChunkCollection, readImportRecords } from './statementChunks';
 import { hasImportedRows, type StatementStore, type StoredStatement } from './storedStatement';
 import { withStatementLock, type LockedStatement } from './withStatementLock';

@@ -1,7 +1,7 @@
 import { AppError } from '../../../../src/domain/errors/AppError';
 import { isInProgress } from '../../../../src/domain/statements/statement';
-import { logError } from '../../shared/logError';
-import { lockActiveUser, withUpdatedAt } from '../../shared/userDocuments';
+import { logError } from '../../core/logError';
+import { lockActiveUser, withUpdatedAt } from '../../core/userDocuments';
 import type { StatementStore, StoredStatement } from './storedStatement';
 
 export interface LockedStatement {
