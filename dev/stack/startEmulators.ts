@@ -50,7 +50,7 @@ export function startEmulators({ listenHost, dataDirectory }: EmulatorOptions): 
 
   return new Promise((resolve, reject) => {
     createInterface(child.process.stdout!).on('line', (line) => {
-      if (!ROUTINE_LINE.test(line)) console.log(line);
+      if (!ROUTINE_LINE.test(line)) console.error(line);
       if (line.includes(LOAD_FAILURE_MESSAGE)) reject(new Error('The functions failed to load.'));
       if (line.includes(READY_MESSAGE)) resolve(child);
     });
