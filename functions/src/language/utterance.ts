@@ -28,9 +28,12 @@ const SPACE_IN_GROUPED_DIGITS = /(?<=(?<![0-9.,:h])[0-9]{1,3}) (?=[0-9]{3}(?![0-
 /** Swiss grouping: 6'200. */
 const APOSTROPHE_IN_GROUPED_DIGITS = /(?<=[0-9])['’](?=[0-9]{3}(?![0-9]))/g;
 const SPACE_BEFORE_ZERO_GROUP = /(?<=[0-9]) (?=000(?![0-9]))/g;
+/** A clause boundary that NFKC would turn into a decimal comma: 电费180，18号交. */
+const FULL_WIDTH_COMMA_BETWEEN_NUMBERS = /(?<=\p{Nd})，(?=\p{Nd})(?!\p{Nd}{3}(?!\p{Nd}))/gu;
 
 function normalizeSource(sentence: string, { numbers }: Vocabulary): string {
   return sentence
+    .replace(FULL_WIDTH_COMMA_BETWEEN_NUMBERS, '、')
     .normalize('NFKC')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

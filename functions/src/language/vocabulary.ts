@@ -28,6 +28,8 @@ export interface NumberVocabulary {
   multipliers: Record<number, string>;
   /** Slang for a note, such as "tenner", and the word for a half. */
   irregulars?: Record<number, string>;
+  /** Words that are a number only after a multiplier: the "meio" of "dois mil e meio". */
+  multiplierHalf?: string;
   /** The word inside a number: "a hundred and five". */
   connector?: string;
   /** Words that mean 1 only before a unit or a currency. */
@@ -40,8 +42,8 @@ export interface NumberVocabulary {
   hasVigesimalTens?: boolean;
   /** "1 199". */
   hasSpaceGrouping?: boolean;
-  /** 一万二 is 12,000. */
-  hasImpliedLastMultiplier?: boolean;
+  /** After a multiplier of at least this value, one digit counts tenths of it: 一万二 is 12,000. */
+  minAbbreviatedMultiplier?: number;
 }
 
 export interface MoneyVocabulary {

@@ -91,9 +91,10 @@ function classifyAmount(sentence: Sentence, category: CategoryId, today: Day): S
   return moneyKind && isLikelyUpcoming(sentence, today) ? moneyKind : 'transaction';
 }
 
-/** "Renew my passport by March 1st" has a deadline, but names nothing to pay. */
+/** "Call the plumber" has no deadline, and "renew my passport by March" names nothing to pay. */
 function isNonFinancialTask(sentence: Sentence): boolean {
-  return hasCue(sentence, 'task') && sentence.categories.length === 0 && !hasCue(sentence, 'bill');
+  const isPaymentDue = hasCue(sentence, 'due') && sentence.categories.length > 0;
+  return hasCue(sentence, 'task') && !isPaymentDue && !hasCue(sentence, 'bill');
 }
 
 function classifyPlan(sentence: Sentence, category: CategoryId, tense: Tense): SentenceKind {
@@ -124,6 +125,7 @@ export function classifySentence(
 ): SentenceKind {
   if (hasCue(sentence, 'reminder')) return 'reminder';
   if (hasMatch(sentence.utterance, sentence.intents.outOfScope)) return 'unrecognized';
+  if (hasCue(sentence, 'receivable') && !isSettled(sentence)) return 'unrecognized';
   const tense = getTense(sentence, today);
   return isMoney(sentence, category, tense)
     ? classifyAmount(sentence, category, today)

@@ -85,7 +85,7 @@ describe('transactions', () => {
   });
 
   test('a bare price beside an amount with a currency gives a warning', () => {
-    expect(parse('paid 35 plus a 5 dollar tip').warning).toBe('several-amounts');
+    expect(parse('paid 35 and a 5 dollar bagel').warning).toBe('several-amounts');
   });
 
   test('two bare numbers are hundreds when they are rent', () => {

@@ -12,6 +12,7 @@ import {
 } from '../language/money/consumeAmounts';
 import { createUtterance, type Utterance } from '../language/utterance';
 import { consumeCorrectedSchedule } from './consumeCorrectedSchedule';
+import { consumeSurchargeTotal } from './consumeSurchargeTotal';
 import { getIntentVocabulary } from './intents/getIntentVocabulary';
 import type { Cue, IntentVocabulary } from './intents/intentVocabulary';
 
@@ -69,7 +70,7 @@ function findItemCount(utterance: Utterance, cues: KeywordMatch<Cue>[]): number 
 
 type AmountFields = Pick<Sentence, 'amount' | 'isAmountBare' | 'hasSeveralAmounts'>;
 
-/** Whether a number follows "paid" or "cost" directly: the 35 of "paid 35 plus a 5 dollar tip". */
+/** Whether a number follows "paid" or "cost" directly: the 35 of "paid 35 and a 5 dollar bagel". */
 function hasBarePrice({ text }: Utterance, cues: KeywordMatch<Cue>[]): boolean {
   return cues.some(({ key, end }) => key === 'spent' && BARE_PRICE.test(text.slice(end)));
 }
@@ -122,7 +123,12 @@ export function readSentence(input: SentenceInput): Sentence {
   const cues = findKeywords<Cue>(utterance, intents.cues);
   if (expectsTime(schedule, cues)) schedule.time = consumeBareTime(utterance, dayPart);
   const categories = findCategories(utterance);
+  const fields = { intents, country, cues, categories, schedule };
 
+  const total = consumeSurchargeTotal(utterance, { intents, namedAmounts, defaultCurrency });
+  if (total) {
+    return { utterance, ...fields, amount: total, isAmountBare: false, hasSeveralAmounts: false };
+  }
   const amountFields =
     namedAmounts.length > 0
       ? readNamedAmount(dropCorrectedAmounts(namedAmounts, cues), utterance, cues)
@@ -130,7 +136,7 @@ export function readSentence(input: SentenceInput): Sentence {
           dropCorrectedAmounts(findBareAmounts(utterance, defaultCurrency), cues),
           categories[0],
         );
-  return { utterance, intents, country, cues, categories, schedule, ...amountFields };
+  return { utterance, ...fields, ...amountFields };
 }
 
 /** Whether the sentence reports money that has already moved. */

@@ -10,7 +10,7 @@ export interface PartialNumber {
   /** The next addend must be below this: 10 after "twenty", 100 after "hundred". */
   addendLimit: number;
   lastAtom: NumberAtom | null;
-  /** The multiplier directly before `lastAtom`, or 0. */
+  /** The multiplier before `lastAtom` with at most a connector between them, or 0. */
   precedingMultiplier: number;
 }
 
@@ -27,6 +27,13 @@ function getAddendLimit({ kind, value }: NumberAtom, numbers: NumberVocabulary):
   if (value >= 100) return 100;
   if (numbers.hasUnitsBeforeTens) return 0;
   return numbers.hasVigesimalTens && (value === 60 || value === 80) ? 20 : 10;
+}
+
+/** Returns the last multiplier when no addend has followed it, or 0. */
+function getPendingMultiplier({ terms, remainder, lastAtom }: PartialNumber): number {
+  const isPending =
+    lastAtom?.kind === 'multiplier' || (lastAtom?.kind === 'connector' && remainder === 0);
+  return isPending ? (terms.at(-1)?.multiplier ?? 0) : 0;
 }
 
 function addMultiplier(partial: PartialNumber, atom: NumberAtom): PartialNumber | null {
@@ -65,8 +72,14 @@ function addAddend(
     remainder: remainder + atom.value,
     addendLimit: isPlaceholder ? addendLimit : getAddendLimit(atom, numbers),
     lastAtom: atom,
-    precedingMultiplier: lastAtom?.kind === 'multiplier' ? lastAtom.value : 0,
+    precedingMultiplier: getPendingMultiplier(partial),
   };
+}
+
+/** "Two thousand and a half" is 2,500. */
+function addMultiplierHalf(partial: PartialNumber, atom: NumberAtom): PartialNumber {
+  const remainder = getPendingMultiplier(partial) / 2;
+  return { ...partial, remainder, addendLimit: 0, lastAtom: atom, precedingMultiplier: 0 };
 }
 
 /** Returns the longer number, or null when `atom` starts another one, as "fifty" after "twelve". */
@@ -77,6 +90,9 @@ export function addNumberAtom(
 ): PartialNumber | null {
   if (partial.lastAtom?.kind === 'ordinal') return null;
   if (atom.kind === 'multiplier') return addMultiplier(partial, atom);
+  const isHalf = atom.kind !== 'digits' && atom.value === 0.5;
+  if (isHalf && getPendingMultiplier(partial) > 0) return addMultiplierHalf(partial, atom);
+  if (atom.kind === 'half') return null;
   if (atom.kind !== 'connector') return addAddend(partial, atom, numbers);
   const canConnect = partial.lastAtom !== null && partial.lastAtom.kind !== 'connector';
   return canConnect ? { ...partial, lastAtom: atom } : null;
@@ -85,7 +101,7 @@ export function addNumberAtom(
 export function getNumberValue(partial: PartialNumber, numbers: NumberVocabulary): number {
   const { terms, remainder, precedingMultiplier } = partial;
   const isAbbreviated =
-    numbers.hasImpliedLastMultiplier === true && precedingMultiplier >= 100 && remainder < 10;
+    precedingMultiplier >= (numbers.minAbbreviatedMultiplier ?? Infinity) && remainder < 10;
   const lastTerm = isAbbreviated ? (remainder * precedingMultiplier) / 10 : remainder;
   return terms.reduce((sum, term) => sum + term.value, lastTerm);
 }

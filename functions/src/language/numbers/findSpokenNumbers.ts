@@ -21,11 +21,20 @@ interface NumberToken extends Token {
   atoms: NumberAtom[] | null;
 }
 
-const TOKEN = new RegExp(`[0-9]+(?:[.,:][0-9]+)*|[${LETTERS}]+|\\S`, 'g');
+/** "1k5" is 1,500. Two digits after the k are a name: "NBA 2k24". */
+const INFIX_THOUSANDS = '([0-9]{1,3})k([0-9])(?![0-9])';
+const INFIX_THOUSANDS_TOKEN = new RegExp(`^${INFIX_THOUSANDS}$`);
+const TOKEN = new RegExp(`${INFIX_THOUSANDS}|[0-9]+(?:[.,:][0-9]+)*|[${LETTERS}]+|\\S`, 'g');
 const MAX_WORD_LENGTH = 60;
 
 /** Reads digits that may be multiplied: "5 mil", "1,5 mil", "12万8,000". */
 function readDigits(text: string): NumberAtom[] | null {
+  if (INFIX_THOUSANDS_TOKEN.test(text)) {
+    return [
+      { kind: 'digits', value: Number(text.replace('k', '.')) },
+      { kind: 'multiplier', value: 1000 },
+    ];
+  }
   const digits = text.replace(/[.,](?=[0-9]{3}$)/, '').replace(',', '.');
   return /^[0-9]{1,6}(\.[0-9]{1,2})?$/.test(digits)
     ? [{ kind: 'digits', value: Number(digits) }]
@@ -79,6 +88,8 @@ function readNumber(
   let partial = addToken(EMPTY_NUMBER, tokens[startIndex], vocabulary);
   while (partial) {
     if (partial.lastAtom?.kind !== 'connector') longest = { partial, tokenCount };
+    // The suffix k ends its number: "2k 3 days ago".
+    if (tokenCount > 1 && tokens[startIndex + tokenCount - 1]?.text === 'k') break;
     partial = addToken(partial, tokens[startIndex + tokenCount], vocabulary);
     tokenCount += 1;
   }
@@ -102,12 +113,14 @@ export function findSpokenNumbers(text: string, vocabulary: Vocabulary): Replace
 
     const lastKind = number.partial.lastAtom?.kind;
     if (first === last && (lastKind === 'digits' || articles.includes(first.text))) continue;
-    // A space keeps adjacent numbers apart where the script has none: 二三 is not 23.
-    const separator = /[0-9]/.test(text.charAt(first.start - 1)) ? ' ' : '';
+    // A space keeps adjacent numbers apart where the script has none: 二三 is not 23,
+    // and 一百八,18号 has no decimal comma.
+    const separator = /[0-9,]/.test(text.charAt(first.start - 1)) ? ' ' : '';
+    const suffix = /^,[0-9]/.test(text.slice(last.end, last.end + 2)) ? ' ' : '';
     const isAdjacent = replacements.at(-1)?.end === first.start;
     const mark = lastKind === 'ordinal' ? ORDINAL_MARK : '';
     const digits = `${isAdjacent ? ' ' : separator}${getNumberValue(number.partial, numbers)}`;
-    replacements.push({ start: first.start, end: last.end, text: `${digits}${mark}` });
+    replacements.push({ start: first.start, end: last.end, text: `${digits}${mark}${suffix}` });
   }
   return replacements;
 }

@@ -3,7 +3,7 @@ import type { NumberVocabulary } from '../vocabulary';
 
 /** The smallest part of a spoken number: "drei", "hundert" and "fünfzig" in "dreihundertfünfzig". */
 export interface NumberAtom {
-  kind: 'cardinal' | 'ordinal' | 'multiplier' | 'connector' | 'digits';
+  kind: 'cardinal' | 'ordinal' | 'multiplier' | 'half' | 'connector' | 'digits';
   value: number;
 }
 
@@ -26,6 +26,7 @@ function createLexicon(numbers: NumberVocabulary): NumberLexicon {
   addSeries('ordinal', numbers.ordinals, 1);
   addSeries('ordinal', numbers.ordinalTens, 20, 10);
   addSeries('connector', numbers.connector);
+  addSeries('half', numbers.multiplierHalf, 0.5);
   for (const [value, forms] of Object.entries(numbers.multipliers)) {
     addSeries('multiplier', forms, Number(value));
   }

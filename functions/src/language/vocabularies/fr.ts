@@ -20,6 +20,7 @@ export const FRENCH: Vocabulary = {
       100: 'une centaine',
     },
     connector: 'et',
+    multiplierHalf: 'demi',
     articles: 'une|un',
     exclusions: 'pour cent, tout neuf',
     hasVigesimalTens: true,

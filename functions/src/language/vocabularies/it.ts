@@ -19,10 +19,13 @@ export const ITALIAN: Vocabulary = {
       50: 'una cinquantina',
       60: 'una sessantina',
       100: 'un centinaio',
+      500000: 'mezzo milione',
     },
     articles: 'una|uno|un',
     exclusions: 'per cento, cent',
     connector: 'e',
+    multiplierHalf: 'mezzo',
+    minAbbreviatedMultiplier: 1000,
   },
   money: {
     currencies: {

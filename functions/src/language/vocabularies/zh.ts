@@ -9,7 +9,7 @@ export const CHINESE: Vocabulary = {
     exclusions: `(周|星期|礼拜)[一二三四五六]([、和]?[二三四五六](?![十百千万点块元]))?([、和]?[三四五六](?![十百千万点块元]))?,
       一(共|起|下|直|定|些|般|会儿?), 一点点, 三明治, 三文鱼, 零(食|花钱|钱|用钱), 百(货|度|事), 万(达|一), 四川, 五金, 二手,
       千万(?=[别不要记]), 双十[一二]`,
-    hasImpliedLastMultiplier: true,
+    minAbbreviatedMultiplier: 100,
   },
   money: {
     currencies: {

@@ -23,6 +23,8 @@ export interface Cues {
   due: Patterns;
   /** Money that will come in: "payday", "I get paid". */
   payday: Patterns;
+  /** "Owes me": a debt to the user, which is no entry until it is paid. */
+  receivable: Patterns;
   bill: Patterns;
   subscription: Patterns;
   /** Marks a question or a greeting, which is no entry. */
@@ -39,7 +41,7 @@ export interface IntentVocabulary {
   /** Chooses the merchant names that apply when the user's country is not given. */
   defaultCountry: string;
   cues: Cues;
-  /** A question about money or a request to cancel an event, which is no entry whatever it names. */
+  /** A question about money, a denied payment or a cancellation: no entry, whatever it names. */
   outOfScope: Patterns;
   /** Money in even beside a `spent` cue: "a client paid", "from selling". They stay in the title. */
   incomePhrases: Patterns;
@@ -47,6 +49,10 @@ export interface IntentVocabulary {
   paymentDemands: Patterns;
   /** Paid services that have no category. A bare number beside one is its price. */
   uncategorizedServices: Patterns;
+  /** Charges on top of a price: a tip, delivery. */
+  surcharges: Patterns;
+  /** "Plus a", which adds one of `surcharges` to the price before it. */
+  additionWords: Patterns;
   /** Removed from anywhere in a title. */
   fillers: Patterns;
   /** Removed from the start of a title. */

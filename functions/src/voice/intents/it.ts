@@ -11,13 +11,14 @@ export const ITALIAN_INTENTS: IntentVocabulary = {
     appointment: `appuntament[oi], riunion[ei], incontro, colloquio, evento, call, (pranzo|cena|caffè|aperitivo) (con|da(?! [0-9])), festa, compleanno,
       anniversario, matrimonio, dentista, medico, dottor*, visita, parrucchier[ea], barbiere, lezione, corso, esame, allenamento, palestra,
       yoga, calcetto, veterinario, volo, vedo`,
-    task: `devo, bisogna, (?<!@ )(chiamare|comprare|prendere|ritirare|portare|mandare|rinnovare|disdire|annaffiare),
+    task: `devo, bisogna, (?<!@ )(chiamare|comprare|prendere|ritirare|portare|mandare|rinnovare|disdire|annaffiare|pulire|lavare|stirare|buttare|spedire|stampare),
+      fare (la lavatrice|il bucato|le pulizie|la spesa),
       andare a (prendere|ritirare)`,
     spent: `(ho |abbiamo )?(speso|pagato|comprato|acquistato|ordinato|sborsato), (ho|abbiamo) (preso(?!…(stipendio|tredicesima|bonus|pensione))|fatto|messo|lasciato|dato|mandato),
       (mi )?(è |sono )?costat[oaie], mi sono (comprat|pres)[oa], (mi )?(è|sono) venut[oaie], (mi hanno )?addebitato, mangiato, pranzato,
       cenato, prelevato, (ho|abbiamo) (rimborsato|restituito|ridato|prestato), se ne sono andati`,
     received: `(ho )?(ricevuto|incassato|guadagnato|venduto|vinto), (mi )?(è|sono) entrat[oaie], (mi hanno )?accreditat[oi],
-      mi (ha|hanno) (pagato|dato|mandato|versato|regalato|bonificato|girato|fatto un bonifico),
+      mi (ha|hanno) (pagato|dato|mandato|versato|regalato|bonificato|girato|passato|inviato|fatto un bonifico),
       mi (ha|hanno) prestato`,
     amountedTo: `era, erano, (è|sono) stat[oaie]`,
     arrived: `(mi )?(è|sono) arrivat[oaie]`,
@@ -26,6 +27,7 @@ export const ITALIAN_INTENTS: IntentVocabulary = {
       mi (addebitano|scalano)`,
     payday:
       'prendo, ricevo, riceverò, prenderò, mi pagher(à|anno), mi arriverà, guadagno, mi (pagano|accreditano), (mi )?(arriva|entra), giorno di paga',
+    receivable: 'mi dev(e|ono)(?! @)',
     bill: 'bollett[ae], fattur[ae], rat[ae], canone',
     subscription: 'abbonament[oi], abbonat[oa], iscrizione',
     smallTalk: `che (tempo|ore|giorno), qual[ei]?, quanto, come, chi, dove, perché, ciao, grazie, buongiorno, buonasera, prova, lascia (stare|perdere),
@@ -40,6 +42,8 @@ export const ITALIAN_INTENTS: IntentVocabulary = {
   paymentDemands: 'mult[ae], bollett[ae], fattur[ae]',
   uncategorizedServices:
     'barbiere, parrucchier[ea], capelli, estetista, lavanderia, veterinario, mancia, sigarette, tabaccaio',
+  surcharges: 'mancia, spedizione, consegna, copert[oi], commission[ei]',
+  additionWords: 'più( una?)?, e( una?)?',
   fillers:
     'ehm?, allora, dunque, tipo, praticamente, appena, per (favore|piacere), in (tutto|totale), puoi',
   leadingWords: `io, ho, mi, c'è, il, l[oae]?, i, gli, un[oa]?, mi[oa], di, d, del(l[oae]?)?, dei, a, al(l[oae]?)?, ai, da, dal(l[oa]?)?, in,

@@ -11,13 +11,13 @@ export const PORTUGUESE_INTENTS: IntentVocabulary = {
     appointment: `reuni(ão|ões), consulta, compromisso, encontro, entrevista, evento, (almoço|jantar|café) com, festa, aniversário,
       casamento, dentista, médic[oa], exame, aula, prova, treino, academia, terapia, cabeleireiro, barbeiro, corte de cabelo,
       manicure, veterinário, voo, call, visita, churrasco`,
-    task: '(eu )?(preciso|tenho (que|de)), (?<!@ )(ligar|comprar|tomar|buscar|pegar|levar|mandar|enviar|renovar|cancelar)',
+    task: '(eu )?(preciso|tenho (que|de)), (?<!@ )(ligar|comprar|tomar|buscar|pegar|levar|mandar|enviar|renovar|cancelar|lavar|limpar|regar|arrumar|devolver|imprimir|separar|trocar)',
     spent: `gastei, gastamos, paguei, pagamos, comprei, compramos, custou, custaram, saiu( por)?, torrei,
       botei, coloquei, pus, deixei, pedi, peguei, tomei, dei, mandei, transferi, fiz um pix, (me )?cobr(ou|aram), gasto de, despesa( de)?,
       acabei de (pagar|gastar|comprar), almocei, jantei, abasteci, saquei, doei, comi,
       emprestei, reembolsei, devolvi, meti`,
     received: `recebi, recebemos, ganhei, caiu, caíram, entrou, entraram, pingou, acabei de (receber|ganhar|vender), vendi, faturei, depositaram,
-      me (pagou|pagaram|mandou|mandaram|deu|deram|transferiu|passou|depositou|enviou|fez um pix),
+      me (pagou|pagaram|mandou|mandaram|deu|deram|transferiu|passou|depositou|enviou|fez (um pix|uma transferência|um depósito)),
       me (emprestou|emprestaram), (depositou|transferiu|mandou|pagou)(?=…(pra|para) mim), rendeu, peguei(?=…emprestado),
       (pagou|mandou|deu|transferiu|enviou)-me`,
     amountedTo: `foi, foram, deu, deram, ficou( em)?`,
@@ -27,6 +27,7 @@ export const PORTUGUESE_INTENTS: IntentVocabulary = {
       débito automático, (é |será )?(cobrad|debitad)[oa], cobra`,
     payday:
       '(eu )?(recebo|ganho), vou (receber|ganhar), (vai|vão) me pagar, (vai )?(cai|cair), entra, dia d[eo] pagamento, me paga',
+    receivable: 'me devem?, me devendo, deve-me',
     bill: 'contas? d[aeo], plano de saúde, boletos?, faturas?, parcelas?, prestaç*, mensalidade',
     subscription: 'assinaturas?, assinei, assino',
     smallTalk: `qual, quanto, como, quem, onde, por que, olá, oi, alô, obrigad[oa], bom dia, boa (tarde|noite), testando, previsão, deixa pra lá,
@@ -41,6 +42,8 @@ export const PORTUGUESE_INTENTS: IntentVocabulary = {
   paymentDemands: 'multas?, boletos?, faturas?, cobrança',
   uncategorizedServices:
     'cabelo, cabeleireir[oa], barbeiro, barbearia, manicure, unhas?, salão, lavanderia, veterinário, ração, gorjeta, cigarros?',
+  surcharges: 'gorjeta, caixinha, frete, entrega, taxa, serviço',
+  additionWords: '(e )?mais( uma?)?, e( deixei)?( uma?)?',
   fillers:
     'então, tipo, né, aí, ahn?, hum, por favor, acabei de, anota, registra, ao todo, no total',
   leadingWords: `eu, me, tenho, tem, [oa]s?, uma?, uns, umas, meus?, minhas?, n[oa]s?, numa?, em, de, d[oa]s?, com, por, para, pr[ao],
