@@ -92,7 +92,7 @@ function impliesSpending(question: ParsedQuestion): boolean {
     return categories.length > 0 || hasOperation || !hasUnknownWords;
   const isClear = cues.has('firstPerson') || !hasUnknownWords;
   if (categories.length === 0) return hasPeriod && (hasOperation || periods.length > 1) && isClear;
-  if (isCategoryInferred) return hasPeriod && cues.has('howMuch');
+  if (isCategoryInferred) return hasPeriod && hasAnyCue(question, 'howMuch', 'compare', 'bills');
   const asksForFigure = cues.has('howMuch') || hasOperation;
   return (hasPeriod && asksForFigure) || (isClear && (hasPeriod || asksForFigure));
 }
@@ -104,6 +104,8 @@ function classifyCashFlow(question: ParsedQuestion): Intent {
   if (!hasCategory && concepts.some((concept) => !FIGURE_CONCEPTS.includes(concept)))
     return 'unknown';
   if (cues.has('savings')) return 'savings';
+  // "What did my salary go on?" asks for the categories of spending.
+  if (!hasCategory && cues.has('byCategory') && cues.has('spending')) return 'spending';
   // Income has no categories, so "rent that I received" has no total.
   if (cues.has('income') && hasCategory && !hasAnyCue(question, 'spending', 'cost', 'share'))
     return 'unknown';
@@ -125,7 +127,8 @@ function classifyCashFlow(question: ParsedQuestion): Intent {
   if (cues.has('spending') || impliesSpending(question)) return 'spending';
   // "How much …ed last month?" has an unknown direction, so the answer gives both.
   const asksForAmount = cues.has('howMuch') && periods.length > 0 && !hasCategory;
-  return asksForAmount && cues.has('firstPerson') && !cues.has('cost') ? 'savings' : 'unknown';
+  const isAboutUser = cues.has('firstPerson') || question.isFullyRecognized;
+  return asksForAmount && isAboutUser && !cues.has('cost') ? 'savings' : 'unknown';
 }
 
 function isAboutGoals(question: ParsedQuestion): boolean {

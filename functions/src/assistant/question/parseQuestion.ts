@@ -51,6 +51,13 @@ function consumeSpans(utterance: Utterance, spans: readonly Span[]): void {
   utterance.text = characters.join('');
 }
 
+/** "Electricity bill" names a category, so its month is a past one. */
+function hasCategoryOutsideSpans(utterance: Utterance, spans: readonly Span[]): boolean {
+  const remainder = { ...utterance };
+  consumeSpans(remainder, spans);
+  return findCategories(remainder).some(isSpendingCategory);
+}
+
 function listUnique<Value>(values: readonly Value[]): Value[] {
   return [...new Set(values)];
 }
@@ -76,7 +83,8 @@ export function parseQuestion(
     hasKeyword('bills') &&
     !allKeywords.some(
       ({ key }) => key === 'spending' || key === 'cost' || key in lexicon.categories,
-    );
+    ) &&
+    !hasCategoryOutsideSpans(utterance, allKeywords);
 
   const amounts = consumeAmounts(utterance, aggregates.currency);
   const consumedPeriods = consumePeriods(utterance, lexicon.periods, {
