@@ -1,3 +1,4 @@
+import { isCurrencyCode } from '../../../../../src/domain/money/currencies';
 import { MAX_STATEMENT_ROWS } from '../../../../../src/domain/statements/parseResult';
 import { StatementParseError } from '../StatementParseError';
 import { joinCells, type StatementTable, type TableSection } from '../statementTable';
@@ -105,6 +106,21 @@ function findNonTextEdgeRows(rows: string[][]): string[][] {
   );
 }
 
+function isYearFirstDate(cell: string): boolean {
+  return /^\d{4}\D/.test(cell) && parseDateCell(cell) !== undefined;
+}
+
+/** In a table without a header, a first row that alone has a currency code and a year-first date describes the account. */
+function findAccountSummaryRows([firstRow = [], ...otherRows]: string[][]): string[][] {
+  const isOnlyInFirstRow = (predicate: (cell: string) => boolean): boolean =>
+    firstRow.some(predicate) && !otherRows.some((cells) => cells.some(predicate));
+  return otherRows.some(isDataRow) &&
+    isOnlyInFirstRow(isCurrencyCode) &&
+    isOnlyInFirstRow(isYearFirstDate)
+    ? [firstRow]
+    : [];
+}
+
 function getHeaderKey({ headerCells }: GridBlock): string {
   return headerCells.filter(Boolean).join('\t');
 }
@@ -144,7 +160,10 @@ export function createGridTable(fullGrid: string[][]): StatementTable {
     contextLines: [],
     unmappedLines: [],
   };
-  const edgeRows = mainBlock.headerCells.length === 0 ? findNonTextEdgeRows(mainBlock.rows) : [];
+  const edgeRows =
+    mainBlock.headerCells.length === 0
+      ? [...findNonTextEdgeRows(mainBlock.rows), ...findAccountSummaryRows(mainBlock.rows)]
+      : [];
   const joinDescription = createDescriptionJoiner(mainBlock.headerCells);
   for (const block of blocks) {
     const isTitleBlock = block === blocks[0];

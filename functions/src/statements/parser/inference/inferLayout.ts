@@ -1,12 +1,13 @@
-import { getCurrencyExponent } from '../../../../../src/domain/money/currencies';
 import type { ColumnRole } from '../../../../../src/domain/statements/parseResult';
 import { StatementParseError } from '../StatementParseError';
 import type { ParseContext, StatementTable, TableRow } from '../statementTable';
-import { detectDecimalSeparator, type NumberFormat } from '../values/amountCell';
+import type { NumberFormat } from '../values/amountCell';
 import type { TextRole } from '../vocabulary/classifyHeader';
 import { parseDirectionCell } from '../vocabulary/directionTerms';
 import { findSummaryLabel } from '../vocabulary/summaryLabels';
 import { createDirectedTerm, createSinglePlan } from './amountPlans';
+import { type BookedStatus, findBookedStatus } from './findBookedStatus';
+import { inferNumberFormat } from './inferNumberFormat';
 import type { Column } from './profileColumns';
 import { type MoneyColumns, selectMoneyColumns } from './selectMoneyColumns';
 
@@ -18,6 +19,9 @@ export interface Layout extends MoneyColumns {
   /** Describe a row whose description columns are empty. */
   typeColumns: Column[];
   statusColumns: Column[];
+  unbookedFlagColumns: Column[];
+  /** Set when the running balance shows which status means booked. */
+  bookedStatus?: BookedStatus;
   directionColumn?: Column;
   feeColumn?: Column;
   cardColumn?: Column;
@@ -63,18 +67,6 @@ function isDirectionColumn(
   );
 }
 
-function inferNumberFormat(columns: Column[], currency: string): NumberFormat {
-  const moneyColumns = columns.filter(
-    ({ kind, roles }) => kind === 'number' && roles.money !== 'ignored',
-  );
-  return {
-    decimalSeparator: detectDecimalSeparator(
-      moneyColumns.flatMap(({ sampleAmounts }) => sampleAmounts),
-    ),
-    currencyExponent: getCurrencyExponent(currency),
-  };
-}
-
 /** Replaces the inferred columns with the user's, except the amounts and balance that prove each other. */
 function applyColumnRoles(layout: Layout, columns: Column[], columnRoles: ColumnRole[]): Layout {
   const listColumns = (role: ColumnRole): Column[] =>
@@ -109,7 +101,7 @@ export function inferLayout(
       ({ cells }) =>
         cells.some((cell) => /\d/.test(cell)) && !findSummaryLabel(cells.join(' '))?.isExact,
     );
-  const numberFormat = inferNumberFormat(columns, context.currency);
+  const numberFormat = inferNumberFormat(columns, context);
   const dateColumns = listDateColumns(columns);
   const fallbackColumn = columns.find(({ kind }) => kind === 'number');
   const moneyColumns: MoneyColumns | undefined =
@@ -136,6 +128,12 @@ export function inferLayout(
     ),
     typeColumns: listTextColumns('type'),
     statusColumns: listTextColumns('status'),
+    unbookedFlagColumns: listTextColumns('unbooked-flag'),
+    bookedStatus: findBookedStatus(
+      table.rows,
+      listTextColumns('status'),
+      moneyColumns.balanceColumn,
+    ),
     directionColumn,
     feeColumn: columns.find(({ kind, roles }) => kind === 'number' && roles.money === 'fee'),
     cardColumn: columns.find(({ roles }) => roles.text === 'card'),

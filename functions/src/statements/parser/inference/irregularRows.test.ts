@@ -82,3 +82,26 @@ PENDING - 11/21/2026,Cafe,-12.00
   expect(formatRows(statement)).toEqual(['2026-11-20 -2820 Grocer']);
   expect(statement).toMatchObject({ pendingRowCount: 1, unreadableRows: [] });
 });
+
+test('leaves out the account summary above a table without a header', async () => {
+  const csv = `2026-11-30,01-11-2026,Current account,EUR,100.00,85.00
+14-11-2026,14-11-2026,Grocer,,-10.00,90.00
+15-11-2026,15-11-2026,Baker,,-5.00,85.00`;
+
+  expect(await parseRows(csv, { country: 'IE' })).toEqual([
+    '2026-11-14 -1000 Grocer',
+    '2026-11-15 -500 Baker',
+  ]);
+});
+
+test.each([
+  ['Utgift', 'Inkomst'],
+  ['Odchozí', 'Příchozí'],
+  ['지급', '입금'],
+])('signs amounts by the types %s and %s', async (outflowType, inflowType) => {
+  const csv = `Date,Type,Description,Amount
+2026-11-02,${outflowType},Anna,10.00
+2026-11-03,${inflowType},Erik,5.00`;
+
+  expect(await parseRows(csv)).toEqual(['2026-11-02 -1000 Anna', '2026-11-03 500 Erik']);
+});

@@ -1,9 +1,10 @@
 import type { StatementTable, TableRow } from '../statementTable';
 import type { DateReadings } from '../values/dateCell';
-import { isPendingCell, isUnbookedStatus } from '../vocabulary/directionTerms';
+import { isAffirmativeCell, isPendingCell, isUnbookedStatus } from '../vocabulary/directionTerms';
 import { findSummaryLabel, type SummaryLabel } from '../vocabulary/summaryLabels';
 import { readRowAmount, type RowAmount } from './amountPlans';
 import { readDescription } from './describeRow';
+import { hasOtherStatus } from './findBookedStatus';
 import type { Layout } from './inferLayout';
 import type { DateResolver } from './resolveDates';
 import { parseBalanceCell, type PrintedBalance } from './statedBalances';
@@ -78,12 +79,14 @@ export function readRowContent(row: TableRow, rowIndex: number, source: EntrySou
 
 export function isPendingRow(
   { row: { cells, section }, description }: RowContent,
-  { dateColumns, statusColumns }: Layout,
+  { dateColumns, statusColumns, unbookedFlagColumns, bookedStatus }: Layout,
 ): boolean {
   return (
     section.kind === 'pending' ||
     /^pending ?[:-]/i.test(description) ||
     statusColumns.some(({ index }) => isUnbookedStatus(cells[index] ?? '')) ||
+    unbookedFlagColumns.some(({ index }) => isAffirmativeCell(cells[index] ?? '')) ||
+    (bookedStatus !== undefined && hasOtherStatus(cells, bookedStatus)) ||
     dateColumns.some(
       ({ index }) =>
         /^\D{3}/.test(cells[index] ?? '') && isPendingCell(cells[index]?.replace(/\d/g, '') ?? ''),

@@ -10,6 +10,7 @@ export type TextRole =
   | 'type'
   | 'direction'
   | 'status'
+  | 'unbooked-flag'
   | 'currency'
   | 'card'
   | 'instalment'
@@ -60,6 +61,7 @@ function getTextRole(label: string): TextRole | undefined {
     return terms.FOREIGN_HEADER.test(label) ? 'ignored' : 'currency';
   if (terms.DESCRIPTION_HEADER.test(label)) return 'description';
   if (terms.PAYEE_ACCOUNT_NAME_HEADER.test(label)) return 'payee';
+  if (terms.UNBOOKED_FLAG_HEADER.test(label)) return 'unbooked-flag';
   if (terms.STATUS_HEADER.test(label)) return 'status';
   // A reference can be an identifier or the payee's name; its cells decide.
   if (terms.REFERENCE_HEADER.test(label)) return undefined;

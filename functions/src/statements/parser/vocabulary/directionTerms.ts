@@ -6,11 +6,14 @@ export type Direction = 1 | -1;
 const OUTFLOW_INDICATOR = compileTerms(`
   =d, =dr, =db, =dbit, =deb, =s, =af, =out, =ut, debit, debito, debet, withdrawal, purchase, sale, charge, fee, expense, outgoing, outflow, spend, sent, money out, paid out,
   soll, belastung, lastschrift, ausgang, ausgabe, cargo, debe, gasto, egreso, retiro, saida, despesa, compra, addebito, uscita, dare, retrait, achat, uttag, obciazenie, terheles, borc,
-  расход, списание, 借, 支出, =支, 出金, 支払, 출금`);
+  utgift, udgift, =meno, uitgave, afschrijving, wydatek, odchozi, vydaj, kiadas, depense, sortie, spesa,
+  расход, списание, 借, 支出, =支, 转出, 轉出, 出金, 支払, 출금, =지급, 지출`);
 
 const INFLOW_INDICATOR = compileTerms(`
   =c, =cr, =crdt, =cred, =h, =k, =bij, =in, =inn, credit, credito, kredit, deposit, refund, return, income, incoming, inflow, received, money in, paid in, haben, gutschrift, eingang,
-  einnahme, abono, haber, ingreso, deposito, entrada, receita, accredito, entrata, avere, depot, insattning, uznanie, jovairas, alacak, приход, пополнение, 贷, 貸, 收入, =收, 入金, 受入, 입금`);
+  einnahme, abono, haber, ingreso, deposito, entrada, receita, accredito, entrata, avere, depot, insattning, uznanie, jovairas, alacak,
+  inkomst, inntekt, indtægt, =tulo, inkomsten, bijschrijving, wpływ, przychod, prichozi, prijem, bevetel, recette, revenu, entree,
+  приход, пополнение, 贷, 貸, 收入, =收, 存入, 转入, 轉入, 入金, 収入, 受入, 입금, 수입`);
 
 /** Money out of a bank account, and money into a card or loan. */
 const PAYMENT_INDICATOR = compileTerms(
@@ -40,7 +43,12 @@ const PENDING_CELL = compileTerms(`
 
 const UNBOOKED_STATUS = compileTerms(`
   pending, processing, authorised, authorized, authorisation, authorization, hold, scheduled, declined, denied, rejected, failed, reverted, reversed, cancel*, void*, expired, vorgemerkt,
-  ausstehend, abgelehnt, storniert, attente, refuse*, annul*, pendiente, rechazad*, anulad*, pendente, recusad*, agendad*, sospeso, autorizzato, rifiutat*, non contabilizzato, reserv*, 未確定, 失败, 关闭, 失敗, 취소`);
+  ausstehend, abgelehnt, storniert, attente, refuse*, annul*, pendiente, rechazad*, anulad*, pendente, recusad*, agendad*, sospeso, autorizzato, rifiutat*, non contabilizzato, reserv*,
+  denegad*, fallid*, revertid*, negad*, recusa*, negato, respint*, stornat*, rejete*, echoue*, fehlgeschlagen, abgebrochen, in behandeling, geweigerd, geannuleerd, mislukt,
+  slettet, afvist, avvist, avvisad, nekad, makulerad, venter, vantande, hylatty, peruttu, odrzucon*, anulowan*, cofniet*, oczekuj*, zamitnut*, zrusen*, cekajici, elutasit*,
+  отклон*, отмен*, 未確定, 保留, 取消, 拒否, 失败, 关闭, 撤销, 失敗, 취소, 거절, 실패`);
+
+const AFFIRMATIVE_CELL = compileTerms('=y, =yes, =true, =ja, =oui, =si, =sim, =是, =예');
 
 const HOLD_CELL = compileTerms('authorization, authorisation, hold, =memo');
 
@@ -81,4 +89,8 @@ export function isHoldCell(cell: string): boolean {
 
 export function isUnbookedStatus(cell: string): boolean {
   return UNBOOKED_STATUS.test(foldLabel(cell));
+}
+
+export function isAffirmativeCell(cell: string): boolean {
+  return AFFIRMATIVE_CELL.test(foldLabel(cell));
 }

@@ -80,13 +80,18 @@ export const OTHER_NUMBER_HEADER = compileTerms(`
   price, time, hora, heure, uhrzeit, zip, postal, minimum, minimo, due, tax, vat, レート, 回数, 繰越, 汇率, 匯率, ポイント`);
 
 export const DIRECTION_HEADER = compileTerms(`
-  d c, c d, dc, cd, s h, dr cr, cr dr, drcr, in out, sign, signo, segno, sens, direction, indicator, natureza, debcred, deb cred, 借贷, 借貸, 收支, 入払, 受払`);
+  d c, c d, dc, cd, s h, dr cr, cr dr, drcr, in out, sign, signo, segno, sens, direction, indicator, natureza, debcred, deb cred, smer, richtung, kierunek, 借贷, 借貸, 收支, 入払, 受払`);
 
 export const TYPE_HEADER = compileTerms(`
   type, typ, *typ, tipo, tip, *art, mutatiesoort, *tipusa, rodzaj, тип, method, mode, 区分, 方法, 種別, 类型, 類型, 类别, 方式, 구분`);
 
 export const STATUS_HEADER = compileTerms(
-  `status, state, statut, etat, estado, stato, situacao, stav, =info, статус, durum, 状态, 狀態, 状態, 상태`,
+  `status, state, statut, etat, estado, stato, situacao, stav, =stan, tila, allapot, =info, статус, durum, 状态, 狀態, 状態, 상태`,
+);
+
+/** Heads a yes-or-no column in which yes means that the row is not booked. */
+export const UNBOOKED_FLAG_HEADER = compileTerms(
+  `=pending, =is pending, =cancelled, =canceled, =declined, =voided, =vorgemerkt, =storniert, 취소여부, 취소 여부`,
 );
 
 export const CURRENCY_HEADER = compileTerms(`
